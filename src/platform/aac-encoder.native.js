@@ -1,0 +1,36 @@
+// The system's own AAC encoder, writing an m4a file.
+import { fromByteArray } from 'react-native-quick-base64'
+import { fault, FAULTS } from './fault'
+import { absolutePath, removeFile, rethrowWriteError, writeBytes } from './files'
+import { nativeModule } from './native-module'
+
+const SAMPLE_RATE_HZ = 44100
+const BITS_PER_SECOND = 192000
+
+// Raw floats, so that no loop over samples runs in JavaScript.
+const toBase64 = samples => fromByteArray(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength))
+
+export async function openAacEncoder (path) {
+  const system = nativeModule()
+  if (!system) throw fault(FAULTS.UNAVAILABLE, 'Export is not available in this build of the app')
+  const file = absolutePath(path)
+
+  async function discard () {
+    // Closing fails if nothing was written or the disk is full; the file goes either way.
+    await system.closeEncoder(file).catch(() => {})
+    await removeFile(path)
+  }
+
+  // Makes the folder too. Both encoders replace the empty file.
+  await writeBytes(path, new Uint8Array(0))
+  await system.openEncoder(file, SAMPLE_RATE_HZ, BITS_PER_SECOND).catch(async error => {
+    await discard()
+    await rethrowWriteError(error)
+  })
+
+  return {
+    append: (left, right) => system.encode(file, toBase64(left), toBase64(right)).catch(rethrowWriteError),
+    finish: () => system.closeEncoder(file).catch(rethrowWriteError),
+    discard
+  }
+}
