@@ -1,0 +1,27 @@
+import { AccessibilityInfo } from 'react-native'
+
+const STEPS_BY_ACTION = { increment: 1, decrement: -1 }
+const STEP_ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }))
+
+// On a phone, a keyboard and switch control work through the accessibility actions.
+export const keyProps = () => ({})
+
+// The value is given as text alone: the native props hold only whole numbers, and are read out as a percentage.
+export const adjustableProps = ({ label, valueText, isDisabled = false, onStep }) => ({
+  accessible: true,
+  accessibilityRole: 'adjustable',
+  accessibilityLabel: label,
+  accessibilityState: { disabled: isDisabled },
+  accessibilityValue: { text: valueText },
+  accessibilityActions: isDisabled ? [] : STEP_ACTIONS,
+  onAccessibilityAction ({ nativeEvent: { actionName } }) {
+    if (!isDisabled && actionName in STEPS_BY_ACTION) onStep(STEPS_BY_ACTION[actionName])
+  }
+})
+
+export const coveredProps = isCovered => ({ 'aria-hidden': isCovered })
+
+export function takeFocus (view) {
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus')
+  return () => {}
+}

@@ -1,0 +1,54 @@
+import PropTypes from 'prop-types'
+import { StyleSheet } from 'react-native'
+
+import { useTheme } from '@styles'
+import { UiSlider } from '@views/ui'
+
+import SlideArea from './slide-area'
+
+export { snapToRange } from './range'
+export { SlideArea }
+
+// The library's slider draws, and SlideArea takes the input: the library's own can be dragged only by its thumb,
+// stops short of its maximum, takes a scroll for a tap and has no keys.
+export default function Slider ({ colour, ...props }) {
+  const theme = useTheme()
+  return (
+    <SlideArea {...props}>
+      {heldValue => (
+        <UiSlider
+          accessible={false}
+          value={props.value}
+          minimumValue={props.min}
+          maximumValue={props.max}
+          minimumTrackTintColor={colour ?? theme.accent}
+          maximumTrackTintColor={theme.rail}
+          thumbTintColor={theme.text}
+          thumbStyle={heldValue === null ? styles.thumb : styles.heldThumb}
+          trackStyle={styles.rail}
+          enableThumbShadow={false}
+        />
+      )}
+    </SlideArea>
+  )
+}
+
+Slider.propTypes = {
+  label: PropTypes.string.isRequired,
+  value: PropTypes.number.isRequired,
+  valueText: PropTypes.string.isRequired,
+  min: PropTypes.number.isRequired,
+  max: PropTypes.number.isRequired,
+  step: PropTypes.number.isRequired,
+  keyStep: PropTypes.number,
+  colour: PropTypes.string,
+  isDisabled: PropTypes.bool,
+  onChange: PropTypes.func.isRequired,
+  onRelease: PropTypes.func
+}
+
+const styles = StyleSheet.create({
+  rail: { height: 3, borderRadius: 2 },
+  thumb: { width: 14, height: 14, borderRadius: 7 },
+  heldThumb: { width: 22, height: 22, borderRadius: 11 }
+})

@@ -1,0 +1,25 @@
+import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'react'
+
+import { takeFocus } from '@platform/access'
+import { watchBackButton } from '@platform/back-button'
+import useGoBack from '@views/use-go-back'
+
+// Lets a page or sheet tell the scene underneath that it is wholly covered.
+export const CoverContext = createContext(() => {})
+
+// What pages and sheets share: they cover the scene, take the focus at their title, and close on "back".
+export function useOverlay ({ coversScene, onClose }) {
+  const goBack = useGoBack()
+  const close = onClose ?? goBack
+  const setSceneCovered = useContext(CoverContext)
+  const titleRef = useRef()
+
+  useLayoutEffect(() => takeFocus(titleRef.current), [])
+  useEffect(() => watchBackButton(close), [close])
+  useEffect(() => {
+    setSceneCovered(coversScene)
+    return () => setSceneCovered(false)
+  }, [coversScene, setSceneCovered])
+
+  return { close, titleProps: { ref: titleRef, role: 'heading', tabIndex: -1 } }
+}
