@@ -1,0 +1,48 @@
+import { decodeBytes } from '@platform/decoder'
+import { refuse } from '../refuse'
+import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
+
+const RATES_HZ = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350]
+const EXPLICIT_RATE = 15
+const OBJECT_TYPES = { main: 1, lowComplexity: 2, longTermPrediction: 4, highEfficiency: 5, parametricStereo: 29 }
+const MPEG_4_AUDIO = 0x40
+const CORE_FRAMES = 1024
+const HIGHEST_DOUBLED_RATE_HZ = 24000
+// HE-AAC has no treble until its band replication header has come round, about twice a second.
+const DOUBLED_PRE_ROLL_PACKETS = 24
+const CHANNELS_OF_ELEMENT = [1, 2]
+const FRONT_CENTRE_AND_BACK = 0x107
+
+function parseConfig (config) {
+  const bits = Array.from(config.subarray(0, 5), byte => byte.toString(2).padStart(8, '0')).join('')
+  const field = (start, length) => parseInt(bits.slice(start, start + length), 2)
+  const isExplicit = field(5, 4) === EXPLICIT_RATE
+  return {
+    objectType: field(0, 5),
+    coreRateHz: isExplicit ? field(9, 24) : RATES_HZ[field(5, 4)],
+    channelConfig: field(isExplicit ? 33 : 9, 4)
+  }
+}
+
+// `config` is the stream's AudioSpecificConfig.
+export function aacCodec (config) {
+  const { objectType, coreRateHz, channelConfig } = parseConfig(config)
+  if (!Object.values(OBJECT_TYPES).includes(objectType)) refuse('This kind of AAC is not supported')
+  // HE-AAC often declares only its core, at half the true rate. So low rates are decoded at double, whichever they are.
+  const doubling = coreRateHz <= HIGHEST_DOUBLED_RATE_HZ ? 2 : 1
+  const sampleRateHz = coreRateHz * doubling
+  const packetFrames = CORE_FRAMES * doubling
+  const channels = channelConfig < 7 ? channelConfig || 2 : 8
+  const entry = mpegSampleEntry({ channels, sampleRateHz }, MPEG_4_AUDIO, config)
+
+  return {
+    sampleRateHz,
+    channels,
+    channelMask: channelConfig === 4 ? FRONT_CENTRE_AND_BACK : undefined,
+    stepFrames: packetFrames,
+    preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
+    countFrames: () => packetFrames,
+    layoutOf: data => CHANNELS_OF_ELEMENT[data[0] >> 5],
+    decode: packets => decodeBytes(wrapInMp4(packets, entry, sampleRateHz), sampleRateHz)
+  }
+}

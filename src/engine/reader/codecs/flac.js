@@ -1,0 +1,45 @@
+import { decodeBytes } from '@platform/decoder'
+import { bigEndianAt, joinBytes, textBytes } from '../bytes'
+import { crc8 } from '../checksums'
+import { dataOf } from '../packets'
+
+export const STREAM_INFO_BYTES = 34
+export const ONLY_STREAM_INFO = [0x80, 0, 0, STREAM_INFO_BYTES]
+
+const BLOCK_FRAMES = [NaN, 192, 576, 1152, 2304, 4608, NaN, NaN, 256, 512, 1024, 2048, 4096, 8192, 16384, 32768]
+const BLOCK_FIELD_BYTES = { 6: 1, 7: 2 }
+const RATE_FIELD_BYTES = { 12: 1, 13: 2, 14: 2 }
+
+// Null unless a packet starts at `offset`. `number` counts frames in a stream of varying blocks, else packets.
+export function parseFlacHeader (bytes, offset) {
+  if (bytes[offset] !== 0xff || (bytes[offset + 1] & 0xfe) !== 0xf8) return null
+  // The number is coded like UTF-8.
+  const leadingOnes = Math.clz32(~bytes[offset + 4] << 24)
+  if (leadingOnes === 1 || leadingOnes > 7) return null
+  const numberEnd = offset + 4 + Math.max(1, leadingOnes)
+  let number = bytes[offset + 4] & (0x7f >> leadingOnes)
+  for (let index = offset + 5; index < numberEnd; index++) number = number * 64 + (bytes[index] & 0x3f)
+
+  const blockCode = bytes[offset + 2] >> 4
+  const blockBytes = BLOCK_FIELD_BYTES[blockCode] ?? 0
+  const frames = blockBytes ? bigEndianAt(bytes, numberEnd, blockBytes) + 1 : BLOCK_FRAMES[blockCode]
+  const checksumOffset = numberEnd + blockBytes + (RATE_FIELD_BYTES[bytes[offset + 2] & 15] ?? 0)
+  if (!frames || crc8(bytes.subarray(offset, checksumOffset)) !== bytes[checksumOffset]) return null
+  const channelCode = bytes[offset + 3] >> 4
+  return { number, frames, channels: channelCode < 8 ? channelCode + 1 : 2, blocksVary: Boolean(bytes[offset + 1] & 1) }
+}
+
+export function flacCodec (streamInfo) {
+  const sampleRateHz = bigEndianAt(streamInfo, 10, 3) >> 4
+  // The length and the checksum are those of the whole stream.
+  const infoOfPart = Uint8Array.from(streamInfo).fill(0, 14)
+  infoOfPart[13] &= 0xf0
+  return {
+    sampleRateHz,
+    channels: ((streamInfo[12] >> 1) & 7) + 1,
+    stepFrames: 1,
+    preRollFrames: 0,
+    countFrames: data => parseFlacHeader(data, 0)?.frames ?? 0,
+    decode: packets => decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz)
+  }
+}

@@ -1,0 +1,63 @@
+import { decodeBytes } from '@platform/decoder'
+import { joinBytes, littleEndian, textBytes, totalLength } from '../bytes'
+import { dataOf } from '../packets'
+import { refuse } from '../refuse'
+
+const SAMPLE_BYTES = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8], alaw: [1], ulaw: [1] }
+export const WAV_TAGS = { signed: 1, unsigned: 1, float: 3, alaw: 6, ulaw: 7 }
+// 30 dB over full scale. Beyond it a float is damage, which would ring in every filter after it.
+const LOUDEST_SAMPLE = 32
+
+function wrapInWav (parts, { encoding, sampleBytes, channels, sampleRateHz }) {
+  const dataBytes = totalLength(parts)
+  const frameBytes = channels * sampleBytes
+  return joinBytes([
+    textBytes('RIFF'), littleEndian(36 + dataBytes, 4), textBytes('WAVEfmt '), littleEndian(16, 4),
+    littleEndian(WAV_TAGS[encoding], 2), littleEndian(channels, 2), littleEndian(sampleRateHz, 4),
+    littleEndian(sampleRateHz * frameBytes, 4), littleEndian(frameBytes, 2), littleEndian(8 * sampleBytes, 2),
+    textBytes('data'), littleEndian(dataBytes, 4), ...parts
+  ])
+}
+
+function splitFloats (parts, { sampleBytes, channels }) {
+  const samples = new (sampleBytes === 4 ? Float32Array : Float64Array)(joinBytes(parts).buffer)
+  const frameCount = samples.length / channels
+  return Array.from({ length: channels }, (_, channel) => {
+    const output = new Float32Array(frameCount)
+    for (let frame = 0, index = channel; frame < frameCount; frame++, index += channels) {
+      const sample = samples[index]
+      if (sample < LOUDEST_SAMPLE && sample > -LOUDEST_SAMPLE) output[frame] = sample
+    }
+    return output
+  })
+}
+
+async function decodeLittleEndian (parts, format) {
+  if (format.encoding === 'float') return splitFloats(parts, format)
+  // WAV's 8-bit samples are unsigned.
+  const isSignedByte = format.encoding === 'signed' && format.sampleBytes === 1
+  return decodeBytes(wrapInWav(isSignedByte ? parts.map(part => part.map(byte => byte ^ 0x80)) : parts, format), format.sampleRateHz)
+}
+
+// Reversing every byte swaps each sample's without a loop in JavaScript. It turns time and the channels round too.
+async function decodeBigEndian (parts, format) {
+  const backwards = await decodeLittleEndian([joinBytes(parts).reverse()], format)
+  return backwards.reverse().map(channel => channel.reverse())
+}
+
+// `format` is `{ encoding, sampleBytes, isBigEndian, channels, channelMask, sampleRateHz }`.
+export function pcmCodec (format) {
+  const { encoding, sampleBytes, isBigEndian, channels, channelMask, sampleRateHz } = format
+  if (!SAMPLE_BYTES[encoding]?.includes(sampleBytes)) refuse('This kind of PCM is not supported')
+  const frameBytes = channels * sampleBytes
+  return {
+    sampleRateHz,
+    channels,
+    channelMask,
+    frameBytes,
+    stepFrames: 1,
+    preRollFrames: 0,
+    countFrames: data => Math.floor(data.length / frameBytes),
+    decode: packets => (isBigEndian ? decodeBigEndian : decodeLittleEndian)(dataOf(packets), format)
+  }
+}

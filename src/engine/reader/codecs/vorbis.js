@@ -1,0 +1,60 @@
+import { decodeBytes } from '@platform/decoder'
+import { joinBytes, littleEndianAt } from '../bytes'
+import { endOf } from '../packets'
+import { refuse } from '../refuse'
+import { emptyComments, oggWrapper } from './ogg-wrapper'
+
+const MODE_BITS = 41
+const MAX_MODES = 64
+
+// The three headers come laced together: a count, the lengths of the first two, then all three.
+function splitHeaders (laced) {
+  let offset = 1
+  const nextLength = () => {
+    let length = 0
+    do length += laced[offset]; while (laced[offset++] === 255)
+    return length
+  }
+  const [identityLength, commentsLength] = [nextLength(), nextLength()]
+  return {
+    identity: laced.slice(offset, offset + identityLength),
+    setup: laced.slice(offset + identityLength + commentsLength)
+  }
+}
+
+// Whether each mode uses the long block. The modes end the setup header, so reading backwards avoids its codebooks.
+function readModes (setup) {
+  const bitAt = position => (setup[position >> 3] >> (position & 7)) & 1
+  const field = (start, length) => Array.from({ length }, (_, bit) => bitAt(start + bit) * 2 ** bit).reduce((sum, value) => sum + value)
+  let end = setup.length * 8 - 1
+  while (end > 0 && !bitAt(end)) end--
+
+  const candidates = []
+  let modes = null
+  for (let start = end - MODE_BITS; start > 0 && candidates.length < MAX_MODES && !field(start + 1, 32); start -= MODE_BITS) {
+    candidates.unshift(bitAt(start))
+    if (field(start - 6, 6) + 1 === candidates.length) modes = [...candidates]
+  }
+  return modes ?? refuse('The Vorbis header is damaged')
+}
+
+export function vorbisCodec (lacedHeaders) {
+  const { identity, setup } = splitHeaders(lacedHeaders)
+  const sampleRateHz = littleEndianAt(identity, 12, 4)
+  const blockSizes = [2 ** (identity[28] & 15), 2 ** (identity[28] >> 4)]
+  const modes = readModes(setup)
+  const modeMask = 2 ** Math.ceil(Math.log2(modes.length)) - 1
+  const blockSizeOf = data => blockSizes[modes[(data[0] >> 1) & modeMask] ?? 0]
+  const wrap = oggWrapper([identity, joinBytes([emptyComments('\x03vorbis'), [1]]), setup])
+
+  return {
+    sampleRateHz,
+    channels: identity[11],
+    stepFrames: blockSizes[0] / 4,
+    preRollFrames: blockSizes[1],
+    // Sound comes from the overlap of two packets, so the first gives none.
+    firstPacketIsSilent: true,
+    countFrames: (data, previousData) => previousData ? (blockSizeOf(previousData) + blockSizeOf(data)) / 4 : 0,
+    decode: packets => decodeBytes(wrap(packets, endOf(packets[0])), sampleRateHz)
+  }
+}

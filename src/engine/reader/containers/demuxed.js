@@ -1,0 +1,81 @@
+// Ogg, WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
+import { CustomSource, EncodedPacketSink, Input, MATROSKA, MP4, OGG, QTFF, WEBM } from 'mediabunny'
+import { aacCodec } from '../codecs/aac'
+import { flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
+import { mp3Codec } from '../codecs/mp3'
+import { opusCodec } from '../codecs/opus'
+import { pcmCodec } from '../codecs/pcm'
+import { vorbisCodec } from '../codecs/vorbis'
+import { endOf, lastOf, spanBetween } from '../packets'
+import { refuse } from '../refuse'
+import { readDiscardSeconds, readLastGranule } from './end-padding'
+import { packetWalker } from './packet-walker'
+
+const CACHE_BYTES = 2 ** 19
+const PCM_ENCODINGS = { s: 'signed', u: 'unsigned', f: 'float' }
+
+const CODECS = {
+  aac: ({ description }) => aacCodec(description),
+  flac: ({ description }) => flacCodec(description.subarray(8, 8 + STREAM_INFO_BYTES)),
+  mp3: (config, firstPacket) => mp3Codec(firstPacket.data),
+  opus: ({ description }) => opusCodec(description),
+  vorbis: ({ description }) => vorbisCodec(description)
+}
+
+function codecFor (name, config, firstPacket) {
+  if (CODECS[name]) return CODECS[name](config, firstPacket)
+  const [, type, bits = 8, bigEndian] = /^pcm-(.)(\d+)(be)?$/.exec(name) ?? /^[au]law$/.exec(name) ?? refuse(`${name} is not supported`)
+  return pcmCodec({
+    encoding: PCM_ENCODINGS[type] ?? name,
+    sampleBytes: bits / 8,
+    isBigEndian: Boolean(bigEndian),
+    channels: config.numberOfChannels,
+    sampleRateHz: config.sampleRate
+  })
+}
+
+const openInput = file => new Input({
+  formats: [MP4, QTFF, WEBM, MATROSKA, OGG],
+  source: new CustomSource({
+    getSize: () => file.sizeBytes,
+    read: (start, end) => file.read(start, end - start),
+    maxCacheSize: CACHE_BYTES,
+    prefetchProfile: 'fileSystem',
+    // A read ahead that fails is tried again when its bytes are needed.
+    handleUnhandledError: () => {}
+  })
+})
+
+async function paddedFrames ({ format, file, track, codec, originSeconds, finalPacket }, last) {
+  const { sampleRateHz, delayFrames = 0 } = codec
+  if (format === OGG) return endOf(last) - (await readLastGranule(file, track.id) - delayFrames - originSeconds * sampleRateHz)
+  if (format === MP4 || format === QTFF) return finalPacket.duration ? last.frames - finalPacket.duration * sampleRateHz : 0
+  return await readDiscardSeconds(file, finalPacket) * sampleRateHz
+}
+
+export async function openDemuxed (file) {
+  const input = openInput(file)
+  const format = await input.getFormat()
+  const track = await input.getPrimaryAudioTrack() ?? refuse('The file has no sound that can be played')
+  const name = await track.getCodec() ?? refuse(`${await track.getInternalCodecId()} is not supported`)
+  const sink = new EncodedPacketSink(track)
+  const firstPacket = await sink.getFirstPacket() ?? refuse('The file has no sound')
+  const codec = codecFor(name, await track.getDecoderConfig(), firstPacket)
+  const { timestamp: originSeconds } = codec.firstPacketIsSilent ? await sink.getNextPacket(firstPacket) : firstPacket
+  const finalPacket = await sink.getPacket(Infinity, { metadataOnly: true })
+  const { frameAt, packets } = packetWalker({ sink, codec, originSeconds, finalPacket })
+
+  const last = lastOf(await packets(frameAt(finalPacket.timestamp) - 2 * codec.preRollFrames, Infinity))
+  const paddingFrames = Math.round(await paddedFrames({ format, file, track, codec, originSeconds, finalPacket }, last))
+  const isPlausible = paddingFrames > 0 && paddingFrames < codec.sampleRateHz
+  // Whatever is stamped before zero is the encoder's delay, or was edited out. Matroska rounds Opus's, which is known exactly.
+  const earlyFrames = Math.max(0, Math.round(-originSeconds * codec.sampleRateHz))
+  const delayFrames = codec.delayFrames > earlyFrames - codec.stepFrames ? codec.delayFrames : earlyFrames
+
+  return {
+    kind: await input.getPrimaryVideoTrack() ? 'video' : 'audio',
+    codec,
+    spans: [spanBetween(delayFrames, endOf(last) - (isPlausible ? paddingFrames : 0))],
+    packets
+  }
+}

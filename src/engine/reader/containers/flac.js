@@ -1,0 +1,113 @@
+// FLAC packets carry their position but not their length, so they are found by searching.
+import { bigEndianAt, findText } from '../bytes'
+import { crc16 } from '../checksums'
+import { flacCodec, parseFlacHeader, STREAM_INFO_BYTES } from '../codecs/flac'
+import { endOf, lastOf, overlapping, spanBetween } from '../packets'
+import { refuse } from '../refuse'
+
+const STREAM_INFO_OFFSET = 8
+const MAX_METADATA_BLOCKS = 1000
+const LONGEST_PACKET_BYTES = 2 ** 21
+const MAX_TRAILING_BYTES = 2 ** 25
+const MAX_READ_BYTES = 2 ** 23
+const MAX_SEARCH_STEPS = 64
+const TRAILING_TAGS = ['TAG', 'APETAGEX', 'ID3', 'LYRICSBEGIN']
+
+async function skipMetadata (file) {
+  let offset = 4
+  for (let count = 0; count < MAX_METADATA_BLOCKS && offset < file.sizeBytes; count++) {
+    const header = await file.read(offset, 4)
+    offset += 4 + bigEndianAt(header, 1, 3)
+    if (header[0] & 0x80) return offset
+  }
+  return refuse('The FLAC file has no sound')
+}
+
+// Gives `scan(offset, length)`: the packets that start in those bytes, the last of them perhaps cut off.
+function scanner (file, { audioOffset, channels, blockFrames }) {
+  return async (start, length) => {
+    const bytes = await file.read(start, length)
+    const found = []
+    for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
+      const header = (bytes[index + 1] & 0xfe) === 0xf8 && parseFlacHeader(bytes, index)
+      if (header?.channels !== channels) continue
+      found.push({ offset: start + index, startFrame: header.number * (header.blocksVary ? 1 : blockFrames), frames: header.frames })
+    }
+    // Sound can look like a header by chance, but not like one that fits its neighbours.
+    const starts = new Set(found.map(({ startFrame }) => startFrame))
+    const ends = new Set(found.map(endOf))
+    return found
+      .filter(packet => packet.offset === audioOffset || starts.has(endOf(packet)) || ends.has(packet.startFrame))
+      .map((packet, index, all) => ({ ...packet, data: bytes.subarray(packet.offset - start, all[index + 1] && all[index + 1].offset - start) }))
+  }
+}
+
+// The length of the file's last packet without any tags after it, or undefined if it is cut short.
+const wholeLength = data => [data.length, ...TRAILING_TAGS.map(tag => findText(data, tag, Math.max(0, tag === 'TAG' ? data.length - 128 : 0)))]
+  .find(length => length > 0 && crc16(data.subarray(0, length)) === 0)
+
+// The header's own count is zero in a file that was piped and too high in one cut short.
+async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
+  for (let length = probeBytes; length <= MAX_TRAILING_BYTES; length *= 4) {
+    const start = Math.max(audioOffset, file.sizeBytes - length)
+    const last = lastOf(await scan(start, length))
+    if (last) {
+      const lastBytes = wholeLength(last.data.subarray(0, LONGEST_PACKET_BYTES)) ?? (endOf(last) === statedFrames ? last.data.length : 0)
+      return { offset: last.offset + lastBytes, startFrame: lastBytes ? endOf(last) : last.startFrame }
+    }
+    if (start === audioOffset) break
+  }
+  return refuse('The FLAC file has no sound')
+}
+
+export async function openFlac (file) {
+  const streamInfo = await file.read(STREAM_INFO_OFFSET, STREAM_INFO_BYTES)
+  const codec = flacCodec(streamInfo)
+  const audioOffset = await skipMetadata(file)
+  const blockFrames = bigEndianAt(streamInfo, 2, 2)
+  const sampleBits = ((bigEndianAt(streamInfo, 12, 2) >> 4) & 31) + 1
+  const packetBytes = Math.ceil(blockFrames * codec.channels * (sampleBits + 1) / 8) + 64
+  const layout = {
+    audioOffset,
+    blockFrames,
+    channels: codec.channels,
+    probeBytes: 3 * packetBytes,
+    statedFrames: bigEndianAt(streamInfo, 13, 5) % 2 ** 36
+  }
+  const scan = scanner(file, layout)
+  const position = ({ offset, startFrame }) => ({ offset, startFrame })
+  const beginning = position((await scan(audioOffset, layout.probeBytes))[0] ?? { offset: audioOffset, startFrame: 0 })
+  const end = await findEnd(file, scan, layout)
+  let recent = []
+
+  // A packet at or a little before `frame`. Guesses by proportion, and halves in between in case the bit rate is uneven.
+  async function seek (frame) {
+    let low = lastOf(recent.filter(({ startFrame }) => startFrame <= frame)) ?? beginning
+    let high = end
+    for (let step = 0; step < MAX_SEARCH_STEPS && frame - low.startFrame > 2 * blockFrames && high.offset - low.offset > layout.probeBytes; step++) {
+      const share = step % 3 === 2 ? 0.5 : Math.min(1, (frame - low.startFrame) / (high.startFrame - low.startFrame))
+      const offset = Math.max(low.offset + 1, Math.floor(low.offset + share * (high.offset - low.offset) - layout.probeBytes / 2))
+      const packets = await scan(offset, layout.probeBytes)
+      const before = lastOf(packets.filter(({ startFrame }) => startFrame <= frame))
+      if (before) low = position(before)
+      else high = { offset, startFrame: packets[0]?.startFrame ?? high.startFrame }
+    }
+    return low
+  }
+
+  async function packets (startFrame, endFrame) {
+    const from = await seek(startFrame)
+    const bytesPerFrame = (end.offset - beginning.offset) / (end.startFrame - beginning.startFrame)
+    const likelyBytes = Math.ceil(1.15 * bytesPerFrame * (endFrame - from.startFrame)) + layout.probeBytes
+    for (let length = Math.min(likelyBytes, MAX_READ_BYTES); ; length *= 2) {
+      const reachesEnd = from.offset + length >= end.offset
+      const found = await scan(from.offset, Math.min(length, end.offset - from.offset))
+      if (reachesEnd || length >= MAX_READ_BYTES || lastOf(found)?.startFrame >= endFrame) {
+        recent = found.map(position)
+        return overlapping(found, startFrame, endFrame)
+      }
+    }
+  }
+
+  return { kind: 'audio', codec, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets }
+}

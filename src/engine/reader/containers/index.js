@@ -1,0 +1,71 @@
+// A stream is what every container is opened into:
+//   kind      'audio' or 'video'
+//   codec     its sample rate and channels, and `decode(packets)`
+//   spans     the parts that are heard, so without the encoder's padding
+//   packets   `(startFrame, endFrame)` gives those that cover the frames
+import { fault, FAULTS } from '@platform/fault'
+import { textAt } from '../bytes'
+import { MAX_CHANNELS, MAX_DURATION_HOURS, MAX_FILE_BYTES, MAX_SAMPLE_RATE_HZ, MIN_SAMPLE_RATE_HZ } from '../limits'
+import { isFault, refuse } from '../refuse'
+import { openAiff } from './aiff'
+import { openDemuxed } from './demuxed'
+import { startingAt, withPageCache } from './file-views'
+import { openFlac } from './flac'
+import { openMp4 } from './mp4'
+import { openMpegAudio } from './mpeg-audio'
+import { openWav } from './wav'
+
+const SIGNATURE_BYTES = 12
+const ID3_HEADER_BYTES = 10
+const MAX_ID3_TAGS = 16
+
+// These may hold MP3 packets in between other things, which would play as a stutter.
+const refuseForeign = () => refuse('This is not a kind of file that can be played')
+
+/* eslint-disable no-control-regex */
+const CONTAINERS = [
+  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, openWav],
+  [/^FORM[^]{4}AIF[FC]/, openAiff],
+  [/^fLaC/, openFlac],
+  [/^[^]{4}(ftyp|moov|mdat|wide|free|skip)/, openMp4],
+  [/^(OggS|\x1a\x45\xdf\xa3)/, openDemuxed],
+  [/^(RIFF|FLV|caff|PK\x03\x04|\x30\x26\xb2\x75|\x00\x00\x01\xba|G\x40)/, refuseForeign],
+  [/^/, openMpegAudio]
+]
+/* eslint-enable no-control-regex */
+
+// Taggers put ID3 in front of anything.
+async function afterTags (file) {
+  let offset = 0
+  for (let count = 0; count < MAX_ID3_TAGS; count++) {
+    const header = await file.read(offset, ID3_HEADER_BYTES)
+    if (textAt(header, 0, 3) !== 'ID3') break
+    const hasFooter = header[5] & 0x10
+    offset += header.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0) + ID3_HEADER_BYTES * (hasFooter ? 2 : 1)
+  }
+  return offset < file.sizeBytes ? startingAt(file, offset) : file
+}
+
+function withinLimits (stream) {
+  const { sampleRateHz, channels } = stream.codec
+  if (!(sampleRateHz >= MIN_SAMPLE_RATE_HZ && sampleRateHz <= MAX_SAMPLE_RATE_HZ)) refuse('The sample rate is not supported')
+  if (!(channels >= 1 && channels <= MAX_CHANNELS)) refuse(`Files of ${channels} channels are not supported`)
+  const spans = stream.spans.filter(({ frames }) => frames > 0)
+  const frameCount = spans.reduce((sum, { frames }) => sum + frames, 0)
+  if (!frameCount) refuse('The file has no sound')
+  if (frameCount > MAX_DURATION_HOURS * 3600 * sampleRateHz) throw fault(FAULTS.TOO_LARGE, `The file is longer than ${MAX_DURATION_HOURS} hours`)
+  return { ...stream, spans, frameCount }
+}
+
+// Judges the file by its content. `path` says where an index may be kept.
+export async function openStream (storedFile, path) {
+  if (storedFile.sizeBytes > MAX_FILE_BYTES) throw fault(FAULTS.TOO_LARGE, `The file is larger than ${MAX_FILE_BYTES / 2 ** 30} GB`)
+  try {
+    const file = await afterTags(withPageCache(storedFile))
+    const signature = textAt(await file.read(0, SIGNATURE_BYTES), 0, SIGNATURE_BYTES)
+    const [, open] = CONTAINERS.find(([pattern]) => pattern.test(signature))
+    return withinLimits(await open(file, path))
+  } catch (error) {
+    throw isFault(error) ? error : fault(FAULTS.UNSUPPORTED, 'The file is damaged', error)
+  }
+}

@@ -1,0 +1,73 @@
+// MP3 and ADTS files are bare packets, each with a header that gives its length, and often junk between them.
+import { mp3PacketBytes } from '../codecs/mp3'
+
+const SYNC = 0xff
+const MAX_PACKET_BYTES = 2 ** 13
+// After junk, this many headers in a row are asked for. One turns up by chance in any cover picture.
+const HEADERS_TO_TRUST = 3
+const LOOK_AHEAD_BYTES = HEADERS_TO_TRUST * MAX_PACKET_BYTES
+
+export const isAdts = header => (header[1] & 0xf6) === 0xf0
+
+function adtsFraming ([, , profileAndRate]) {
+  return (bytes, offset) => {
+    if (bytes[offset] !== SYNC || (bytes[offset + 1] & 0xf6) !== 0xf0 || (bytes[offset + 2] ^ profileAndRate) & 0xfc) return 0
+    const length = ((bytes[offset + 3] & 3) << 11) | (bytes[offset + 4] << 3) | (bytes[offset + 5] >> 5)
+    return length > 9 ? length : 0
+  }
+}
+
+// Lengths are looked up by the header's third byte, since a long file has half a million packets.
+function mp3Framing ([, version, rate]) {
+  const lengths = []
+  const lengthFor = third => (third ^ rate) & 0x0c ? 0 : mp3PacketBytes([SYNC, version, third]) || 0
+  return (bytes, offset) => {
+    if (bytes[offset] !== SYNC || (bytes[offset + 1] ^ version) & 0xfe) return 0
+    return (lengths[bytes[offset + 2]] ??= lengthFor(bytes[offset + 2]))
+  }
+}
+
+// Gives `lengthAt(bytes, offset)`: the length of the packet there if it is of the same stream as `header`, else 0.
+export const framingOf = header => (isAdts(header) ? adtsFraming : mp3Framing)(header)
+
+function startsStream (bytes, start, lengthAt) {
+  let offset = start
+  for (let count = 0; count < HEADERS_TO_TRUST; count++) {
+    const length = lengthAt(bytes, offset)
+    if (!length) return count > 1 && offset === bytes.length
+    offset += length
+  }
+  return true
+}
+
+// -1 if there is none. Without `lengthAt`, any stream will do.
+export function findPacket (bytes, from, lengthAt) {
+  for (let offset = bytes.indexOf(SYNC, from); offset >= 0; offset = bytes.indexOf(SYNC, offset + 1)) {
+    if (bytes[offset + 1] < 0xe0) continue
+    if (startsStream(bytes, offset, lengthAt ?? framingOf(bytes.subarray(offset, offset + 3)))) return offset
+  }
+  return -1
+}
+
+// Calls `visit(bytes, offset, length, fileOffset)` on each whole packet from `start`, until it returns true.
+// The packets found do not depend on `blockBytes`.
+export async function walkPackets (file, { start, blockBytes, lengthAt }, visit) {
+  let inStep = true
+  for (let base = start; base < file.sizeBytes;) {
+    const bytes = await file.read(base, blockBytes + LOOK_AHEAD_BYTES)
+    const end = bytes.length < blockBytes + LOOK_AHEAD_BYTES ? file.sizeBytes - base : blockBytes
+    let offset = 0
+    while (offset < end) {
+      const length = inStep ? lengthAt(bytes, offset) : 0
+      if (length) {
+        if (offset + length > bytes.length || visit(bytes, offset, length, base + offset)) return
+        offset += length
+      } else {
+        const found = findPacket(bytes, offset, lengthAt)
+        inStep = found >= 0 && found < end
+        offset = inStep ? found : end
+      }
+    }
+    base += offset
+  }
+}

@@ -1,0 +1,58 @@
+import { endOf, lastOf } from './packets'
+
+// A decoder that resamples keeps this much back at the end. No packet is so short.
+export const HELD_BACK_FRAMES = 48
+
+// After this many tries at one stretch of damage, the rest of it stays silent.
+const MAX_ATTEMPTS = 96
+
+// Packets are decoded together only if they follow on and have the same channels: a change crashes the phone's decoder.
+function splitIntoRuns (packets, codec) {
+  const runs = []
+  let runLayout
+  packets.forEach((packet, index) => {
+    const layout = codec.layoutOf?.(packet.data) ?? runLayout
+    if (!index || packet.startFrame !== endOf(packets[index - 1]) || layout !== (runLayout ?? layout)) runs.push([])
+    lastOf(runs).push(packet)
+    runLayout = layout
+  })
+  return runs
+}
+
+// Null unless all of it decodes: at a bad packet, decoders stop or skip without a word.
+async function decodeWhole (packets, codec) {
+  const startFrame = codec.firstPacketIsSilent ? endOf(packets[0]) : packets[0].startFrame
+  const frames = endOf(lastOf(packets)) - startFrame
+  if (!frames) return { startFrame, channels: [] }
+  const channels = await codec.decode(packets).catch(() => null)
+  return channels && Math.abs(channels[0].length - frames) <= HELD_BACK_FRAMES ? { startFrame, channels } : null
+}
+
+// Decodes the longest good stretch, drops the packet that ends it, and goes on from there.
+async function decodeAroundDamage (packets, codec) {
+  const pieces = []
+  let attempts = 0
+  for (let rest = packets; rest.length && attempts < MAX_ATTEMPTS;) {
+    let good = { count: 0 }
+    // The count starts small, so that a row of bad packets costs one try each.
+    for (let tooMany = rest.length + 1; good.count + 1 < tooMany; attempts++) {
+      const count = Math.min(4 * good.count + 1, Math.ceil((good.count + tooMany) / 2), tooMany - 1)
+      const piece = await decodeWhole(rest.slice(0, count), codec)
+      if (piece) good = { count, piece }
+      else tooMany = count
+    }
+    if (good.piece) pieces.push(good.piece)
+    rest = rest.slice(good.count + 1)
+  }
+  return pieces
+}
+
+// Gives pieces `{ startFrame, channels }`: just one, unless there is damage.
+export async function decodePackets (packets, codec) {
+  const pieces = []
+  for (const run of splitIntoRuns(packets, codec)) {
+    const whole = await decodeWhole(run, codec)
+    pieces.push(...whole ? [whole] : await decodeAroundDamage(run, codec))
+  }
+  return pieces.filter(({ channels }) => channels.length)
+}

@@ -1,0 +1,38 @@
+// Files in, stereo at the engine's sample rate out. docs/formats.md says how.
+import { openFile } from '@platform/files'
+import { openStream } from './containers'
+import { createReader } from './reader'
+import { refuse } from './refuse'
+import { decodeFrames } from './source-sound'
+
+export { MAX_FILE_BYTES } from './limits'
+
+const TRIAL_FRAMES = 4096
+// A damaged start should not condemn a file.
+const TRIAL_PLACES = [0, 0.5]
+
+const openStoredStream = async path => openStream(await openFile(path), path)
+
+// Only decoding shows that a file will play, and how many channels it has: HE-AAC hides its second.
+async function countChannels (stream) {
+  const [{ startFrame, frames }] = stream.spans
+  for (const place of TRIAL_PLACES) {
+    const from = startFrame + Math.floor(place * frames)
+    const pieces = await decodeFrames(stream, from, Math.min(from + TRIAL_FRAMES, startFrame + frames))
+    if (pieces.length) return Math.max(...pieces.map(({ channels }) => channels.length))
+  }
+  return refuse('The sound in the file cannot be decoded')
+}
+
+export async function probeFile (path) {
+  const stream = await openStoredStream(path)
+  return {
+    kind: stream.kind,
+    durationMs: Math.max(1, Math.round(1000 * stream.frameCount / stream.codec.sampleRateHz)),
+    channels: await countChannels(stream)
+  }
+}
+
+// `read(fromFrame, wantedFrames)` gives `{ left, right }` from exactly that frame, perhaps fewer than were wanted.
+// One read at a time, and the caller must not change the arrays.
+export const openReader = async path => createReader(await openStoredStream(path))

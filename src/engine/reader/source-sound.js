@@ -1,0 +1,30 @@
+// A stream's sound at its own sample rate, counted from the first frame that is heard.
+import { decodePackets, HELD_BACK_FRAMES } from './decode-packets'
+import { assemble, foldToStereo } from './stereo'
+
+export async function decodeFrames ({ codec, packets }, startFrame, endFrame) {
+  const margin = codec.preRollFrames && 2 * HELD_BACK_FRAMES
+  return decodePackets(await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin), codec)
+}
+
+// Exactly those frames. What cannot be decoded is silent.
+export async function readSourceSound (stream, startFrame, endFrame) {
+  const pieces = []
+  let spanOffset = 0
+  for (const span of stream.spans) {
+    const shift = span.startFrame - spanOffset
+    const from = Math.max(startFrame, spanOffset) + shift
+    spanOffset += span.frames
+    const to = Math.min(endFrame, spanOffset) + shift
+    if (from >= to) continue
+
+    for (const piece of await decodeFrames(stream, from, to)) {
+      const start = Math.max(from, piece.startFrame)
+      const end = Math.min(to, piece.startFrame + piece.channels[0].length)
+      if (start >= end) continue
+      const channels = piece.channels.map(samples => samples.subarray(start - piece.startFrame, end - piece.startFrame))
+      pieces.push({ sound: foldToStereo(channels, stream.codec.channelMask), offset: start - shift - startFrame })
+    }
+  }
+  return assemble(pieces, endFrame - startFrame)
+}
