@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Mixer</string>
+    <string name="app_name">Spatial Mixer</string>
 </resources>
