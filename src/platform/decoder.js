@@ -1,9 +1,17 @@
 const contexts = new Map()
 
+// Chromium divides positive 16-bit samples by 32767 and negative ones by 32768. Rounding down undoes that.
+function restoreSteps (samples, sampleBits) {
+  const steps = 2 ** (sampleBits - 1)
+  for (let frame = 0; frame < samples.length; frame++) samples[frame] = Math.min(steps - 1, Math.floor(samples[frame] * steps)) / steps
+}
+
 // Decodes a small, whole file to one Float32Array a channel at `sampleRateHz`, in WAV's channel order.
-// `bytes` must fill its buffer, and is used up.
-export async function decodeBytes (bytes, sampleRateHz) {
+// `bytes` must fill its buffer, and is used up. `sampleBits` is for lossless sound at its own rate.
+export async function decodeBytes (bytes, sampleRateHz, sampleBits) {
   if (!contexts.has(sampleRateHz)) contexts.set(sampleRateHz, new window.OfflineAudioContext(1, 1, sampleRateHz))
   const audio = await contexts.get(sampleRateHz).decodeAudioData(bytes.buffer)
-  return Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel))
+  const channels = Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel))
+  if (sampleBits <= 16) channels.forEach(samples => restoreSteps(samples, sampleBits))
+  return channels
 }

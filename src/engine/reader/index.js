@@ -19,7 +19,7 @@ async function countChannels (stream) {
   for (const place of TRIAL_PLACES) {
     const from = startFrame + Math.floor(place * frames)
     const pieces = await decodeFrames(stream, from, Math.min(from + TRIAL_FRAMES, startFrame + frames))
-    if (pieces.length) return Math.max(...pieces.map(({ channels }) => channels.length))
+    if (pieces.length) return Math.max(stream.codec.channels, ...pieces.map(({ channels }) => Math.min(2, channels.length)))
   }
   return refuse('The sound in the file cannot be decoded')
 }

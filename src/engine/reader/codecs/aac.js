@@ -1,4 +1,5 @@
 import { decodeBytes } from '@platform/decoder'
+import { textAt } from '../bytes'
 import { refuse } from '../refuse'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
@@ -12,6 +13,7 @@ const HIGHEST_DOUBLED_RATE_HZ = 24000
 const DOUBLED_PRE_ROLL_PACKETS = 24
 const CHANNELS_OF_ELEMENT = [1, 2]
 const FRONT_CENTRE_AND_BACK = 0x107
+const FAAC_NAME_OFFSET = 4
 
 function parseConfig (config) {
   const bits = Array.from(config.subarray(0, 5), byte => byte.toString(2).padStart(8, '0')).join('')
@@ -23,6 +25,12 @@ function parseConfig (config) {
     channelConfig: field(isExplicit ? 33 : 9, 4)
   }
 }
+
+// This encoder signs its first packet, which is all delay. FFmpeg drops that packet unasked, which would pass for damage.
+export const isSignedByFaac = data => data[FAAC_NAME_OFFSET] === 0x6c && textAt(data, FAAC_NAME_OFFSET, 7) === 'libfaac'
+
+const withoutFaacName = packet =>
+  isSignedByFaac(packet.data) ? { ...packet, data: packet.data.slice().fill(0, FAAC_NAME_OFFSET, FAAC_NAME_OFFSET + 1) } : packet
 
 // `config` is the stream's AudioSpecificConfig.
 export function aacCodec (config) {
@@ -43,6 +51,6 @@ export function aacCodec (config) {
     preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
     countFrames: () => packetFrames,
     layoutOf: data => CHANNELS_OF_ELEMENT[data[0] >> 5],
-    decode: packets => decodeBytes(wrapInMp4(packets, entry, sampleRateHz), sampleRateHz)
+    decode: packets => decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz), sampleRateHz)
   }
 }

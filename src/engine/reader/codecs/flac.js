@@ -31,15 +31,18 @@ export function parseFlacHeader (bytes, offset) {
 
 export function flacCodec (streamInfo) {
   const sampleRateHz = bigEndianAt(streamInfo, 10, 3) >> 4
+  const sampleBits = ((bigEndianAt(streamInfo, 12, 2) >> 4) & 31) + 1
   // The length and the checksum are those of the whole stream.
   const infoOfPart = Uint8Array.from(streamInfo).fill(0, 14)
   infoOfPart[13] &= 0xf0
   return {
     sampleRateHz,
     channels: ((streamInfo[12] >> 1) & 7) + 1,
+    sampleBits,
     stepFrames: 1,
     preRollFrames: 0,
     countFrames: data => parseFlacHeader(data, 0)?.frames ?? 0,
-    decode: packets => decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz)
+    decode: packets =>
+      decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz, sampleBits)
   }
 }

@@ -1,9 +1,12 @@
 import { decodeBytes } from '@platform/decoder'
-import { littleEndianAt } from '../bytes'
+import { joinBytes, littleEndianAt } from '../bytes'
 import { emptyComments, oggWrapper } from './ogg-wrapper'
 
 const RATE_HZ = 48000
+const CHANNELS_OFFSET = 9
 const PRE_SKIP_OFFSET = 10
+const CHANNEL_MAP_OFFSET = 21
+const SILENT_CHANNEL = 255
 // The 80 ms that the standard suggests leaves an error of -20 dB; this leaves under -110.
 const PRE_ROLL_FRAMES = 0.4 * RATE_HZ
 const SILK_FRAMES = [480, 960, 1920, 2880]
@@ -17,13 +20,21 @@ function countFrames (data) {
   return choices[config % choices.length] * [1, 2, 2, data[1] & 0x3f][data[0] & 3]
 }
 
+// The phone's decoder loses the back pair of quad and of 5.1, but not of 5.0. So they are declared to be that:
+// quad with a silent centre, and 5.1 without its low frequencies, which stereo leaves out anyway.
+function asFiveChannels (header) {
+  const streams = [...header.subarray(CHANNEL_MAP_OFFSET)]
+  const map = { 4: [streams[0], SILENT_CHANNEL, ...streams.slice(1, 4)], 6: streams.slice(0, 5) }[header[CHANNELS_OFFSET]]
+  return map ? joinBytes([header.subarray(0, CHANNEL_MAP_OFFSET), map]).fill(5, CHANNELS_OFFSET, CHANNELS_OFFSET + 1) : header
+}
+
 // `header` is the stream's OpusHead.
 export function opusCodec (header) {
   const withoutPreSkip = Uint8Array.from(header).fill(0, PRE_SKIP_OFFSET, PRE_SKIP_OFFSET + 2)
-  const wrap = oggWrapper([withoutPreSkip, emptyComments('OpusTags')])
+  const wrap = oggWrapper([asFiveChannels(withoutPreSkip), emptyComments('OpusTags')])
   return {
     sampleRateHz: RATE_HZ,
-    channels: header[9],
+    channels: header[CHANNELS_OFFSET],
     stepFrames: CELT_FRAMES[0],
     preRollFrames: PRE_ROLL_FRAMES,
     delayFrames: littleEndianAt(header, PRE_SKIP_OFFSET, 2),

@@ -36,7 +36,8 @@ async function decodeLittleEndian (parts, format) {
   if (format.encoding === 'float') return splitFloats(parts, format)
   // WAV's 8-bit samples are unsigned.
   const isSignedByte = format.encoding === 'signed' && format.sampleBytes === 1
-  return decodeBytes(wrapInWav(isSignedByte ? parts.map(part => part.map(byte => byte ^ 0x80)) : parts, format), format.sampleRateHz)
+  const wav = wrapInWav(isSignedByte ? parts.map(part => part.map(byte => byte ^ 0x80)) : parts, format)
+  return decodeBytes(wav, format.sampleRateHz, format.encoding.endsWith('law') ? 16 : 8 * format.sampleBytes)
 }
 
 // Reversing every byte swaps each sample's without a loop in JavaScript. It turns time and the channels round too.

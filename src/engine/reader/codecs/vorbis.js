@@ -55,6 +55,6 @@ export function vorbisCodec (lacedHeaders) {
     // Sound comes from the overlap of two packets, so the first gives none.
     firstPacketIsSilent: true,
     countFrames: (data, previousData) => previousData ? (blockSizeOf(previousData) + blockSizeOf(data)) / 4 : 0,
-    decode: packets => decodeBytes(wrap(packets, endOf(packets[0])), sampleRateHz)
+    decode: packets => decodeBytes(wrap(packets, endOf(packets[0]) - blockSizes[1]), sampleRateHz)
   }
 }

@@ -46,9 +46,9 @@ const openInput = file => new Input({
   })
 })
 
-async function paddedFrames ({ format, file, track, codec, originSeconds, finalPacket }, last) {
+async function paddedFrames ({ format, file, codec, originSeconds, finalPacket }, last) {
   const { sampleRateHz, delayFrames = 0 } = codec
-  if (format === OGG) return endOf(last) - (await readLastGranule(file, track.id) - delayFrames - originSeconds * sampleRateHz)
+  if (format === OGG) return endOf(last) - (await readLastGranule(file) - delayFrames - originSeconds * sampleRateHz)
   if (format === MP4 || format === QTFF) return finalPacket.duration ? last.frames - finalPacket.duration * sampleRateHz : 0
   return await readDiscardSeconds(file, finalPacket) * sampleRateHz
 }
@@ -66,7 +66,7 @@ export async function openDemuxed (file) {
   const { frameAt, packets } = packetWalker({ sink, codec, originSeconds, finalPacket })
 
   const last = lastOf(await packets(frameAt(finalPacket.timestamp) - 2 * codec.preRollFrames, Infinity))
-  const paddingFrames = Math.round(await paddedFrames({ format, file, track, codec, originSeconds, finalPacket }, last))
+  const paddingFrames = Math.round(await paddedFrames({ format, file, codec, originSeconds, finalPacket }, last))
   const isPlausible = paddingFrames > 0 && paddingFrames < codec.sampleRateHz
   // Whatever is stamped before zero is the encoder's delay, or was edited out. Matroska rounds Opus's, which is known exactly.
   const earlyFrames = Math.max(0, Math.round(-originSeconds * codec.sampleRateHz))

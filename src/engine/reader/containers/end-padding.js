@@ -7,11 +7,10 @@ const DISCARD_PADDING_ID = '\x75\xa2'
 const BLOCK_GROUP_TAIL_BYTES = 24
 
 // The position given by the page that closes the stream. Infinity in a file cut short.
-export async function readLastGranule (file, serialNumber) {
+export async function readLastGranule (file) {
   const bytes = await file.read(Math.max(0, file.sizeBytes - MAX_PAGE_BYTES), MAX_PAGE_BYTES)
   for (let offset = findText(bytes, 'OggS'); offset >= 0; offset = findText(bytes, 'OggS', offset + 1)) {
-    const isOurs = littleEndianAt(bytes, offset + 14, 4) === serialNumber >>> 0
-    if (isOurs && bytes[offset + 5] & LAST_PAGE) return littleEndianAt(bytes, offset + 6, 8)
+    if (bytes[offset + 5] & LAST_PAGE) return littleEndianAt(bytes, offset + 6, 8)
   }
   return Infinity
 }

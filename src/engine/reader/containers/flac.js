@@ -65,8 +65,7 @@ export async function openFlac (file) {
   const codec = flacCodec(streamInfo)
   const audioOffset = await skipMetadata(file)
   const blockFrames = bigEndianAt(streamInfo, 2, 2)
-  const sampleBits = ((bigEndianAt(streamInfo, 12, 2) >> 4) & 31) + 1
-  const packetBytes = Math.ceil(blockFrames * codec.channels * (sampleBits + 1) / 8) + 64
+  const packetBytes = Math.ceil(blockFrames * codec.channels * (codec.sampleBits + 1) / 8) + 64
   const layout = {
     audioOffset,
     blockFrames,

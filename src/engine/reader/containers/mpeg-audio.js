@@ -1,6 +1,6 @@
 // MP3 and ADTS files.
 import { bigEndian, bigEndianAt, textAt } from '../bytes'
-import { aacCodec } from '../codecs/aac'
+import { aacCodec, isSignedByFaac } from '../codecs/aac'
 import { isMpeg1, mp3Channels, mp3Codec } from '../codecs/mp3'
 import { spanBetween } from '../packets'
 import { refuse } from '../refuse'
@@ -60,11 +60,12 @@ export async function openMpegAudio (file, path) {
   const frames = codec.stepFrames
   // A file that was cut short, or had another joined on, no longer ends in the padding that its header tells of.
   const paddingFrames = Math.abs(encoderHeader?.packetCount - packetCount) <= 1 ? encoderHeader.paddingFrames : 0
+  const delayFrames = encoderHeader?.delayFrames ?? (isSignedByFaac(payloadOf(first)) ? frames : 0)
 
   return {
     kind: 'audio',
     codec,
-    spans: [spanBetween(encoderHeader?.delayFrames ?? 0, packetCount * frames - paddingFrames)],
+    spans: [spanBetween(delayFrames, packetCount * frames - paddingFrames)],
     async packets (startFrame, endFrame) {
       const firstWanted = Math.floor(startFrame / frames)
       const end = Math.min(packetCount, Math.ceil(endFrame / frames))
