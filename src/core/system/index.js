@@ -1,0 +1,3 @@
+export { systemReducer } from './reducer'
+export { systemSagas } from './sagas'
+export { getHeadTracking, getMissingFeaturesNote, getMixingNote } from './selectors'

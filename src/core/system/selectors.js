@@ -1,0 +1,55 @@
+import { createSelector, createStructuredSelector } from 'reselect'
+import { getActiveSceneName } from '@core/scenes'
+import { getSettings } from '@core/settings'
+import { getActiveTrackIds } from '@core/tracks'
+import { getIsInterrupted, getIsSounding } from '@core/transport'
+import { getMixingSideEffect } from '@platform/audio-session'
+import { listMissingFeatures } from '@platform/capabilities'
+
+const HEAD_TRACKING = {
+  ready: { isAvailable: true, reason: 'Spatial tracks stay in place as you turn your head.' },
+  unasked: { isAvailable: true, reason: 'Needs earphones with motion sensors, and asks for motion access.' },
+  'no-earphones': { isAvailable: false, reason: 'No earphones with motion sensors found, such as AirPods Pro.' },
+  denied: { isAvailable: false, reason: 'Allow Motion & Fitness for this app in the system’s settings.' },
+  unsupported: { isAvailable: false, reason: 'Android does not let apps read the motion of earphones.' },
+  browser: { isAvailable: false, reason: 'A browser cannot read the motion of earphones.' },
+  'not-built': { isAvailable: false, reason: 'Not available in this build of the app.' }
+}
+
+const getMixWithOthers = state => getSettings(state).mixWithOthers
+const getIsExporting = state => false
+
+// For Settings: `isAvailable`, and a `reason` to show either way.
+export const getHeadTracking = state => HEAD_TRACKING[state.system.headTrackingStatus]
+
+// For Settings: what "Play alongside other apps" costs on this system.
+export const getMixingNote = () => getMixingSideEffect()
+
+// Null unless the app was built without its native module.
+export function getMissingFeaturesNote () {
+  const features = listMissingFeatures()
+  return features.length ? `Not available in this build of the app: ${features.join(' and ')}.` : null
+}
+
+export const getWantsHeadTracking = state => getSettings(state).headTracking
+
+// The sensors are started without earphones too, so that putting them in is enough.
+export const getShouldTrackYaw = state => getWantsHeadTracking(state) && getIsSounding(state) &&
+  ['ready', 'unasked', 'no-earphones'].includes(state.system.headTrackingStatus)
+
+export const getSession = createStructuredSelector({
+  mixWithOthers: getMixWithOthers,
+  activity: state => getIsSounding(state) ? 'playing' : getIsInterrupted(state) ? 'interrupted' : 'resting'
+})
+
+export const getWork = createStructuredSelector({ isPlaying: getIsSounding, isExporting: getIsExporting })
+
+// Shown during an export too: on Android an app with no notification is frozen in the background.
+export const getLockScreen = createSelector(
+  [state => state.system.wantsControls, getActiveSceneName, state => getActiveTrackIds(state).length, getWork, getMixWithOthers],
+  (wantsControls, title, trackCount, { isPlaying, isExporting }, mixWithOthers) => {
+    if (!trackCount || !(wantsControls || isExporting)) return null
+    const subtitle = isExporting ? 'Exporting the mix' : `${trackCount} ${trackCount === 1 ? 'track' : 'tracks'}`
+    return { title, subtitle, isPlaying, mixWithOthers }
+  }
+)

@@ -1,0 +1,5 @@
+export const listMissingFeatures = () => []
+
+export const readHeadTracking = () => 'browser'
+
+export const watchHeadTracking = () => () => {}

@@ -1,0 +1,10 @@
+import { AppRegistry, Platform } from 'react-native'
+import { nativeModule } from './native-module'
+
+// Android runs JavaScript's timers in the background only during such a task. The native module ends it.
+AppRegistry.registerHeadlessTask('keepAlive', () => () => new Promise(() => {}))
+
+// On iOS sound keeps the app running by itself.
+export function keepAlive ({ isPlaying, isExporting }) {
+  nativeModule()?.setKeepAlive(isExporting || (isPlaying && Platform.OS === 'android'))
+}
