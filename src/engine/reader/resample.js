@@ -2,7 +2,7 @@
 import { decodeBytes } from '@platform/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { readSourceSound } from './source-sound'
-import { channelsOf, mapSound, sliceSound, soundOf } from './stereo'
+import { amplify, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
 import { wrapAsVerbatimFlac } from './verbatim-flac'
 
 // Longer than either platform's filter, in frames at the lower of the two rates.
@@ -36,16 +36,11 @@ function fullScaleOf (samples) {
   return peak < 1 ? 1 : 2 ** (Math.floor(Math.log2(peak)) + 1)
 }
 
-function amplify (samples, gain) {
-  for (let frame = 0, { length } = samples; frame < length; frame++) samples[frame] *= gain
-}
-
 async function resample (sound, sampleRateHz) {
   const channels = channelsOf(sound)
   const fullScale = Math.max(...channels.map(fullScaleOf))
   const resampled = await decodeBytes(wrapAsVerbatimFlac(channels, sampleRateHz, fullScale), SAMPLE_RATE_HZ)
-  if (fullScale > 1) resampled.forEach(samples => amplify(samples, fullScale))
-  return soundOf(resampled)
+  return soundOf(fullScale > 1 ? amplify(resampled, fullScale) : resampled)
 }
 
 export async function readSound (stream, startFrame, endFrame) {

@@ -4,7 +4,8 @@ import { assemble, foldToStereo } from './stereo'
 
 export async function decodeFrames ({ codec, packets }, startFrame, endFrame) {
   const margin = codec.preRollFrames && 2 * HELD_BACK_FRAMES
-  return decodePackets(await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin), codec)
+  const found = await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin)
+  return decodePackets(codec.dropSparePreRoll?.(found, startFrame) ?? found, codec)
 }
 
 // Exactly those frames. What cannot be decoded is silent.

@@ -22,6 +22,14 @@ export const channelsOf = ({ left, right }) => left === right ? [left] : [left, 
 
 export const soundOf = ([left, right = left]) => ({ left, right })
 
+// In place.
+export function amplify (channels, gain) {
+  for (const samples of channels) {
+    for (let frame = 0, { length } = samples; frame < length; frame++) samples[frame] *= gain
+  }
+  return channels
+}
+
 // Three channels a pass, which is all of 5.1: without a JIT the loop costs as much as the sums.
 function mix (parts, length) {
   const output = new Float32Array(length)

@@ -1,4 +1,7 @@
 import { decodeBytes } from '@platform/decoder'
+import { viewOf } from '../bytes'
+import { endOf } from '../packets'
+import { amplify } from '../stereo'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
 const MPEG_1_RATES_HZ = [44100, 48000, 32000]
@@ -6,12 +9,16 @@ const RATE_DIVISORS = [4, NaN, 2, 1]
 const MPEG_1_KBPS = [NaN, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320, NaN]
 const MPEG_2_KBPS = [NaN, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160, NaN]
 const MPEG_1_AUDIO = 0x6b
-// A packet may borrow 511 bytes from those before it (255 in MPEG-2), which at the lowest bit rates is many packets.
-const MPEG_1_PRE_ROLL_PACKETS = 11
-const MPEG_2_PRE_ROLL_PACKETS = 32
+// A packet may keep up to 511 bytes in those before it: at the lowest bit rates, in dozens of them.
+const RESERVOIR_BYTES = 511
+const OVERLAPPING_PACKETS = 2
+const MAX_PRE_ROLL_PACKETS = { mpeg1: 12, mpeg2: 90 }
+// Each step of a block's global gain is 1.5 dB.
+const HEADROOM_STEPS = 8
+const HEADROOM = 2 ** (HEADROOM_STEPS / 4)
 
-export const isMpeg1 = header => (header[1] & 0x18) === 0x18
-export const mp3Channels = header => header[3] >> 6 === 3 ? 1 : 2
+const isMpeg1 = header => (header[1] & 0x18) === 0x18
+const channelsOf = header => header[3] >> 6 === 3 ? 1 : 2
 const rateOf = header => MPEG_1_RATES_HZ[(header[2] >> 2) & 3] / RATE_DIVISORS[(header[1] >> 3) & 3]
 const framesOf = header => isMpeg1(header) ? 1152 : 576
 
@@ -22,19 +29,58 @@ export function mp3PacketBytes (header) {
   return Math.floor(framesOf(header) * 125 * kbps / rateOf(header)) + ((header[2] >> 1) & 1)
 }
 
+export const sideInfoBytes = header => (isMpeg1(header) ? [17, 32] : [9, 17])[channelsOf(header) - 1]
+
+const headerBytes = header => header[1] & 1 ? 4 : 6
+
+function dropSparePreRoll (packets, startFrame) {
+  let first = Math.max(0, packets.findIndex(packet => endOf(packet) > startFrame) - OVERLAPPING_PACKETS)
+  for (let reservoirBytes = 0; first > 0 && reservoirBytes < RESERVOIR_BYTES;) {
+    const { data } = packets[--first]
+    reservoirBytes += data.length - headerBytes(data) - sideInfoBytes(data)
+  }
+  return packets.slice(first)
+}
+
+// The side information has a block for each channel of each granule, whose global gain is 21 bits in.
+function turnDown (packet) {
+  const data = packet.data.slice()
+  const view = viewOf(data)
+  const channels = channelsOf(data)
+  const [leadBits, blockBits, granules] = isMpeg1(data) ? [16 + 2 * channels, 59, 2] : [8 + channels, 63, 1]
+  for (let block = 0; block < granules * channels; block++) {
+    const bit = 8 * headerBytes(data) + leadBits + block * blockBits + 21
+    const shift = 8 - (bit & 7)
+    const field = view.getUint16(bit >> 3)
+    view.setUint16(bit >> 3, field - (Math.min(HEADROOM_STEPS, (field >> shift) & 0xff) << shift))
+  }
+  return { ...packet, data }
+}
+
 export function mp3Codec (header) {
   const sampleRateHz = rateOf(header)
   const packetFrames = framesOf(header)
+
+  function decodeAsIs (packets) {
+    const entry = mpegSampleEntry({ channels: channelsOf(packets[0].data), sampleRateHz }, MPEG_1_AUDIO)
+    return decodeBytes(wrapInMp4(packets, entry, sampleRateHz), sampleRateHz)
+  }
+
+  // Chromium clips MP3 at full scale, which loud recordings pass. Those are decoded again, turned down.
+  async function decode (packets) {
+    const channels = await decodeAsIs(packets)
+    if (!channels.some(samples => samples.includes(1) || samples.includes(-1))) return channels
+    return amplify(await decodeAsIs(packets.map(turnDown)), HEADROOM)
+  }
+
   return {
     sampleRateHz,
-    channels: mp3Channels(header),
+    channels: channelsOf(header),
     stepFrames: packetFrames,
-    preRollFrames: packetFrames * (isMpeg1(header) ? MPEG_1_PRE_ROLL_PACKETS : MPEG_2_PRE_ROLL_PACKETS),
+    preRollFrames: packetFrames * (isMpeg1(header) ? MAX_PRE_ROLL_PACKETS.mpeg1 : MAX_PRE_ROLL_PACKETS.mpeg2),
+    dropSparePreRoll,
     countFrames: () => packetFrames,
-    layoutOf: mp3Channels,
-    decode (packets) {
-      const entry = mpegSampleEntry({ channels: mp3Channels(packets[0].data), sampleRateHz }, MPEG_1_AUDIO)
-      return decodeBytes(wrapInMp4(packets, entry, sampleRateHz), sampleRateHz)
-    }
+    layoutOf: channelsOf,
+    decode
   }
 }

@@ -5,6 +5,13 @@ import { refuse } from '../refuse'
 
 const SAMPLE_BYTES = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8], alaw: [1], ulaw: [1] }
 export const WAV_TAGS = { signed: 1, unsigned: 1, float: 3, alaw: 6, ulaw: 7 }
+// The platforms' decoders would let damaged floats through, and the phone's gives 8-bit sound an offset.
+const CONVERTED_HERE = {
+  float32: { Samples: Float32Array, zero: 0, scale: 1 },
+  float64: { Samples: Float64Array, zero: 0, scale: 1 },
+  signed8: { Samples: Int8Array, zero: 0, scale: 1 / 128 },
+  unsigned8: { Samples: Uint8Array, zero: 128, scale: 1 / 128 }
+}
 // 30 dB over full scale. Beyond it a float is damage, which would ring in every filter after it.
 const LOUDEST_SAMPLE = 32
 
@@ -19,13 +26,12 @@ function wrapInWav (parts, { encoding, sampleBytes, channels, sampleRateHz }) {
   ])
 }
 
-function splitFloats (parts, { sampleBytes, channels }) {
-  const samples = new (sampleBytes === 4 ? Float32Array : Float64Array)(joinBytes(parts).buffer)
+function splitChannels (samples, channels, zero, scale) {
   const frameCount = samples.length / channels
   return Array.from({ length: channels }, (_, channel) => {
     const output = new Float32Array(frameCount)
     for (let frame = 0, index = channel; frame < frameCount; frame++, index += channels) {
-      const sample = samples[index]
+      const sample = (samples[index] - zero) * scale
       if (sample < LOUDEST_SAMPLE && sample > -LOUDEST_SAMPLE) output[frame] = sample
     }
     return output
@@ -33,11 +39,10 @@ function splitFloats (parts, { sampleBytes, channels }) {
 }
 
 async function decodeLittleEndian (parts, format) {
-  if (format.encoding === 'float') return splitFloats(parts, format)
-  // WAV's 8-bit samples are unsigned.
-  const isSignedByte = format.encoding === 'signed' && format.sampleBytes === 1
-  const wav = wrapInWav(isSignedByte ? parts.map(part => part.map(byte => byte ^ 0x80)) : parts, format)
-  return decodeBytes(wav, format.sampleRateHz, format.encoding.endsWith('law') ? 16 : 8 * format.sampleBytes)
+  const { encoding, sampleBytes, channels, sampleRateHz } = format
+  const own = CONVERTED_HERE[`${encoding}${8 * sampleBytes}`]
+  if (own) return splitChannels(new own.Samples(joinBytes(parts).buffer), channels, own.zero, own.scale)
+  return decodeBytes(wrapInWav(parts, format), sampleRateHz, Math.max(16, 8 * sampleBytes))
 }
 
 // Reversing every byte swaps each sample's without a loop in JavaScript. It turns time and the channels round too.

@@ -1,7 +1,7 @@
 // MP3 and ADTS files.
 import { bigEndian, bigEndianAt, textAt } from '../bytes'
 import { aacCodec, isSignedByFaac } from '../codecs/aac'
-import { isMpeg1, mp3Channels, mp3Codec } from '../codecs/mp3'
+import { mp3Codec, sideInfoBytes } from '../codecs/mp3'
 import { spanBetween } from '../packets'
 import { refuse } from '../refuse'
 import { findPacket, framingOf, isAdts, walkPackets } from './mpeg-framing'
@@ -29,8 +29,7 @@ async function findFirstPacket (file) {
 // An encoder may put a silent packet first that describes the rest. Null if this is not one.
 function readEncoderHeader (data) {
   if (textAt(data, VBRI_OFFSET) === 'VBRI') return {}
-  const sideInfoBytes = (isMpeg1(data) ? [17, 32] : [9, 17])[mp3Channels(data) - 1]
-  const start = 4 + sideInfoBytes
+  const start = 4 + sideInfoBytes(data)
   if (!['Xing', 'Info'].includes(textAt(data, start))) return null
   const flags = data[start + 7]
   const lame = XING_FIELD_BYTES.reduce((offset, bytes, bit) => offset + (flags >> bit & 1) * bytes, start + 8)
