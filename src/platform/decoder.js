@@ -1,3 +1,7 @@
+export const CLIPS_MP3 = true
+// Chromium skips twice as much FLAC as an edit list says.
+export const OBEYS_EDIT_LISTS = false
+
 const contexts = new Map()
 
 // Chromium divides positive 16-bit samples by 32767 and negative ones by 32768. Rounding down undoes that.

@@ -1,5 +1,8 @@
 import { decodeAudioData } from 'react-native-audio-api'
 
+export const CLIPS_MP3 = false
+export const OBEYS_EDIT_LISTS = true
+
 // The library's decoding thread has only a raw pointer to these, so they must not be collected.
 const inUse = new Set()
 

@@ -6,8 +6,15 @@ export const HELD_BACK_FRAMES = 48
 // After this many tries at one stretch of damage, the rest of it stays silent.
 const MAX_ATTEMPTS = 96
 
+// With those before them that a lossy decoder needs to settle.
+export async function packetsToDecode ({ codec, packets }, startFrame, endFrame) {
+  const margin = codec.preRollFrames && 2 * HELD_BACK_FRAMES
+  const found = await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin)
+  return codec.dropSparePreRoll?.(found, startFrame) ?? found
+}
+
 // Packets are decoded together only if they follow on and have the same channels: a change crashes the phone's decoder.
-function splitIntoRuns (packets, codec) {
+export function splitIntoRuns (packets, codec) {
   const runs = []
   let runLayout
   packets.forEach((packet, index) => {
@@ -48,9 +55,10 @@ async function decodeAroundDamage (packets, codec) {
 }
 
 // Gives pieces `{ startFrame, channels }`: just one, unless there is damage.
-export async function decodePackets (packets, codec) {
+export async function decodeFrames (stream, startFrame, endFrame) {
+  const { codec } = stream
   const pieces = []
-  for (const run of splitIntoRuns(packets, codec)) {
+  for (const run of splitIntoRuns(await packetsToDecode(stream, startFrame, endFrame), codec)) {
     const whole = await decodeWhole(run, codec)
     pieces.push(...whole ? [whole] : await decodeAroundDamage(run, codec))
   }

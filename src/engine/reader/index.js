@@ -1,9 +1,9 @@
 // Files in, stereo at the engine's sample rate out. docs/formats.md says how.
 import { openFile } from '@platform/files'
 import { openStream } from './containers'
+import { decodeFrames } from './decode-packets'
 import { createReader } from './reader'
 import { refuse } from './refuse'
-import { decodeFrames } from './source-sound'
 
 export { MAX_FILE_BYTES } from './limits'
 
@@ -19,7 +19,7 @@ async function countChannels (stream) {
   for (const place of TRIAL_PLACES) {
     const from = startFrame + Math.floor(place * frames)
     const pieces = await decodeFrames(stream, from, Math.min(from + TRIAL_FRAMES, startFrame + frames))
-    if (pieces.length) return Math.max(stream.codec.channels, ...pieces.map(({ channels }) => Math.min(2, channels.length)))
+    if (pieces.length) return stream.codec.channels > 2 ? stream.codec.channels : Math.max(...pieces.map(({ channels }) => channels.length))
   }
   return refuse('The sound in the file cannot be decoded')
 }

@@ -1,9 +1,11 @@
 // Any stretch of a stream at the engine's sample rate, the same whichever stretch it is asked for in.
-import { decodeBytes } from '@platform/decoder'
+import { OBEYS_EDIT_LISTS } from '@platform/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
+import { HELD_BACK_FRAMES, packetsToDecode, splitIntoRuns } from './decode-packets'
+import { endOf, lastOf } from './packets'
+import { resamplePcm } from './resample-pcm'
 import { readSourceSound } from './source-sound'
-import { amplify, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
-import { wrapAsVerbatimFlac } from './verbatim-flac'
+import { channelsOf, foldToStereo, sliceSound, soundOf } from './stereo'
 
 // Longer than either platform's filter, in frames at the lower of the two rates.
 const MARGIN_FRAMES = 128
@@ -23,24 +25,30 @@ function extend (samples, before, after) {
   return extended
 }
 
-// A power of two above every sample. Nearly always 1, which is found with no loop over the samples:
-// copying to integers leaves nothing but zeros, and those are checked eight at a time.
-function fullScaleOf (samples) {
-  const wholeParts = new Int8Array(Math.ceil(samples.length / 8) * 8)
-  wholeParts.set(samples)
-  const groups = new Float64Array(wholeParts.buffer)
-  let peak = 0
-  for (let group = 0, { length } = groups; group < length; group++) {
-    if (groups[group] !== 0) peak = Math.max(peak, ...samples.subarray(8 * group, 8 * group + 8).map(Math.abs))
-  }
-  return peak < 1 ? 1 : 2 ** (Math.floor(Math.log2(peak)) + 1)
+// The quick way, with no loop over the samples: the decoder resamples as it goes.
+// Null where it cannot: near an end or an edit, at damage, and for codecs that do not go in MP4.
+async function decodeResampled (stream, from, to) {
+  const { codec, spans: [span] } = stream
+  if (!OBEYS_EDIT_LISTS || !codec.decodeAt || from < 0 || to > span.frames) return null
+  const startFrame = span.startFrame + from
+  const [packets, ...otherRuns] = splitIntoRuns(await packetsToDecode(stream, startFrame, span.startFrame + to), codec)
+  if (!packets || otherRuns.length || endOf(lastOf(packets)) < span.startFrame + to) return null
+  const skippedFrames = startFrame - packets[0].startFrame
+  // FFmpeg decodes only the last second of what an edit list skips.
+  if (skippedFrames < 0 || skippedFrames > codec.sampleRateHz) return null
+
+  const channels = await codec.decodeAt(packets, SAMPLE_RATE_HZ, skippedFrames).catch(() => null)
+  const ratio = SAMPLE_RATE_HZ / codec.sampleRateHz
+  const isWhole = channels && Math.abs(channels[0].length - (endOf(lastOf(packets)) - startFrame) * ratio) <= HELD_BACK_FRAMES * Math.max(1, ratio)
+  return isWhole ? foldToStereo(channels, codec.channelMask) : null
 }
 
-async function resample (sound, sampleRateHz) {
-  const channels = channelsOf(sound)
-  const fullScale = Math.max(...channels.map(fullScaleOf))
-  const resampled = await decodeBytes(wrapAsVerbatimFlac(channels, sampleRateHz, fullScale), SAMPLE_RATE_HZ)
-  return soundOf(fullScale > 1 ? amplify(resampled, fullScale) : resampled)
+async function decodeThenResample (stream, from, to) {
+  const before = Math.max(0, -from)
+  const after = Math.max(0, to - stream.frameCount)
+  const channels = channelsOf(await readSourceSound(stream, from + before, to - after))
+  const extended = before || after ? channels.map(samples => extend(samples, before, after)) : channels
+  return soundOf(await resamplePcm(extended, stream.codec.sampleRateHz, SAMPLE_RATE_HZ))
 }
 
 export async function readSound (stream, startFrame, endFrame) {
@@ -53,11 +61,7 @@ export async function readSound (stream, startFrame, endFrame) {
   const firstTick = Math.floor((startFrame / SAMPLE_RATE_HZ - marginSeconds) * ticksPerSecond)
   const from = firstTick * (sampleRateHz / ticksPerSecond)
   const to = Math.ceil((endFrame / SAMPLE_RATE_HZ + marginSeconds) * sampleRateHz)
-  const before = Math.max(0, -from)
-  const after = Math.max(0, to - stream.frameCount)
-
-  const source = await readSourceSound(stream, from + before, to - after)
-  const resampled = await resample(before || after ? mapSound(source, samples => extend(samples, before, after)) : source, sampleRateHz)
+  const resampled = await decodeResampled(stream, from, to) ?? await decodeThenResample(stream, from, to)
   const offset = firstTick * (SAMPLE_RATE_HZ / ticksPerSecond)
   return sliceSound(resampled, startFrame - offset, endFrame - offset)
 }

@@ -1,12 +1,6 @@
 // A stream's sound at its own sample rate, counted from the first frame that is heard.
-import { decodePackets, HELD_BACK_FRAMES } from './decode-packets'
+import { decodeFrames } from './decode-packets'
 import { assemble, foldToStereo } from './stereo'
-
-export async function decodeFrames ({ codec, packets }, startFrame, endFrame) {
-  const margin = codec.preRollFrames && 2 * HELD_BACK_FRAMES
-  const found = await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin)
-  return decodePackets(codec.dropSparePreRoll?.(found, startFrame) ?? found, codec)
-}
 
 // Exactly those frames. What cannot be decoded is silent.
 export async function readSourceSound (stream, startFrame, endFrame) {

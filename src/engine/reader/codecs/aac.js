@@ -42,6 +42,8 @@ export function aacCodec (config) {
   const packetFrames = CORE_FRAMES * doubling
   const channels = channelConfig < 7 ? channelConfig || 2 : 8
   const entry = mpegSampleEntry({ channels, sampleRateHz }, MPEG_4_AUDIO, config)
+  const decodeAt = (packets, outputRateHz, skippedFrames) =>
+    decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz, skippedFrames), outputRateHz)
 
   return {
     sampleRateHz,
@@ -51,6 +53,8 @@ export function aacCodec (config) {
     preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
     countFrames: () => packetFrames,
     layoutOf: data => CHANNELS_OF_ELEMENT[data[0] >> 5],
-    decode: packets => decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz), sampleRateHz)
+    decode: packets => decodeAt(packets, sampleRateHz),
+    // An edit list would be misread if the rate had been doubled in error.
+    decodeAt: doubling === 1 ? decodeAt : undefined
   }
 }

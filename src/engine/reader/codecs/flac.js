@@ -2,9 +2,10 @@ import { decodeBytes } from '@platform/decoder'
 import { bigEndianAt, joinBytes, textBytes } from '../bytes'
 import { crc8 } from '../checksums'
 import { dataOf } from '../packets'
+import { box, sampleEntry, wrapInMp4 } from './mp4-wrapper'
 
 export const STREAM_INFO_BYTES = 34
-export const ONLY_STREAM_INFO = [0x80, 0, 0, STREAM_INFO_BYTES]
+const ONLY_STREAM_INFO = [0x80, 0, 0, STREAM_INFO_BYTES]
 
 const BLOCK_FRAMES = [NaN, 192, 576, 1152, 2304, 4608, NaN, NaN, 256, 512, 1024, 2048, 4096, 8192, 16384, 32768]
 const BLOCK_FIELD_BYTES = { 6: 1, 7: 2 }
@@ -35,14 +36,20 @@ export function flacCodec (streamInfo) {
   // The length and the checksum are those of the whole stream.
   const infoOfPart = Uint8Array.from(streamInfo).fill(0, 14)
   infoOfPart[13] &= 0xf0
+  const channels = ((streamInfo[12] >> 1) & 7) + 1
+  const entry = sampleEntry('fLaC', { channels, sampleRateHz, bits: sampleBits }, box('dfLa', [0, 0, 0, 0], ONLY_STREAM_INFO, infoOfPart))
+  const decodeAt = (packets, outputRateHz, skippedFrames) => decodeBytes(wrapInMp4(packets, entry, sampleRateHz, skippedFrames), outputRateHz)
+
   return {
     sampleRateHz,
-    channels: ((streamInfo[12] >> 1) & 7) + 1,
+    channels,
     sampleBits,
     stepFrames: 1,
     preRollFrames: 0,
     countFrames: data => parseFlacHeader(data, 0)?.frames ?? 0,
     decode: packets =>
-      decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz, sampleBits)
+      decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz, sampleBits),
+    // In MP4, the phone would mix the back pair of quad into one.
+    decodeAt: channels === 4 ? undefined : decodeAt
   }
 }

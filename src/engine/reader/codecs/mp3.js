@@ -1,4 +1,4 @@
-import { decodeBytes } from '@platform/decoder'
+import { CLIPS_MP3, decodeBytes } from '@platform/decoder'
 import { viewOf } from '../bytes'
 import { endOf } from '../packets'
 import { amplify } from '../stereo'
@@ -61,16 +61,11 @@ export function mp3Codec (header) {
   const sampleRateHz = rateOf(header)
   const packetFrames = framesOf(header)
 
-  function decodeAsIs (packets) {
+  // Loud recordings pass full scale. Where the decoder would clip them, they go through it turned down.
+  async function decodeAt (packets, outputRateHz, skippedFrames) {
     const entry = mpegSampleEntry({ channels: channelsOf(packets[0].data), sampleRateHz }, MPEG_1_AUDIO)
-    return decodeBytes(wrapInMp4(packets, entry, sampleRateHz), sampleRateHz)
-  }
-
-  // Chromium clips MP3 at full scale, which loud recordings pass. Those are decoded again, turned down.
-  async function decode (packets) {
-    const channels = await decodeAsIs(packets)
-    if (!channels.some(samples => samples.includes(1) || samples.includes(-1))) return channels
-    return amplify(await decodeAsIs(packets.map(turnDown)), HEADROOM)
+    const channels = await decodeBytes(wrapInMp4(CLIPS_MP3 ? packets.map(turnDown) : packets, entry, sampleRateHz, skippedFrames), outputRateHz)
+    return CLIPS_MP3 ? amplify(channels, HEADROOM) : channels
   }
 
   return {
@@ -81,6 +76,7 @@ export function mp3Codec (header) {
     dropSparePreRoll,
     countFrames: () => packetFrames,
     layoutOf: channelsOf,
-    decode
+    decode: packets => decodeAt(packets, sampleRateHz),
+    decodeAt
   }
 }

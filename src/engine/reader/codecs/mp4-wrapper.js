@@ -1,4 +1,4 @@
-// The least MP4 that decoders accept, around a few seconds of packets. Thirty times quicker than a general muxer.
+// The least MP4 that decoders accept, around a few seconds of packets. A general muxer costs over ten times as much.
 import { bigEndian, joinBytes, textBytes, totalLength, viewOf } from '../bytes'
 import { dataOf } from '../packets'
 
@@ -36,7 +36,8 @@ export const mpegSampleEntry = (format, objectType, config) => sampleEntry('mp4a
     descriptor(4, [objectType, 0x15], zeros(11), config ? descriptor(5, config) : []),
     descriptor(6, [2]))))
 
-export function wrapInMp4 (packets, entry, sampleRateHz) {
+// With `skippedFrames`, an edit list has the decoder leave out that much of the start.
+export function wrapInMp4 (packets, entry, sampleRateHz, skippedFrames = 0) {
   const data = dataOf(packets)
   const durations = [0, packets.length]
   let frameCount = 0
@@ -51,9 +52,10 @@ export function wrapInMp4 (packets, entry, sampleRateHz) {
     box('stsc', words([0, 1, 1, packets.length, 1])),
     box('stsz', words([0, 0, packets.length, ...data.map(({ length }) => length)])),
     box('stco', words([0, 1, FILE_TYPE.length + 8])))
+  const edits = skippedFrames ? box('edts', box('elst', words([0, 1, frameCount - skippedFrames, skippedFrames, 0x10000]))) : []
   const movie = box('moov',
     box('mvhd', timing, words([0x10000, 0x1000000, 0, 0]), IDENTITY_MATRIX, zeros(24), words([2])),
-    box('trak', TRACK_HEADER,
+    box('trak', TRACK_HEADER, edits,
       box('mdia', box('mdhd', timing, zeros(4)), HANDLER, box('minf', SOUND_HEADER, DATA_IS_HERE, sampleTable))))
   return joinBytes([FILE_TYPE, boxHeader('mdat', data), ...data, movie])
 }

@@ -10,6 +10,7 @@ import { endOf, lastOf, spanBetween } from '../packets'
 import { refuse } from '../refuse'
 import { readDiscardSeconds, readLastGranule } from './end-padding'
 import { packetWalker } from './packet-walker'
+import { packetFinder } from './seek-points'
 
 const CACHE_BYTES = 2 ** 19
 const PCM_ENCODINGS = { s: 'signed', u: 'unsigned', f: 'float' }
@@ -62,8 +63,9 @@ export async function openDemuxed (file) {
   const firstPacket = await sink.getFirstPacket() ?? refuse('The file has no sound')
   const codec = codecFor(name, await track.getDecoderConfig(), firstPacket)
   const { timestamp: originSeconds } = codec.firstPacketIsSilent ? await sink.getNextPacket(firstPacket) : firstPacket
-  const finalPacket = await sink.getPacket(Infinity, { metadataOnly: true })
-  const { frameAt, packets } = packetWalker({ sink, codec, originSeconds, finalPacket })
+  const packetAt = await packetFinder(file, track, sink)
+  const finalPacket = await packetAt(Infinity)
+  const { frameAt, packets } = packetWalker({ sink, packetAt, codec, originSeconds, finalNumber: finalPacket.sequenceNumber })
 
   const last = lastOf(await packets(frameAt(finalPacket.timestamp) - 2 * codec.preRollFrames, Infinity))
   const paddingFrames = Math.round(await paddedFrames({ format, file, codec, originSeconds, finalPacket }, last))

@@ -13,8 +13,8 @@ function nullIfDamaged (error) {
   return null
 }
 
-// Frame 0 is at `originSeconds` on the container's clock. `finalPacket` is the last that it holds.
-export function packetWalker ({ sink, codec, originSeconds, finalPacket }) {
+// Frame 0 is at `originSeconds` on the container's clock. `finalNumber` is its last packet's.
+export function packetWalker ({ sink, packetAt, codec, originSeconds, finalNumber }) {
   const { sampleRateHz, stepFrames } = codec
   const frameAt = seconds => Math.round((seconds - originSeconds) * sampleRateHz / stepFrames) * stepFrames
   let held = []
@@ -32,14 +32,14 @@ export function packetWalker ({ sink, codec, originSeconds, finalPacket }) {
 
   async function seek (frame) {
     held = []
-    const packet = (frame > 0 && await sink.getPacket(originSeconds + frame / sampleRateHz).catch(nullIfDamaged)) || await sink.getFirstPacket()
+    const packet = (frame > 0 && await packetAt(originSeconds + frame / sampleRateHz).catch(nullIfDamaged)) || await sink.getFirstPacket()
     hold(packet)
   }
 
   // Damage ends mediabunny's walk, but it can seek beyond.
   async function skipDamage () {
     for (let skips = 1; skips <= MAX_SKIPS; skips++) {
-      const packet = await sink.getPacket(newest.timestamp + skips * SKIP_SECONDS).catch(nullIfDamaged)
+      const packet = await packetAt(newest.timestamp + skips * SKIP_SECONDS).catch(nullIfDamaged)
       if (packet?.sequenceNumber > newest.sequenceNumber) return packet
     }
     return null
@@ -49,7 +49,7 @@ export function packetWalker ({ sink, codec, originSeconds, finalPacket }) {
     if (!held.length || startFrame < held[0].startFrame || startFrame > endOf(lastOf(held))) await seek(startFrame)
     held = held.filter((packet, index) => endOf(packet) >= startFrame || index === held.length - 1)
     while ((endOf(lastOf(held)) < endFrame || !lastOf(held).frames) && held.length < MAX_HELD_PACKETS) {
-      if (newest.sequenceNumber === finalPacket.sequenceNumber) break
+      if (newest.sequenceNumber === finalNumber) break
       const next = await sink.getNextPacket(newest).catch(nullIfDamaged)
       const packet = next ?? await skipDamage()
       if (!packet) break

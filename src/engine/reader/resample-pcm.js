@@ -1,9 +1,9 @@
-// Samples as uncompressed 24-bit FLAC in an MP4 file. It is the only way to hand PCM to the phone's good resampler,
-// which is FFmpeg's: WAV goes to a linear one, and resampling in JavaScript costs twenty times as much as this.
+// Resamples PCM by passing it off as uncompressed 24-bit FLAC. There is no other way to the phone's good resampler,
+// which is FFmpeg's: WAV goes to a linear one, and a filter in JavaScript costs over ten times as much as this.
 import { bigEndian, joinBytes, viewOf } from './bytes'
 import { crc8 } from './checksums'
-import { ONLY_STREAM_INFO } from './codecs/flac'
-import { box, sampleEntry, wrapInMp4 } from './codecs/mp4-wrapper'
+import { flacCodec } from './codecs/flac'
+import { amplify } from './stereo'
 
 const BLOCK_FRAMES = 16384
 const SAMPLE_BYTES = 3
@@ -38,12 +38,25 @@ function packetOf (channels, number, scale) {
   return { data, frames }
 }
 
-// Every sample must lie strictly within plus and minus `fullScale`.
-export function wrapAsVerbatimFlac (channels, sampleRateHz, fullScale) {
+// A power of two above every sample. Nearly always 1, which is found with no loop over the samples:
+// copying to integers leaves nothing but zeros, and those are checked eight at a time.
+function fullScaleOf (samples) {
+  const wholeParts = new Int8Array(Math.ceil(samples.length / 8) * 8)
+  wholeParts.set(samples)
+  const groups = new Float64Array(wholeParts.buffer)
+  let highest = 0
+  for (let group = 0, { length } = groups; group < length; group++) {
+    if (groups[group] !== 0) highest = Math.max(highest, ...wholeParts.subarray(8 * group, 8 * group + 8).map(Math.abs))
+  }
+  return 2 ** (32 - Math.clz32(highest))
+}
+
+export async function resamplePcm (channels, sampleRateHz, outputRateHz) {
+  const fullScale = Math.max(...channels.map(fullScaleOf))
   const packets = Array.from({ length: Math.ceil(channels[0].length / BLOCK_FRAMES) }, (_, number) => {
     const block = channels.map(samples => samples.subarray(number * BLOCK_FRAMES, (number + 1) * BLOCK_FRAMES))
     return packetOf(block, number, 2 ** 31 / fullScale)
   })
-  const codecBox = box('dfLa', [0, 0, 0, 0], ONLY_STREAM_INFO, streamInfo(channels.length, sampleRateHz))
-  return wrapInMp4(packets, sampleEntry('fLaC', { channels: channels.length, sampleRateHz, bits: 8 * SAMPLE_BYTES }, codecBox), sampleRateHz)
+  const resampled = await flacCodec(streamInfo(channels.length, sampleRateHz)).decodeAt(packets, outputRateHz)
+  return fullScale > 1 ? amplify(resampled, fullScale) : resampled
 }
