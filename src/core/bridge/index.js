@@ -1,0 +1,2 @@
+export { bridgeSagas } from './sagas'
+export { getActiveMix } from './selectors'

@@ -1,0 +1,6 @@
+export { importActions } from './actions'
+export { importingReducer } from './reducer'
+export { addAsTrack, importingSagas } from './sagas'
+export { SAMPLES } from './samples'
+export { getImportProgress } from './selectors'
+export { failureText as importFailureText, storeFile } from './store-file'

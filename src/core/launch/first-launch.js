@@ -1,0 +1,45 @@
+import { call, getContext, put, select } from 'redux-saga/effects'
+import { addAsTrack, importFailureText, SAMPLES, storeFile } from '@core/importing'
+import { removeMedia } from '@core/media'
+import { noticeActions } from '@core/notices'
+import { getActiveSceneId, sceneActions } from '@core/scenes'
+import { getSettings, settingsActions } from '@core/settings'
+import { copySamplesForPicker, sampleSource } from '@platform/samples'
+
+const DEMO_NAME = 'Forest camp'
+const DEMO_TRACKS = [
+  { sampleId: 'stream', name: 'Brook', x: -0.65, y: 0.2, distance: 1.3 },
+  { sampleId: 'birds', name: 'Birds', x: 0.45, y: 0.65, distance: 1.6 },
+  { sampleId: 'campfire', name: 'Campfire', x: 0.4, y: -0.5, distance: 1 }
+]
+
+// All three or none.
+async function storeDemoFiles (engine) {
+  const results = await Promise.allSettled(DEMO_TRACKS.map(({ sampleId }) => storeFile(engine, sampleSource(sampleId))))
+  const files = results.map(({ value }) => value).filter(Boolean)
+  if (files.length === results.length) return files
+  await removeMedia(files.map(({ localPath }) => localPath))
+  throw results.find(({ reason }) => reason).reason
+}
+
+function * createDemo () {
+  const files = yield call(storeDemoFiles, yield getContext('engine'))
+  yield put(sceneActions.create(DEMO_NAME))
+  const sceneId = yield select(getActiveSceneId)
+  for (const [index, file] of files.entries()) {
+    yield call(addAsTrack, sceneId, file, { ...DEMO_TRACKS[index], mode: 'spatial', repeat: true })
+  }
+}
+
+// A step that fails leaves its flag unset, and is tried at the next launch.
+export function * seedFirstLaunch () {
+  const { seededDemo, seededSamples } = yield select(getSettings)
+  try {
+    if (!seededDemo && !(yield select(getActiveSceneId))) yield call(createDemo)
+    yield put(settingsActions.change({ seededDemo: true }))
+    if (!seededSamples) yield call(copySamplesForPicker, SAMPLES.map(({ id }) => id))
+    yield put(settingsActions.change({ seededSamples: true }))
+  } catch (error) {
+    yield put(noticeActions.showError(importFailureText(error, 'the sample sounds')))
+  }
+}

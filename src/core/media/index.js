@@ -1,0 +1,5 @@
+export { mediaActions } from './actions'
+export { MEDIA_FOLDER, MEDIA_PATH_PATTERN, MediaFile, mediaPathFor } from './media-file'
+export { mediaReducer } from './reducer'
+export { getMedia, getMediaFiles } from './selectors'
+export { listMedia, removeMedia, removeStrays } from './stored-files'

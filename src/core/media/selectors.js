@@ -1,0 +1,3 @@
+export const getMedia = state => state.media
+
+export const getMediaFiles = state => state.media.files

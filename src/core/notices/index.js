@@ -1,0 +1,3 @@
+export { noticeActions } from './actions'
+export { noticesReducer } from './reducer'
+export { getCurrentNotice, getNotices } from './selectors'

@@ -1,0 +1,5 @@
+export { DOCUMENT_VERSION, documentSchema, parseDocument } from './document-schema'
+export { loadStoredData } from './loading'
+export { replaceDocument } from './replace-document'
+export { keepSaved } from './saving'
+export { getDocument } from './selectors'

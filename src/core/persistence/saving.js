@@ -1,0 +1,89 @@
+// The only writer, so that two saves never cross.
+import { buffers } from 'redux-saga'
+import { actionChannel, call, delay, flush, put, race, select, take } from 'redux-saga/effects'
+import { lifecycleActions } from '@core/lifecycle'
+import { getMediaFiles, mediaActions, removeMedia } from '@core/media'
+import { noticeActions } from '@core/notices'
+import { getPositionsMs } from '@core/positions'
+import { FAULTS } from '@platform/fault'
+import { persistenceActions } from './actions'
+import { hasEdits, SaveSchedule } from './save-schedule'
+import { getDocument } from './selectors'
+
+const failureText = ({ code }) =>
+  `${code === FAULTS.NO_SPACE ? 'Not enough space' : "Can't save"}: your latest changes are not saved yet`
+
+// Called only once the document is stored, so that no stored track ever lacks its file.
+function filesLeftOut (state, document) {
+  const keptPaths = new Set(document.mediaFiles.map(({ localPath }) => localPath))
+  return [...getMediaFiles(state).values()].filter(({ localPath }) => !keptPaths.has(localPath))
+}
+
+const removeFiles = files => removeMedia(files.map(({ localPath }) => localPath))
+
+function * saveAll (writer, state) {
+  const document = getDocument(state)
+  yield call(writer.saveDocument, document)
+  if (document.mediaFiles.length === getMediaFiles(state).size) return
+  const unused = filesLeftOut(state, document)
+  yield put(mediaActions.forget(unused.map(({ id }) => id)))
+  yield call(removeFiles, unused)
+}
+
+// Returns whether it worked.
+function * save (writer, schedule, isQuiet) {
+  const state = yield select()
+  schedule.tried(state)
+  try {
+    if (hasEdits(state, schedule.savedState)) yield call(saveAll, writer, state)
+    else yield call(writer.savePositions, getPositionsMs(state).toObject())
+  } catch (error) {
+    if (!isQuiet) yield put(noticeActions.showError(failureText(error)))
+    return false
+  }
+  schedule.saved(state)
+  return true
+}
+
+function * replace (writer, schedule, incoming) {
+  const { settings: { lastPickerFolder, seededSamples }, sleepTimer } = yield select(getDocument)
+  const document = { ...incoming, settings: { ...incoming.settings, lastPickerFolder, seededSamples, seededDemo: true }, sleepTimer }
+  try {
+    yield call(writer.saveDocument, document)
+  } catch (error) {
+    return yield put(persistenceActions.replaceSettled(error))
+  }
+  const unused = filesLeftOut(yield select(), document)
+  yield put(lifecycleActions.documentLoaded(document))
+  schedule.tried(yield select())
+  schedule.saved(yield select())
+  yield call(removeFiles, unused)
+  yield put(persistenceActions.replaceSettled())
+}
+
+function * nextActions (actions, waitMs) {
+  const [action] = yield race(waitMs ? [take(actions), delay(waitMs)] : [take(actions)])
+  // One thing that the listener does can be several actions in a row: none is saved without the rest.
+  yield Promise.resolve()
+  return [action, ...yield flush(actions)].filter(Boolean)
+}
+
+export function * keepSaved ({ writer, savedState }) {
+  const actions = yield actionChannel('*', buffers.expanding())
+  const schedule = new SaveSchedule(savedState)
+  let isFailing = false
+  let batch = []
+
+  while (true) {
+    for (const { type, payload } of batch) {
+      if (type === persistenceActions.REPLACE) yield call(replace, writer, schedule, payload.document)
+    }
+    const state = yield select()
+    const waitMs = schedule.waitMs(state, batch)
+    if (waitMs === 0) {
+      // While saves go on failing, each edit is told of it, but not each five seconds of play.
+      isFailing = !(yield call(save, writer, schedule, isFailing && !hasEdits(state, schedule.triedState)))
+    }
+    batch = yield call(nextActions, actions, waitMs)
+  }
+}

@@ -1,0 +1,5 @@
+export { queueActions } from './actions'
+export { queueSagas } from './sagas'
+export {
+  getHasMissingFile, getHasVideo, getIsTrackMono, getIsTrackPlayable, getQueueItems, getTrackDurationMs
+} from './selectors'

@@ -1,0 +1,26 @@
+import { combineReducers } from 'redux'
+import { importingReducer } from './importing'
+import { lifecycleReducer } from './lifecycle'
+import { mediaReducer } from './media'
+import { noticesReducer } from './notices'
+import { positionsReducer } from './positions'
+import { scenesReducer } from './scenes'
+import { settingsReducer } from './settings'
+import { sleepTimerReducer } from './sleep-timer'
+import { systemReducer } from './system'
+import { mixTracksReducer } from './tracks'
+import { transportReducer } from './transport'
+
+export default combineReducers({
+  importing: importingReducer,
+  lifecycle: lifecycleReducer,
+  media: mediaReducer,
+  notices: noticesReducer,
+  positions: positionsReducer,
+  scenes: scenesReducer,
+  settings: settingsReducer,
+  sleepTimer: sleepTimerReducer,
+  system: systemReducer,
+  tracks: mixTracksReducer,
+  transport: transportReducer
+})

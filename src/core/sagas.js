@@ -1,0 +1,24 @@
+import { all } from 'redux-saga/effects'
+import { bridgeSagas } from './bridge'
+import { importingSagas } from './importing'
+import { launchSagas } from './launch'
+import { lifecycleSagas } from './lifecycle'
+import { positionSagas } from './positions'
+import { queueSagas } from './queue'
+import { systemSagas } from './system'
+import { mixTrackSagas } from './tracks'
+import { transportSagas } from './transport'
+
+export default function * runFeatures () {
+  yield all([
+    ...bridgeSagas,
+    ...importingSagas,
+    ...launchSagas,
+    ...lifecycleSagas,
+    ...mixTrackSagas,
+    ...positionSagas,
+    ...queueSagas,
+    ...systemSagas,
+    ...transportSagas
+  ])
+}

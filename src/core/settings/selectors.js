@@ -1,0 +1,3 @@
+export const getSettings = state => state.settings
+
+export const getThemeId = state => state.settings.theme

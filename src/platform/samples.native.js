@@ -1,0 +1,20 @@
+import { Platform } from 'react-native'
+import RNFS from 'react-native-fs'
+import { rethrowWriteError } from './files'
+
+// For `copyIntoStorage`.
+export function sampleSource (id) {
+  const name = `${id}.m4a`
+  const copyTo = target =>
+    Platform.OS === 'ios' ? RNFS.copyFile(`${RNFS.MainBundlePath}/${name}`, target) : RNFS.copyFileAssets(name, target)
+  return { name, copyTo }
+}
+
+// Into the folder that iOS shows in its picker and in the Files app. Android's picker can show no folder of the app's.
+export async function copySamplesForPicker (ids) {
+  if (Platform.OS !== 'ios') return
+  for (const { name, copyTo } of ids.map(sampleSource)) {
+    const target = `${RNFS.DocumentDirectoryPath}/${name}`
+    if (!await RNFS.exists(target)) await copyTo(target).catch(rethrowWriteError)
+  }
+}

@@ -1,0 +1,16 @@
+// Small JSON values by key. A write either happens whole or leaves the old value.
+import Storage from 'react-native-storage'
+import { rethrowWriteError } from './files'
+import { storageBackend } from './storage-backend'
+
+// Keys only, never ids: with ids the library reuses live rows and hides failed writes.
+const storage = new Storage({ storageBackend, defaultExpires: null, enableCache: false })
+
+export const saveValue = (key, data) => storage.save({ key, data }).catch(rethrowWriteError)
+
+// Undefined if nothing is stored, and null if what is stored is not a value. Rejects if the storage fails.
+export const loadValue = key => storage.load({ key }).then(data => data ?? null, error => {
+  if (error.name === 'NotFoundError') return undefined
+  if (error.name === 'SyntaxError') return null
+  throw error
+})
