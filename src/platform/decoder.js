@@ -1,6 +1,9 @@
+import { decodeSurroundVorbis, isSurroundVorbis } from './decoder-vorbis'
+
 export const CLIPS_MP3 = true
 // Chromium skips twice as much FLAC as an edit list says.
 export const OBEYS_EDIT_LISTS = false
+export const LOSES_BACK_CHANNELS = false
 
 const contexts = new Map()
 
@@ -13,6 +16,7 @@ function restoreSteps (samples, sampleBits) {
 // Decodes a small, whole file to one Float32Array a channel at `sampleRateHz`, in WAV's channel order.
 // `bytes` must fill its buffer, and is used up. `sampleBits` is for lossless sound at its own rate.
 export async function decodeBytes (bytes, sampleRateHz, sampleBits) {
+  if (isSurroundVorbis(bytes)) return decodeSurroundVorbis(bytes)
   if (!contexts.has(sampleRateHz)) contexts.set(sampleRateHz, new window.OfflineAudioContext(1, 1, sampleRateHz))
   const audio = await contexts.get(sampleRateHz).decodeAudioData(bytes.buffer)
   const channels = Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel))

@@ -34,11 +34,10 @@ export function amplify (channels, gain) {
 function mix (parts, length) {
   const output = new Float32Array(length)
   const nothing = [output, 0]
-  for (let next = 0; next < parts.length; next += 3) {
-    const [[first, firstGain], [second, secondGain] = nothing, [third, thirdGain] = nothing] = parts.slice(next)
-    for (let frame = 0; frame < length; frame++) {
-      output[frame] += first[frame] * firstGain + second[frame] * secondGain + third[frame] * thirdGain
-    }
+  for (let rest = parts; rest.length;) {
+    const [[first, firstGain], [second, secondGain] = nothing, [third, thirdGain] = nothing] = rest
+    for (let frame = 0; frame < length; frame++) output[frame] = first[frame] * firstGain + second[frame] * secondGain + third[frame] * thirdGain
+    rest = rest.length > 3 ? [[output, 1], ...rest.slice(3)] : []
   }
   return output
 }

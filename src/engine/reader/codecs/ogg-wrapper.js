@@ -9,13 +9,13 @@ const CHECKSUM_OFFSET = 22
 
 const segmentCount = data => Math.floor(data.length / SEGMENT_BYTES) + 1
 
-function page (packetsData, { number, granule, flags }) {
+function page (packetsData, { serialNumber, number, granule, flags }) {
   const lacing = []
   for (const { length } of packetsData) {
     for (let rest = length; rest >= 0; rest -= SEGMENT_BYTES) lacing.push(Math.min(rest, SEGMENT_BYTES))
   }
   const bytes = joinBytes([
-    textBytes('OggS'), [0, flags], littleEndian(granule, 8), littleEndian(1, 4), littleEndian(number, 4), littleEndian(0, 4),
+    textBytes('OggS'), [0, flags], littleEndian(granule, 8), littleEndian(serialNumber, 4), littleEndian(number, 4), littleEndian(0, 4),
     [lacing.length], lacing, ...packetsData
   ])
   bytes.set(littleEndian(crc32(bytes), 4), CHECKSUM_OFFSET)
@@ -23,8 +23,8 @@ function page (packetsData, { number, granule, flags }) {
 }
 
 // Gives a function that makes a whole Ogg file of some packets, whose sound starts at `startFrame`.
-export function oggWrapper (headers) {
-  const headerPages = headers.map((header, number) => page([header], { number, granule: 0, flags: number ? 0 : FIRST_PAGE }))
+export function oggWrapper (headers, serialNumber = 1) {
+  const headerPages = headers.map((header, number) => page([header], { serialNumber, number, granule: 0, flags: number ? 0 : FIRST_PAGE }))
 
   return (packets, startFrame) => {
     const pages = [...headerPages]
@@ -36,7 +36,7 @@ export function oggWrapper (headers) {
       const next = packets[index + 1]
       if (next && segments + segmentCount(next.data) <= MAX_SEGMENTS) return
       const granule = packet.startFrame + packet.frames - startFrame
-      pages.push(page(waiting, { number: pages.length, granule, flags: next ? 0 : LAST_PAGE }))
+      pages.push(page(waiting, { serialNumber, number: pages.length, granule, flags: next ? 0 : LAST_PAGE }))
       waiting = []
       segments = 0
     })

@@ -1,11 +1,13 @@
-import { decodeBytes } from '@platform/decoder'
+import { decodeBytes, LOSES_BACK_CHANNELS } from '@platform/decoder'
 import { joinBytes, littleEndianAt } from '../bytes'
 import { endOf } from '../packets'
 import { refuse } from '../refuse'
 import { emptyComments, oggWrapper } from './ogg-wrapper'
+import { fiveChannelDecoy } from './vorbis-decoy'
 
 const MODE_BITS = 41
 const MAX_MODES = 64
+const COMMENTS = joinBytes([emptyComments('\x03vorbis'), [1]])
 
 // The three headers come laced together: a count, the lengths of the first two, then all three.
 function splitHeaders (laced) {
@@ -45,16 +47,19 @@ export function vorbisCodec (lacedHeaders) {
   const modes = readModes(setup)
   const modeMask = 2 ** Math.ceil(Math.log2(modes.length)) - 1
   const blockSizeOf = data => blockSizes[modes[(data[0] >> 1) & modeMask] ?? 0]
-  const wrap = oggWrapper([identity, joinBytes([emptyComments('\x03vorbis'), [1]]), setup])
+  const channels = identity[11]
+  const wrap = oggWrapper([identity, COMMENTS, setup])
+  const decoy = LOSES_BACK_CHANNELS && channels === 6 ? fiveChannelDecoy(identity, COMMENTS) : []
 
   return {
     sampleRateHz,
-    channels: identity[11],
+    channels,
     stepFrames: blockSizes[0] / 4,
     preRollFrames: blockSizes[1],
     // Sound comes from the overlap of two packets, so the first gives none.
     firstPacketIsSilent: true,
     countFrames: (data, previousData) => previousData ? (blockSizeOf(previousData) + blockSizeOf(data)) / 4 : 0,
-    decode: packets => decodeBytes(wrap(packets, endOf(packets[0]) - blockSizes[1]), sampleRateHz)
+    // Were the sound stamped as starting at zero, Chromium would trim a packet more.
+    decode: packets => decodeBytes(joinBytes([decoy, wrap(packets, endOf(packets[0]) - blockSizes[1])]), sampleRateHz)
   }
 }

@@ -6,6 +6,7 @@ import { findBox } from './mp4-boxes'
 
 const RUN_BYTES = 12
 const RUNS_PER_PAGE = 1024
+const RUNS_PER_READ = 64 * RUNS_PER_PAGE
 const MAX_PACKET_BYTES = 2 ** 16
 
 // `read(first, count)` gives a DataView of those rows.
@@ -50,13 +51,13 @@ async function openOffsets (file, tables) {
 async function openChunks (file, tables, chunkCount) {
   const table = await openTable(file, await findBox(file, tables, 'stsc'), { rowBytes: RUN_BYTES })
 
-  async function walkPage ({ firstRow, firstPacket }, visit) {
-    const view = await table.read(firstRow, RUNS_PER_PAGE + 1)
+  // The view goes on a row past the page, to say where its last run ends. Gives the packet after the page.
+  function walkPage (view, start, firstPacket, visit) {
     const { byteLength } = view
-    const pageBytes = Math.min(byteLength, RUNS_PER_PAGE * RUN_BYTES)
+    const end = Math.min(byteLength, start + RUNS_PER_PAGE * RUN_BYTES)
     let packet = firstPacket
-    let chunk = view.getUint32(0) - 1
-    for (let offset = 0; offset < pageBytes; offset += RUN_BYTES) {
+    let chunk = view.getUint32(start) - 1
+    for (let offset = start; offset < end; offset += RUN_BYTES) {
       const endChunk = offset + RUN_BYTES < byteLength ? view.getUint32(offset + RUN_BYTES) - 1 : chunkCount
       const packetsEach = view.getUint32(offset + 4)
       if (chunk < 0 || endChunk < chunk || endChunk > chunkCount) refuse("The MP4 file's sample table is damaged")
@@ -69,16 +70,18 @@ async function openChunks (file, tables, chunkCount) {
 
   const pages = []
   let packetCount = 0
-  for (let firstRow = 0; firstRow < table.rows; firstRow += RUNS_PER_PAGE) {
-    const page = { firstRow, firstPacket: packetCount }
-    packetCount = await walkPage(page)
-    pages.push({ ...page, endPacket: packetCount })
+  for (let firstRow = 0, view; firstRow < table.rows; firstRow += RUNS_PER_PAGE) {
+    const rowInView = firstRow % RUNS_PER_READ
+    if (!rowInView) view = await table.read(firstRow, RUNS_PER_READ + 1)
+    const firstPacket = packetCount
+    packetCount = walkPage(view, rowInView * RUN_BYTES, firstPacket)
+    pages.push({ firstRow, firstPacket, endPacket: packetCount })
   }
 
   async function holding (first, end) {
     const chunks = []
     for (const page of pages.filter(({ firstPacket, endPacket }) => endPacket > first && firstPacket < end)) {
-      await walkPage(page, (firstChunk, endChunk, runStart, packetsEach) => {
+      walkPage(await table.read(page.firstRow, RUNS_PER_PAGE + 1), 0, page.firstPacket, (firstChunk, endChunk, runStart, packetsEach) => {
         if (runStart >= end || !packetsEach) return
         for (let step = Math.max(0, Math.floor((first - runStart) / packetsEach)); firstChunk + step < endChunk; step++) {
           const firstPacket = runStart + step * packetsEach
