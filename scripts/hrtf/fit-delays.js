@@ -1,5 +1,5 @@
 const { earResponseAt, radiansPerFrame, sum, transformAt } = require('./response')
-const { dropOutliers, mirrorOf, smooth } = require('./ring')
+const { mirrorOf, smooth } = require('./ring')
 
 // The ear compares timing only below about 1.5 kHz.
 const TIMING_HZ = Array.from({ length: 25 }, (_, step) => 300 + 50 * step)
@@ -11,14 +11,17 @@ function rightEarLagFrames (horizon, filters, index) {
     const excessRad = ({ taps }, filter) => transformAt(taps, hz).phaseRad - earResponseAt(filter, hz).phaseRad
     return excessRad(horizon[index], filters[index]) - excessRad(mirrorOf(horizon, index), mirrorOf(filters, index))
   })
-  const matches = CANDIDATE_FRAMES.map(frames => sum(TIMING_HZ.map((hz, point) => Math.cos(missingRad[point] + radiansPerFrame(hz) * frames))))
+  // As in a cross-correlation, a frequency counts by how loud it is at both ears.
+  const weights = TIMING_HZ.map(hz => Math.sqrt(transformAt(horizon[index].taps, hz).power * transformAt(mirrorOf(horizon, index).taps, hz).power))
+  const matches = CANDIDATE_FRAMES.map(frames =>
+    sum(TIMING_HZ.map((hz, point) => weights[point] * Math.cos(missingRad[point] + radiansPerFrame(hz) * frames))))
   return CANDIDATE_FRAMES[matches.indexOf(Math.max(...matches))]
 }
 
 // Whole frames, as the phone's delay node has no others. The nearer ear gets none.
 function fitDelaysFrames (horizon, filters) {
   const lagsFrames = horizon.map((_, index) => rightEarLagFrames(horizon, filters, index))
-  return smooth(dropOutliers(lagsFrames)).map(frames => Math.max(0, Math.round(frames)))
+  return smooth(lagsFrames).map(frames => Math.max(0, Math.round(frames)))
 }
 
 module.exports = { fitDelaysFrames }
