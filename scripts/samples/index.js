@@ -1,10 +1,11 @@
 // npm run samples [-- name ...]: synthesises the sample sounds into assets/samples.
 const path = require('path')
-const { PACKET_FRAMES, decode, encodeLoop, measureLoudness } = require('./ffmpeg')
+const { PACKET_FRAMES, encodeLoop, measureFile, measureLayer } = require('./ffmpeg')
 const { birds } = require('./sounds/birds')
 const { campfire } = require('./sounds/campfire')
 const { rain } = require('./sounds/rain')
 const { stream } = require('./sounds/stream')
+const { mix } = require('./studio/layer')
 const { createRandom } = require('./studio/random')
 const { SAMPLE_RATE_HZ, dbToGain } = require('./studio/signal')
 
@@ -28,8 +29,10 @@ function softClip (sample) {
   return Math.abs(sample) <= knee ? sample : Math.sign(sample) * knee * (1 + Math.tanh(Math.abs(sample) / knee - 1))
 }
 
-function master (layer) {
-  const gain = dbToGain(LOUDNESS_LUFS - measureLoudness(layer).lufs)
+function master (sound) {
+  // FFmpeg's meter misreads sound far above full scale, so come close by rms first.
+  const layer = mix([[sound, LOUDNESS_LUFS]])
+  const gain = dbToGain(LOUDNESS_LUFS - measureLayer(layer).lufs)
   return layer.map(channel => channel.map(sample => softClip(gain * sample)))
 }
 
@@ -39,7 +42,7 @@ function makeSample (name) {
   const lengthSec = packetCount * PACKET_FRAMES / SAMPLE_RATE_HZ
   const file = path.join(FOLDER, `${name}.m4a`)
   encodeLoop(master(synthesise({ random: createRandom(seed), lengthSec })), kilobitsPerSec, file)
-  const { lufs, truePeakDb } = measureLoudness(decode(file))
+  const { lufs, truePeakDb } = measureFile(file)
   console.log(`${name}: ${lengthSec.toFixed(1)} s, ${lufs} LUFS, true peak ${truePeakDb} dBFS`)
 }
 

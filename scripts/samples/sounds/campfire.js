@@ -10,19 +10,19 @@ const tick = (random, hz) => burst(random, { hz: Math.min(14000, hz), q: random.
 function flames (take, heatAt) {
   const { random, lengthSec } = take
   const puffAt = random.drift(9, 0.33, lengthSec)
-  const flareAt = random.drift(1.1, 0.16, lengthSec)
+  const flareAt = random.drift(1.1, 0.1, lengthSec)
   const gainAt = atSec => heatAt(atSec) * flareAt(atSec) * puffAt(atSec)
   const roar = noiseLayer(take, { gainAt, width: 0.25, filters: [highPass(45), lowPass(125, 0.9)] })
   const lapping = noiseLayer(take, { gainAt: atSec => gainAt(atSec) ** 1.4, width: 0.4, filters: [highPass(150), lowPass(450, 0.4)] })
-  return mix([[roar, 0], [lapping, -11]])
+  return mix([[roar, 0], [lapping, -16]])
 }
 
 // Each jet of steam has its own pitch, sputters, and comes and goes.
 function steam (take, heatAt) {
   const { random, lengthSec } = take
-  return mix([[4200, -7], [7500, -2], [11000, 0]].map(([hz, levelDb]) => {
-    const pressureAt = random.drift(0.7, 0.3, lengthSec)
-    const sputterAt = random.drift(70, 0.4, lengthSec)
+  return mix([[2600, -14], [8000, -3], [11500, 0]].map(([hz, levelDb]) => {
+    const pressureAt = random.drift(0.7, 0.22, lengthSec)
+    const sputterAt = random.drift(70, 0.3, lengthSec)
     const gainAt = atSec => heatAt(atSec) * pressureAt(atSec) * sputterAt(atSec)
     return [noiseLayer(take, { gainAt, width: 0.4, filters: [bandPass(hz, 1.6)] }), levelDb]
   }))
@@ -30,16 +30,16 @@ function steam (take, heatAt) {
 
 function sizzle ({ random, lengthSec }, heatAt) {
   const layer = createLayer(lengthSec)
-  const boilAt = random.drift(7, 0.35, lengthSec)
-  for (const atSec of random.times(420, lengthSec)) {
-    place(layer, tick(random, random.logBetween(4500, 14000)), { atSec, pan: spotIn(random), gain: heatAt(atSec) * boilAt(atSec) * random.powerLaw(1, 8, 1.7) })
+  const boilAt = random.drift(7, 0.25, lengthSec)
+  for (const atSec of random.times(520, lengthSec)) {
+    place(layer, tick(random, random.logBetween(6000, 14000)), { atSec, pan: spotIn(random), gain: heatAt(atSec) * boilAt(atSec) * random.powerLaw(1, 8, 2) })
   }
   return layer
 }
 
 // One fibre giving way loads the next, so cracks come in runs whose sizes follow a power law.
 function addRun (layer, random, { atSec, pan, gain, count }) {
-  const hz = random.logBetween(2000, 10000)
+  const hz = random.logBetween(2500, 12000)
   const gapSec = random.logBetween(0.004, 0.05)
   for (let crack = 0, delaySec = 0; crack < count; crack++, delaySec += random.exponential(gapSec)) {
     place(layer, tick(random, random.near(hz, 0.3)), { atSec: atSec + delaySec, pan, gain: gain * random.powerLaw(0.15, 1, 0.8) })
@@ -48,7 +48,7 @@ function addRun (layer, random, { atSec, pan, gain, count }) {
 
 function crackles ({ random, lengthSec }, heatAt) {
   const layer = createLayer(lengthSec)
-  for (const atSec of random.times(16, lengthSec)) {
+  for (const atSec of random.times(11, lengthSec)) {
     if (!random.chance(heatAt(atSec) ** 3 / 2)) continue
     addRun(layer, random, { atSec, pan: spotIn(random), gain: random.powerLaw(1, 5, 1.2), count: Math.floor(random.powerLaw(1, 20, 0.8)) })
   }
@@ -58,11 +58,11 @@ function crackles ({ random, lengthSec }, heatAt) {
 // A pocket of sap bursts: a snap, the log's hollow ring, a puff of steam, and then the splinters land.
 function pops ({ random, lengthSec }) {
   const layer = createLayer(lengthSec)
-  for (const atSec of random.times(1.1, lengthSec)) {
+  for (const atSec of random.times(0.7, lengthSec)) {
     const pan = spotIn(random)
     const gain = random.powerLaw(1, 3.5, 1.2)
-    place(layer, burst(random, { hz: random.logBetween(2200, 6000), q: 0.6, decaySec: random.logBetween(0.0004, 0.0015) }), { atSec, pan, gain })
-    place(layer, knock(random, { hz: random.logBetween(550, 1900), decaySec: random.logBetween(0.0015, 0.005), modeCount: 6 }), { atSec, pan, gain: 0.35 * gain })
+    place(layer, burst(random, { hz: random.logBetween(3000, 8000), q: 0.6, decaySec: random.logBetween(0.0004, 0.0015) }), { atSec, pan, gain })
+    place(layer, knock(random, { hz: random.logBetween(550, 1900), decaySec: random.logBetween(0.0015, 0.005), modeCount: 6 }), { atSec, pan, gain: 0.2 * gain })
     place(layer, burst(random, { hz: 7000, q: 1, decaySec: random.logBetween(0.004, 0.03) }), { atSec, pan, gain: 0.06 * gain })
     addRun(layer, random, { atSec: atSec + random.between(0.02, 0.2), pan, gain: 0.3 * gain, count: random.whole(0, 6) })
   }
@@ -70,9 +70,9 @@ function pops ({ random, lengthSec }) {
 }
 
 function campfire (take) {
-  const heatAt = take.random.drift(0.25, 0.12, take.lengthSec)
-  const wood = mix([[sizzle(take, heatAt), -2], [crackles(take, heatAt), -2], [pops(take), -3]])
-  return mix([[flames(take, heatAt), 1], [steam(take, heatAt), -4], [reverberate(wood, take.random, { decaySec: 0.4, wetDb: -13 }), 0]])
+  const heatAt = take.random.drift(0.25, 0.09, take.lengthSec)
+  const wood = mix([[sizzle(take, heatAt), 0], [crackles(take, heatAt), -3], [pops(take), -6.5]])
+  return mix([[flames(take, heatAt), 1], [steam(take, heatAt), -2.5], [reverberate(wood, take.random, { decaySec: 0.4, wetDb: -13 }), 0]])
 }
 
 module.exports = { campfire }

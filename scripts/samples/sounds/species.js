@@ -22,7 +22,7 @@ const trill = (note, count) => several(count, index => ({ ...note, hz: scaled(no
 
 // Low fluting, then a quiet high twitter.
 const blackbird = random => [
-  ...several(random.whole(4, 7), () => whistle(random, random.logBetween(1650, 2900), random.logBetween(0.09, 0.3))),
+  ...several(random.whole(4, 7), () => whistle(random, random.logBetween(1800, 3000), random.logBetween(0.09, 0.3))),
   ...several(random.whole(1, 3), () => trill({ ...chip(random, random.logBetween(3800, 6500), random.between(0.03, 0.08)), gain: 0.25, buzzHz: 170, buzz: 0.05 }, random.whole(1, 3)))
 ]
 
@@ -56,9 +56,16 @@ const greatTit = random => fadedIn(several(random.whole(3, 6), () => [
 const chiffchaff = random => fadedIn(several(random.whole(6, 11), () =>
   ({ hz: scaled([1.5, 1.12, 1, 1.03, 0.92], random.pick([3500, 3900, 4400])), sec: 0.12, restSec: 0.22 })), 2)
 
+// A churr so fast that its clicks spread over the whole treble, between two short runs.
+const wren = random => [
+  ...trill(chip(random, random.logBetween(3600, 5000), 0.04), random.whole(3, 5)),
+  ...trill({ hz: [7800, 5600, 3900], sec: 0.012, restSec: 0.014, overtones: 0.3 }, random.whole(14, 22)),
+  ...trill({ ...chip(random, random.logBetween(4500, 6000), 0.06), gain: 0.6, buzzHz: 240, buzz: 0.08 }, random.whole(2, 4))
+]
+
 // Five husky coos, with the second stressed.
 const woodPigeon = random => several(random.whole(2, 3), () =>
   [[0.22, 0.1, 0.6], [0.5, 0.12, 1], [0.36, 0.36, 0.85], [0.2, 0.09, 0.7], [0.24, 0.42, 0.6]].map(([sec, restSec, gain]) =>
     ({ hz: scaled([0.88, 1, 1.02, 0.98, 0.9], 440 + 60 * gain), sec, restSec, gain, buzzHz: 38, buzz: 0.015, overtones: 0.15 })))
 
-module.exports = { blackbird, robin, chaffinch, songThrush, greatTit, chiffchaff, woodPigeon }
+module.exports = { blackbird, robin, chaffinch, songThrush, greatTit, chiffchaff, wren, woodPigeon }

@@ -11,9 +11,9 @@ function curveAt (points, progress) {
 
 // One note. `hz` is its pitch contour; `buzzHz` and `buzz` are the rate and depth of the flutter that makes a trill or a rasp.
 // Air pressure drives pitch, level and overtones together, and is never quite steady.
-function voice (random, { hz, sec, buzzHz = 0, buzz = 0, overtones = 0.05 }, tuning) {
-  const pressureAt = random.drift(70, 0.13, sec)
-  const roughnessAt = random.drift(900, 0.004, sec)
+function voice (random, { hz, sec, buzzHz = 0, buzz = 0, overtones = 0.07 }, tuning) {
+  const pressureAt = random.drift(70, 0.18, sec)
+  const roughnessAt = random.drift(900, 0.007, sec)
   const attackShare = random.between(0.15, 0.4)
   let phase = 0
   return generate(sec, atSec => {

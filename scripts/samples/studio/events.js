@@ -4,10 +4,10 @@ const { SAMPLE_RATE_HZ, addWrapped, bandPass, filter, generate } = require('./si
 const TIME_CONSTANTS_HEARD = 7
 
 // An air bubble rings at a pitch set by its radius (Minnaert: 3.26 kHz at 1 mm) and is damped faster the smaller it is.
-// Its pitch climbs as it nears the surface, by `rise` of itself each time constant (van den Doel's model).
+// Its pitch climbs as it nears the surface, by `rise` of itself each time constant (after van den Doel, with small bubbles ringing longer).
 function bubble (radiusMm, rise) {
   const hz = 3260 / radiusMm
-  const dampingPerSec = 0.043 * hz + 0.0014 * hz ** 1.5
+  const dampingPerSec = 0.043 * hz + 0.0007 * hz ** 1.5
   const climb = Math.min(rise, (19000 / hz - 1) / TIME_CONSTANTS_HEARD)
   return generate(TIME_CONSTANTS_HEARD / dampingPerSec, atSec => {
     const age = dampingPerSec * atSec
