@@ -1,14 +1,13 @@
 // Browser only. Not every browser has an AAC encoder, so all of them use FFmpeg's, in a worker.
 import { registerAacEncoder } from '@mediabunny/aac-encoder'
 import { AudioSample, AudioSampleSource, Mp4OutputFormat, Output, StreamTarget } from 'mediabunny'
+import { AAC_BITS_PER_SECOND, AAC_SAMPLE_RATE_HZ } from './aac-format'
 
-const SAMPLE_RATE_HZ = 44100
-const BITS_PER_SECOND = 192000
 const WRITE_BYTES = 2 ** 18
 
 export async function startM4a (writable) {
   registerAacEncoder()
-  const source = new AudioSampleSource({ codec: 'aac', bitrate: BITS_PER_SECOND })
+  const source = new AudioSampleSource({ codec: 'aac', bitrate: AAC_BITS_PER_SECOND })
   const output = new Output({
     // With the index at the front, the whole file would be held in memory until the end.
     format: new Mp4OutputFormat({ fastStart: false }),
@@ -22,8 +21,8 @@ export async function startM4a (writable) {
     const data = new Float32Array(left.length + right.length)
     data.set(left)
     data.set(right, left.length)
-    const timestamp = framesDone / SAMPLE_RATE_HZ
-    const sample = new AudioSample({ data, format: 'f32-planar', numberOfChannels: 2, sampleRate: SAMPLE_RATE_HZ, timestamp })
+    const timestamp = framesDone / AAC_SAMPLE_RATE_HZ
+    const sample = new AudioSample({ data, format: 'f32-planar', numberOfChannels: 2, sampleRate: AAC_SAMPLE_RATE_HZ, timestamp })
     framesDone += left.length
     await source.add(sample).finally(() => sample.close())
   }

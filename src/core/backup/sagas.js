@@ -1,0 +1,96 @@
+import dayjs from 'dayjs'
+import { call, fork, put, select, spawn, take } from 'redux-saga/effects'
+import { mediaActions, removeMedia } from '@core/media'
+import { noticeActions } from '@core/notices'
+import { getDocument, replaceDocument } from '@core/persistence'
+import { clearOutbox, offerFile, outboxPath, requireSpace, runTask } from '@core/transfer'
+import { FAULTS } from '@platform/fault'
+import { pickFiles, releaseFiles } from '@platform/picker'
+import { openZip } from '@platform/zip'
+import { backupActions } from './actions'
+import { failureText } from './failure-text'
+import { checkLimits, totalBytes } from './format'
+import { planRestore } from './plan-restore'
+import { writeBackup } from './write-backup'
+
+const OUTBOX = 'backup'
+const CANCELLABLE = { cancelOn: backupActions.CANCEL, progressed: backupActions.progressed }
+
+function * backUp () {
+  const document = yield select(getDocument)
+  const path = outboxPath(OUTBOX, `Sound mixer backup ${dayjs().format('YYYY-MM-DD HH.mm')}`, 'zip')
+  yield put(backupActions.stepped('packing'))
+  let missingCount
+  try {
+    missingCount = yield call(runTask, task => clearOutbox(OUTBOX).then(() => writeBackup(document, path, task)), CANCELLABLE)
+  } catch (error) {
+    yield call(clearOutbox, OUTBOX)
+    throw error
+  }
+  if (missingCount) yield put(noticeActions.show(`Backed up without ${missingCount} missing ${missingCount === 1 ? 'file' : 'files'}`))
+  // Not waited for: Android does not always say that its share sheet has closed.
+  yield spawn(offerFile, path, 'application/zip')
+}
+
+// Storing the document is the one step that changes anything. Until then the new files are strays, which a launch clears.
+function * unpackAndSwap (zip, { document, files, missingPaths }) {
+  try {
+    yield put(backupActions.stepped('unpacking'))
+    yield call(runTask, task => zip.extract(files, task), CANCELLABLE)
+    yield put(backupActions.stepped('swapping'))
+    yield call(replaceDocument, document)
+  } catch (error) {
+    yield call(removeMedia, files.map(({ path }) => path))
+    throw error
+  }
+  yield put(mediaActions.markMissing(missingPaths))
+  yield put(noticeActions.show('Backup restored'))
+}
+
+function * restoreFrom (source) {
+  checkLimits(source)
+  yield put(backupActions.stepped('checking'))
+  yield call(clearOutbox, OUTBOX)
+  const zip = yield call(openZip, source)
+  try {
+    const plan = yield call(planRestore, zip)
+    yield call(requireSpace, totalBytes(plan.files))
+    yield put(backupActions.stepped('asking', plan.summary))
+    const { type } = yield take([backupActions.CONFIRM, backupActions.CANCEL])
+    if (type === backupActions.CONFIRM) yield call(unpackAndSwap, zip, plan)
+  } finally {
+    yield call(zip.close)
+  }
+}
+
+function * restore () {
+  const { sources } = yield call(pickFiles, null)
+  try {
+    if (sources.length > 1) yield put(noticeActions.showError('Choose one backup file'))
+    else yield call(restoreFrom, sources[0])
+  } finally {
+    yield call(releaseFiles, sources)
+  }
+}
+
+const JOBS = {
+  [backupActions.BACK_UP]: { run: backUp, verb: 'back up' },
+  [backupActions.RESTORE]: { run: restore, verb: 'restore' }
+}
+
+// One job at a time. A failure stays on show until the next, since the listener may have looked away from a long job.
+function * watchJobs () {
+  let failure = null
+  while (true) {
+    const { run, verb } = JOBS[(yield take(Object.keys(JOBS))).type]
+    if (failure) yield put(noticeActions.dismiss(failure.payload.id))
+    try {
+      yield call(run)
+    } catch (error) {
+      if (error.code !== FAULTS.CANCELLED) failure = yield put(noticeActions.showError(failureText(error, verb), { isSticky: true }))
+    }
+    yield put(backupActions.stepped('idle'))
+  }
+}
+
+export const backupSagas = [fork(watchJobs)]

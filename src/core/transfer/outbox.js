@@ -1,0 +1,38 @@
+// A finished file waits in an outbox until the next one is made or the app is next launched.
+// It cannot go sooner: neither Android nor a browser says when it has been read.
+import { call, put, select, take } from 'redux-saga/effects'
+import { getIsInBackground, lifecycleActions } from '@core/lifecycle'
+import { noticeActions } from '@core/notices'
+import { fault, FAULTS } from '@platform/fault'
+import { freeBytes, removeFile } from '@platform/files'
+import { shareFile } from '@platform/share'
+
+// What some file system refuses, and half an emoji.
+// eslint-disable-next-line no-control-regex
+const UNSAFE_IN_NAMES = /[\x00-\x1f\x7f"*/:<>?\\|\ud800-\udfff]/gu
+
+// The receiving app shows the file under its own name. A leading dot would hide it.
+export function outboxPath (outbox, title, ending) {
+  const name = title.replace(UNSAFE_IN_NAMES, ' ').replace(/\s+/g, ' ').replace(/^[. ]+|[. ]+$/g, '')
+  return `temp/${outbox}/${name || outbox}.${ending}`
+}
+
+export const fileNameOf = path => path.slice(path.lastIndexOf('/') + 1)
+
+// If it will not go now, it goes at the next launch.
+export const clearOutbox = outbox => removeFile(`temp/${outbox}`).catch(() => {})
+
+// Says so at the start, not after minutes of work.
+export async function requireSpace (sizeBytes) {
+  if (sizeBytes > await freeBytes()) throw fault(FAULTS.NO_SPACE, 'Not enough space')
+}
+
+export function * offerFile (path, type) {
+  // A phone shows no share sheet for an app that is not in front.
+  while (yield select(getIsInBackground)) yield take(lifecycleActions.VISIBILITY_CHANGED)
+  try {
+    yield call(shareFile, path, type)
+  } catch {
+    yield put(noticeActions.showError("Can't share the file"))
+  }
+}
