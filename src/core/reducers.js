@@ -1,4 +1,6 @@
 import { combineReducers } from 'redux'
+import { backupReducer } from './backup'
+import { exportReducer } from './export'
 import { importingReducer } from './importing'
 import { lifecycleReducer } from './lifecycle'
 import { mediaReducer } from './media'
@@ -12,6 +14,8 @@ import { mixTracksReducer } from './tracks'
 import { transportReducer } from './transport'
 
 export default combineReducers({
+  backup: backupReducer,
+  export: exportReducer,
   importing: importingReducer,
   lifecycle: lifecycleReducer,
   media: mediaReducer,

@@ -1,5 +1,7 @@
 import { all } from 'redux-saga/effects'
+import { backupSagas } from './backup'
 import { bridgeSagas } from './bridge'
+import { exportSagas } from './export'
 import { importingSagas } from './importing'
 import { launchSagas } from './launch'
 import { lifecycleSagas } from './lifecycle'
@@ -11,7 +13,9 @@ import { transportSagas } from './transport'
 
 export default function * runFeatures () {
   yield all([
+    ...backupSagas,
     ...bridgeSagas,
+    ...exportSagas,
     ...importingSagas,
     ...launchSagas,
     ...lifecycleSagas,
