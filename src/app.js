@@ -1,15 +1,11 @@
-import { NativeRouter } from 'react-router-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { createAppStore } from '@core/store'
+import { AudioEngine } from '@engine'
+import Root from '@views/root'
 
-import AppRoutes from '@views/routes'
+// Outside any component: on Android the sound goes on after the screen has been closed.
+const engine = new AudioEngine()
+const store = createAppStore({ engine })
 
 export default function App () {
-  return (
-    <GestureHandlerRootView testID='app-ready'>
-      <SafeAreaProvider>
-        <NativeRouter><AppRoutes /></NativeRouter>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  )
+  return <Root store={store} meters={engine.meters} />
 }

@@ -10,7 +10,7 @@ import { AppRegistry } from 'react-native'
 
 import { FONTS } from '@styles/type'
 
-import { name } from '../app.json'
+import app from '../app.json'
 
 const FONT_URLS = {
   [FONTS.regular]: roboto,
@@ -27,11 +27,11 @@ async function start () {
   await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKit }), ...Object.entries(FONT_URLS).map(loadFont)])
   // Skia's modules need CanvasKit as they load, so the app comes after it.
   const { default: App } = await import(/* webpackChunkName: "app", webpackPreload: true */ '../src/app')
-  AppRegistry.registerComponent(name, () => App)
-  AppRegistry.runApplication(name, { rootTag: document.getElementById('root') })
+  AppRegistry.registerComponent(app.name, () => App)
+  AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') })
 }
 
 start().catch(error => {
-  document.getElementById('status').textContent = `${name} could not start: ${error.message}`
+  document.getElementById('status').textContent = `${app.displayName} could not start: ${error.message}`
   throw error
 })

@@ -20,8 +20,8 @@ export const keyProps = actionsByKey => ({
 })
 
 // Props that make a view a slider to a screen reader and a keyboard. `onStep` is given a signed number of steps,
-// infinite for "to the end".
-export const adjustableProps = ({ label, value, min, max, valueText, isDisabled = false, onStep }) => ({
+// infinite for "to the end". `extraActions` are [{ label, keys, run }], and their keys come first.
+export const adjustableProps = ({ label, value, min, max, valueText, isDisabled = false, onStep, extraActions = [] }) => ({
   role: 'slider',
   tabIndex: isDisabled ? -1 : 0,
   'aria-label': label,
@@ -30,9 +30,10 @@ export const adjustableProps = ({ label, value, min, max, valueText, isDisabled 
   'aria-valuemax': max,
   'aria-valuenow': value,
   'aria-valuetext': valueText,
-  ...(!isDisabled && keyProps(Object.fromEntries(
-    Object.entries(STEPS_BY_KEY).map(([key, steps]) => [key, () => onStep(steps)])
-  )))
+  ...(!isDisabled && keyProps(Object.fromEntries([
+    ...Object.entries(STEPS_BY_KEY).map(([key, steps]) => [key, () => onStep(steps)]),
+    ...extraActions.flatMap(({ keys, run }) => keys.map(key => [key, run]))
+  ])))
 })
 
 // Props that put a view out of reach while something lies over it.

@@ -7,15 +7,17 @@ const STEP_ACTIONS = Object.keys(STEPS_BY_ACTION).map(name => ({ name }))
 export const keyProps = () => ({})
 
 // The value is given as text alone: the native props hold only whole numbers, and are read out as a percentage.
-export const adjustableProps = ({ label, valueText, isDisabled = false, onStep }) => ({
+export const adjustableProps = ({ label, valueText, isDisabled = false, onStep, extraActions = [] }) => ({
   accessible: true,
   accessibilityRole: 'adjustable',
   accessibilityLabel: label,
   accessibilityState: { disabled: isDisabled },
   accessibilityValue: { text: valueText },
-  accessibilityActions: isDisabled ? [] : STEP_ACTIONS,
+  accessibilityActions: isDisabled ? [] : [...STEP_ACTIONS, ...extraActions.map(({ label }) => ({ name: label, label }))],
   onAccessibilityAction ({ nativeEvent: { actionName } }) {
-    if (!isDisabled && actionName in STEPS_BY_ACTION) onStep(STEPS_BY_ACTION[actionName])
+    if (isDisabled) return
+    if (actionName in STEPS_BY_ACTION) onStep(STEPS_BY_ACTION[actionName])
+    else extraActions.find(({ label }) => label === actionName)?.run()
   }
 })
 

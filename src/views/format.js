@@ -23,3 +23,18 @@ export function speakDuration (ms) {
 export const formatPercent = fraction => `${Math.round(fraction * 100)}%`
 export const formatSpeed = speed => `${speed.toFixed(2)}×`
 export const formatDistance = metres => `${metres.toFixed(1)} m`
+
+// "+0.42", "−0.30", "0.00"
+export function formatAxis (value) {
+  const digits = Math.abs(value).toFixed(2)
+  return Number(digits) === 0 ? digits : `${value > 0 ? '+' : '−'}${digits}`
+}
+
+function speakAxis (value, negative, positive) {
+  const percent = formatPercent(Math.abs(value))
+  return percent === '0%' ? 'centre' : `${percent} ${value > 0 ? positive : negative}`
+}
+
+export const speakX = x => speakAxis(x, 'left', 'right')
+export const speakY = y => speakAxis(y, 'behind', 'in front')
+export const speakDistance = metres => `${metres.toFixed(1)} metres`

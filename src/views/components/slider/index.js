@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types'
+import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { useTheme } from '@styles'
@@ -13,22 +14,21 @@ export { SlideArea }
 // stops short of its maximum, takes a scroll for a tap and has no keys.
 export default function Slider ({ colour, ...props }) {
   const theme = useTheme()
+  const [isHeld, setHeld] = useState(false)
   return (
-    <SlideArea {...props}>
-      {heldValue => (
-        <UiSlider
-          accessible={false}
-          value={props.value}
-          minimumValue={props.min}
-          maximumValue={props.max}
-          minimumTrackTintColor={colour ?? theme.accent}
-          maximumTrackTintColor={theme.rail}
-          thumbTintColor={theme.text}
-          thumbStyle={heldValue === null ? styles.thumb : styles.heldThumb}
-          trackStyle={styles.rail}
-          enableThumbShadow={false}
-        />
-      )}
+    <SlideArea {...props} onHold={value => setHeld(value !== null)}>
+      <UiSlider
+        accessible={false}
+        value={props.value}
+        minimumValue={props.min}
+        maximumValue={props.max}
+        minimumTrackTintColor={colour ?? theme.accent}
+        maximumTrackTintColor={theme.rail}
+        thumbTintColor={theme.text}
+        thumbStyle={isHeld ? styles.heldThumb : styles.thumb}
+        trackStyle={styles.rail}
+        enableThumbShadow={false}
+      />
     </SlideArea>
   )
 }
@@ -41,6 +41,7 @@ Slider.propTypes = {
   max: PropTypes.number.isRequired,
   step: PropTypes.number.isRequired,
   keyStep: PropTypes.number,
+  detent: PropTypes.number,
   colour: PropTypes.string,
   isDisabled: PropTypes.bool,
   onChange: PropTypes.func.isRequired,

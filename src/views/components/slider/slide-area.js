@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
@@ -8,38 +8,41 @@ import { DISABLED_OPACITY, TARGET_SIZE } from '@styles'
 import { snapToRange } from './range'
 
 const RAIL_INSET = 8
+const DETENT_REACH = 3
 const DRAG_SLOP = 4
 const SCROLL_SLOP = 10
 
 // The input side of a horizontal slider: a tap or a sideways drag anywhere on it, keys and a screen reader.
-// An upward drag is left to the list around it. `children(heldValue)` draws it; the value is null when no finger is down.
+// An upward drag is left to the list around it. A finger near the value `detent` lands on it.
+// `onHold` is given the value under the finger, and null when it lifts.
 export default function SlideArea ({
-  label, value, valueText, min, max, step, keyStep = step, isDisabled = false, onChange, onRelease, style, children
+  label, value, valueText, min, max, step, keyStep = step, detent, isDisabled = false, onChange, onHold, onRelease, style, children
 }) {
-  const [heldValue, setHeldValue] = useState(null)
   const width = useRef(0)
   const latest = useRef()
-  useLayoutEffect(() => { latest.current = { value, min, max, step, onChange, onRelease } })
+  useLayoutEffect(() => { latest.current = { value, min, max, step, detent, onChange, onHold, onRelease } })
 
   const change = useCallback((wanted, { isFinal }) => {
-    const { value, min, max, step, onChange, onRelease } = latest.current
+    const { value, min, max, step, onChange, onHold, onRelease } = latest.current
     const snapped = snapToRange(wanted, min, max, step)
     if (snapped !== value) onChange?.(snapped)
     if (isFinal) onRelease?.(snapped)
-    setHeldValue(isFinal ? null : snapped)
+    onHold(isFinal ? null : snapped)
   }, [])
 
   const gesture = useMemo(() => {
     const changeAt = (x, options) => {
-      const { min, max } = latest.current
-      change(min + (max - min) * (x - RAIL_INSET) / (width.current - 2 * RAIL_INSET), options)
+      const { min, max, detent } = latest.current
+      const perPoint = (max - min) / (width.current - 2 * RAIL_INSET)
+      const wanted = min + (x - RAIL_INSET) * perPoint
+      change(Math.abs(wanted - detent) < DETENT_REACH * perPoint ? detent : wanted, options)
     }
     const drag = Gesture.Pan().runOnJS(true).enabled(!isDisabled)
       .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
       .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
       .onStart(({ x }) => changeAt(x, { isFinal: false }))
       .onUpdate(({ x }) => changeAt(x, { isFinal: false }))
-      .onEnd(({ x }, isFinished) => isFinished ? changeAt(x, { isFinal: true }) : setHeldValue(null))
+      .onEnd(({ x }, isFinished) => isFinished ? changeAt(x, { isFinal: true }) : latest.current.onHold(null))
     const tap = Gesture.Tap().runOnJS(true).enabled(!isDisabled)
       .maxDistance(SCROLL_SLOP)
       .onEnd(({ x }, isFinished) => isFinished && changeAt(x, { isFinal: true }))
@@ -56,7 +59,7 @@ export default function SlideArea ({
         onLayout={event => { width.current = event.nativeEvent.layout.width }}
         style={[styles.area, isDisabled && styles.disabled, style]}
       >
-        <View aria-hidden style={styles.drawing}>{children(heldValue)}</View>
+        <View aria-hidden style={styles.drawing}>{children}</View>
       </View>
     </GestureDetector>
   )

@@ -13,7 +13,7 @@ export default function SwitchRow ({ title, detail, icon, value, isDisabled = fa
     <View {...coveredProps(true)} style={[styles.toggle, isDisabled && styles.disabled]}>
       <UiSwitch
         value={value}
-        onColor={theme.accent}
+        onColor={theme.accent} // eslint-disable-line react/jsx-handler-names
         offColor={theme.rail}
         thumbStyle={{ backgroundColor: value ? theme.onAccent : theme.muted }}
       />

@@ -7,9 +7,9 @@ import Text from '@components/text'
 import { useOverlay } from '@layouts/overlay'
 import { HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
 
-// Covers the scene on a phone, and takes the right column on a tablet. `actions` go beside the title, and `footer`
-// stays in view. A page that holds its own list sets `scrolls` to false.
-export default function Page ({ title, actions, footer, scrolls = true, onClose, children }) {
+// Covers the scene on a phone, and takes the right column on a tablet. `actions` go beside the title, and `toolbar`
+// and `footer` stay in view. A page that holds its own list sets `scrolls` to false.
+export default function Page ({ title, actions, toolbar, footer, scrolls = true, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { isWide, sideWidth } = useScreen()
@@ -24,6 +24,7 @@ export default function Page ({ title, actions, footer, scrolls = true, onClose,
           <Text {...titleProps} variant='title' numberOfLines={1} style={styles.fill}>{title}</Text>
           {actions}
         </View>
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {scrolls
           ? (
             <ScrollView
@@ -44,6 +45,7 @@ export default function Page ({ title, actions, footer, scrolls = true, onClose,
 Page.propTypes = {
   title: PropTypes.string.isRequired,
   actions: PropTypes.node,
+  toolbar: PropTypes.node,
   footer: PropTypes.node,
   scrolls: PropTypes.bool,
   onClose: PropTypes.func
@@ -62,5 +64,6 @@ const useStyles = themedStyles(theme => ({
     borderBottomWidth: HAIRLINE,
     borderColor: theme.hairline
   },
+  toolbar: { paddingVertical: SPACE.xs, borderBottomWidth: HAIRLINE, borderColor: theme.hairline },
   footer: { gap: SPACE.sm, padding: SPACE.lg, borderTopWidth: HAIRLINE, borderColor: theme.hairline }
 }))

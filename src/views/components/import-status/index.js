@@ -1,0 +1,7 @@
+import { connect } from 'react-redux'
+
+import { getImportProgress } from '@core/importing'
+
+import ImportStatus from './import-status'
+
+export default connect(state => ({ progress: getImportProgress(state) }))(ImportStatus)

@@ -1,0 +1,65 @@
+import { View } from 'react-native'
+
+import Icon from '@components/icon'
+import IconButton from '@components/icon-button'
+import Text from '@components/text'
+import Touchable from '@components/touchable'
+import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
+import { formatCount } from '@views/format'
+
+const MIN_NAME_WIDTH = 100
+
+export default function SceneHeader ({ name, trackCount, soundingCount, onToggle, onOpen }) {
+  const styles = useStyles()
+  const { textScale } = useScreen()
+  const isSounding = soundingCount > 0
+  const title = name ?? 'No scene'
+
+  return (
+    <View style={styles.header}>
+      <View style={[styles.main, { flexBasis: (MIN_NAME_WIDTH + 64) * textScale }]}>
+        <IconButton
+          icon={isSounding ? 'pause' : 'play'}
+          label={isSounding ? 'Pause all' : 'Play all'}
+          size={28}
+          tone={isSounding ? 'accent' : 'text'}
+          isDisabled={trackCount === 0}
+          onPress={() => onToggle()}
+          style={[styles.play, isSounding && styles.sounding]}
+        />
+        <Touchable label={`Switch scene: ${title}`} onPress={() => onOpen('/scenes')} style={styles.switcher}>
+          <View style={styles.nameLine}>
+            <Text variant='title' numberOfLines={1} style={styles.name}>{title}</Text>
+            <Icon name='menu-down' size={22} tone='muted' />
+          </View>
+          <Text variant='caption' tone='muted' numberOfLines={1}>
+            {isSounding ? `Playing ${soundingCount} of ${trackCount}` : formatCount(trackCount, 'track')}
+          </Text>
+        </Touchable>
+      </View>
+      <View style={styles.tools}>
+        <IconButton icon='cog-outline' label='Settings' size={22} tone='muted' onPress={() => onOpen('/settings')} />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themedStyles(theme => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: SPACE.md,
+    paddingRight: 6,
+    borderBottomWidth: HAIRLINE,
+    borderColor: theme.hairline
+  },
+  main: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 64 - HAIRLINE },
+  play: { width: 48, height: 48, borderWidth: 1.5, borderColor: theme.text },
+  sounding: { borderColor: theme.accent },
+  switcher: { flexShrink: 1, justifyContent: 'center', paddingLeft: SPACE.sm, borderRadius: RADIUS.control },
+  nameLine: { flexDirection: 'row', alignItems: 'center' },
+  name: { flexShrink: 1 },
+  tools: { flexDirection: 'row', alignItems: 'center' }
+}))

@@ -1,0 +1,26 @@
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native'
+
+import Placeholder from '@components/placeholder'
+import Toast from '@components/toast'
+import { ThemeContext } from '@styles'
+
+// Gives the theme, and holds the screens back until the stored data has been read.
+export default function Shell ({ theme, status, children }) {
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle='light-content' />
+      <View testID={`app-${status}`} style={[styles.fill, { backgroundColor: theme.background }]}>
+        {status === 'ready' && children}
+        {status === 'loading' && <ActivityIndicator aria-label='Loading' color={theme.muted} style={styles.fill} />}
+        {status === 'elsewhere' && (
+          <Placeholder icon='tab' title='Already open in another tab' detail='Close that tab, and your scenes will open here.' />
+        )}
+        <Toast />
+      </View>
+    </ThemeContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' }
+})

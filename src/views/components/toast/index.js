@@ -1,0 +1,7 @@
+import { connect } from 'react-redux'
+
+import { getCurrentNotice, noticeActions } from '@core/notices'
+
+import Toast from './toast'
+
+export default connect(state => ({ notice: getCurrentNotice(state) }), { onDismiss: noticeActions.dismiss })(Toast)

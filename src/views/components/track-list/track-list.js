@@ -1,0 +1,62 @@
+import { useCallback } from 'react'
+import { FlatList, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import Button from '@components/button'
+import IconButton from '@components/icon-button'
+import Placeholder from '@components/placeholder'
+import TrackRow from '@components/track-row'
+import { SPACE, themedStyles } from '@styles'
+
+const ADD_BUTTON_SIZE = 56
+
+export default function TrackList ({ trackIds, onOpen }) {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const renderRow = useCallback(({ item }) => <TrackRow trackId={item} onOpen={onOpen} />, [onOpen])
+  const add = () => onOpen('/add')
+
+  if (trackIds.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}>
+        <Placeholder title='No sounds yet — add audio or video files' detail='Headphones are recommended.'>
+          <Button kind='primary' icon='plus' title='Add' label='Add sounds' onPress={add} />
+        </Placeholder>
+      </ScrollView>
+    )
+  }
+
+  return (
+    <View style={styles.list}>
+      <FlatList
+        data={trackIds}
+        keyExtractor={String}
+        renderItem={renderRow}
+        indicatorStyle='white'
+        contentContainerStyle={{ paddingBottom: bottom + ADD_BUTTON_SIZE + 2 * SPACE.lg }}
+      />
+      <IconButton
+        icon='plus'
+        label='Add sounds'
+        size={28}
+        tone='onAccent'
+        onPress={add}
+        style={[styles.add, { bottom: bottom + SPACE.lg }]}
+        pressedStyle={styles.addPressed}
+      />
+    </View>
+  )
+}
+
+const useStyles = themedStyles(theme => ({
+  list: { flex: 1 },
+  add: {
+    position: 'absolute',
+    right: SPACE.lg,
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    backgroundColor: theme.accent,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.55)'
+  },
+  addPressed: { transform: [{ scale: 0.92 }] }
+}))

@@ -1,0 +1,25 @@
+import Inset from '@components/inset'
+import SectionLabel from '@components/section-label'
+import Segmented from '@components/segmented'
+import Text from '@components/text'
+
+import FieldSlider from './field-slider'
+
+const MODES = [{ value: 'stereo', title: 'Stereo-preserving' }, { value: 'spatial', title: 'Spatial' }]
+const MODE_EFFECTS = {
+  stereo: 'Keeps both channels. Left and right set the balance; behind and in front are not heard.',
+  spatial: 'Mixed to mono, and heard from its place round your head. Use headphones.'
+}
+
+export default function PositionSection ({ track, onEdit }) {
+  return (
+    <>
+      <SectionLabel>Position</SectionLabel>
+      <Inset>
+        <Segmented label='Mode' options={MODES} value={track.mode} onChange={mode => onEdit({ mode })} />
+        <Text variant='caption' tone='muted'>{MODE_EFFECTS[track.mode]}</Text>
+      </Inset>
+      {['x', 'y', 'distance'].map(field => <FieldSlider key={field} field={field} value={track[field]} onEdit={onEdit} />)}
+    </>
+  )
+}

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native'
+
+import Inset from '@components/inset'
+import PlayButton from '@components/play-button'
+import SectionLabel from '@components/section-label'
+import SeekBar from '@components/seek-bar'
+import Text from '@components/text'
+import Page from '@layouts/page'
+import { SPACE } from '@styles'
+import { formatDuration } from '@views/format'
+
+import FieldSlider from './field-slider'
+import NameField from './name-field'
+import PlaybackSection from './playback-section'
+import PositionSection from './position-section'
+import TrackActions from './track-actions'
+
+export default function TrackPage ({ track, items, durationMs, isMono, hasVideo, hasMissingFile, onEdit, onDuplicate, onDelete }) {
+  const { id, name, volume, speed, repeat, swapLR, hidePicture } = track
+  const transport = (
+    <View style={styles.transport}>
+      <PlayButton trackId={id} />
+      <SeekBar trackId={id} label='Progress' style={styles.seek} />
+    </View>
+  )
+
+  return (
+    <Page title={name} toolbar={transport}>
+      {hasMissingFile && (
+        <Inset style={styles.fault}>
+          <Text variant='heading' tone='danger'>File missing</Text>
+          <Text variant='caption' tone='muted'>It is skipped. Open the queue to add the file again.</Text>
+        </Inset>
+      )}
+      <View style={styles.levels}>
+        <FieldSlider field='volume' value={volume} onEdit={onEdit} />
+        <FieldSlider field='speed' value={speed} onEdit={onEdit} />
+        <Text variant='caption' tone='muted' style={styles.note}>
+          Lasts {formatDuration(durationMs / speed)} at this speed. The pitch stays the same.
+        </Text>
+      </View>
+      <PositionSection track={track} onEdit={onEdit} />
+      <PlaybackSection repeat={repeat} swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
+      <SectionLabel>Track</SectionLabel>
+      <Inset><NameField name={name} onEdit={onEdit} /></Inset>
+      <TrackActions trackId={id} name={name} itemCount={items.length} durationMs={durationMs} onDuplicate={onDuplicate} onDelete={onDelete} />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: 6, paddingRight: SPACE.lg },
+  seek: { flex: 1 },
+  fault: { gap: 2, paddingTop: SPACE.lg },
+  levels: { paddingTop: SPACE.sm },
+  note: { paddingHorizontal: SPACE.lg }
+})
