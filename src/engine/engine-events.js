@@ -10,6 +10,9 @@ export class EngineEvents {
   // ({ [trackId]: positionMs }) for every playing track, every 250 ms of audio, and for a track as it pauses.
   onPosition (listener) { return this.subscribe('position', listener) }
 
+  // (atSec): when, on the audio clock, tracks that were started or moved together will be heard.
+  onStarted (listener) { return this.subscribe('started', listener) }
+
   // ({ trackId }) once the last item has been heard, or none can be played. The track is then paused.
   onEnded (listener) { return this.subscribe('ended', listener) }
 

@@ -1,0 +1,174 @@
+import { openOutput } from '@platform/audio-output'
+import { FAULTS } from '@platform/fault'
+import { watchDisconnect, watchYaw } from '@platform/headphones'
+import { POSITION_INTERVAL_MS } from './constants'
+import { exportToFile } from './export/export-to-file'
+import { Meters } from './playback/meters'
+import { Mixer } from './playback/mixer'
+import { Pacer } from './playback/pacer'
+import { Player } from './playback/player'
+import { probeFile } from './reader'
+import { TrackSettings } from './track-settings'
+
+// Every call takes note and returns; the pacer brings the graph into line as the audio clock allows.
+export class AudioEngine extends TrackSettings {
+  players = new Map()
+  itemIndexes = new WeakMap()
+  masterGain = 1
+  yawRad = 0
+  sleepDeadline = null // on the wall clock
+  sleepFade = null // the same on the audio clock, which stops while all is paused
+  reportAtSec = 0
+
+  // `options.openOutput` lets a tool drive the engine faster than real time.
+  constructor (options) {
+    super()
+    this.pacer = new Pacer(options?.openOutput ?? openOutput, context => this.step(context))
+    this.meters = new Meters(() => this.pacer.soon())
+    this.unsubscribers = [
+      watchDisconnect(() => this.emitter.emit('routeChanged')),
+      watchYaw(yawRad => this.emitter.emit('headYaw', yawRad))
+    ]
+  }
+
+  probe (path) {
+    return probeFile(path)
+  }
+
+  load (trackId, files) {
+    super.load(trackId, files)
+    if (this.players.has(trackId)) return this.report([trackId])
+    this.players.set(trackId, new Player(this.settings.get(trackId), {
+      clock: () => this.pacer.nowSec,
+      onRead: () => this.pacer.soon(),
+      onFailure: (path, { code = FAULTS.UNSUPPORTED, message }) => this.emitter.emit('error', { trackId, path, code, message }),
+      onEnded: () => Promise.resolve().then(() => {
+        this.report([trackId])
+        if (this.players.get(trackId)?.isPlaying === false) this.emitter.emit('ended', { trackId })
+      })
+    }))
+  }
+
+  unload (trackId) {
+    this.withPlayer(trackId, player => player.close())
+    this.players.delete(trackId)
+    this.settings.delete(trackId)
+  }
+
+  change (trackId, changes) {
+    super.change(trackId, changes)
+    this.withPlayer(trackId, player => player.update(this.settings.get(trackId)))
+  }
+
+  play (trackId) {
+    if (!this.playingIds().length) this.sleepFade = null
+    if (this.sleepDeadline?.endsAtMs <= Date.now() && !this.sleepFade) this.sleepDeadline = null
+    this.withPlayer(trackId, player => {
+      player.play()
+      this.pacer.start()
+    })
+  }
+
+  pause (trackId) {
+    this.withPlayer(trackId, player => player.pause())
+    this.report([trackId])
+  }
+
+  seek (trackId, positionMs) {
+    this.withPlayer(trackId, player => player.seek(positionMs))
+    this.reportItem(trackId)
+  }
+
+  positionMs (trackId) {
+    return this.players.get(trackId)?.positionMs
+  }
+
+  setMasterGain (gain) {
+    this.masterGain = gain
+    this.pacer.soon()
+  }
+
+  setListenerYaw (yawRad) {
+    this.yawRad = yawRad
+    this.pacer.soon()
+  }
+
+  setSleepFade (deadline) {
+    this.sleepDeadline = deadline
+    this.sleepFade = null
+    this.pacer.soon()
+  }
+
+  async exportMix (scene, durationMs, outPath) {
+    const job = this.exportJob = { isCancelled: false, onProgress: fraction => this.emitter.emit('exportProgress', fraction) }
+    await exportToFile(scene, durationMs, outPath, job)
+  }
+
+  cancelExport () {
+    if (this.exportJob) this.exportJob.isCancelled = true
+  }
+
+  // Resolves when nothing is being read or waiting to run. A tool that renders faster than real time waits for this.
+  async settled () {
+    for (;;) {
+      await new Promise(resolve => resolve(this.pacer.stopping))
+      const work = [this.pacer.starting, this.pacer.pendingTick, ...[...this.players.values()].flatMap(player => player.reads)].filter(Boolean)
+      if (!work.length) return
+      await Promise.all(work)
+    }
+  }
+
+  async close () {
+    this.cancelExport()
+    this.unsubscribers.forEach(unsubscribe => unsubscribe())
+    for (const trackId of [...this.players.keys()]) this.unload(trackId)
+    await this.pacer.close()
+  }
+
+  withPlayer (trackId, act) {
+    if (!this.players.has(trackId)) return
+    act(this.players.get(trackId))
+    this.pacer.soon()
+  }
+
+  playingIds () {
+    return [...this.players.keys()].filter(trackId => this.players.get(trackId).isPlaying)
+  }
+
+  step (context) {
+    const nowSec = context.currentTime
+    if (this.sleepDeadline) this.followSleepDeadline(nowSec)
+    if (nowSec >= this.reportAtSec) {
+      // A little early, so that a tick that comes a little early is not passed over.
+      this.reportAtSec = nowSec + 0.95 * POSITION_INTERVAL_MS / 1000
+      this.report(this.playingIds())
+    }
+    this.mixer ??= new Mixer(context, this.meters, atSec => this.emitter.emit('started', atSec))
+    return this.mixer.step(this)
+  }
+
+  followSleepDeadline (nowSec) {
+    const { endsAtMs, fadeSec } = this.sleepDeadline
+    const playingIds = this.playingIds()
+    if (!playingIds.length) return
+    this.sleepFade ??= { endSec: nowSec + (endsAtMs - Date.now()) / 1000, fadeSec }
+    if (nowSec < this.sleepFade.endSec) return
+    this.sleepDeadline = this.sleepFade = null
+    playingIds.forEach(trackId => this.pause(trackId))
+    this.emitter.emit('sleepEnded')
+  }
+
+  report (trackIds) {
+    const loadedIds = trackIds.filter(trackId => this.players.has(trackId))
+    if (!loadedIds.length) return
+    this.emitter.emit('position', Object.fromEntries(loadedIds.map(trackId => [trackId, this.positionMs(trackId)])))
+    loadedIds.forEach(trackId => this.reportItem(trackId))
+  }
+
+  reportItem (trackId) {
+    const player = this.players.get(trackId)
+    if (!player || player.itemIndex === (this.itemIndexes.get(player) ?? 0)) return
+    this.itemIndexes.set(player, player.itemIndex)
+    this.emitter.emit('itemChanged', { trackId, itemIndex: player.itemIndex })
+  }
+}

@@ -1,0 +1,30 @@
+import { openAacEncoder } from '@platform/aac-encoder'
+import { FAULTS, fault } from '@platform/fault'
+import { SAMPLE_RATE_HZ } from '../constants'
+import { renderMix } from './render-mix'
+
+export async function exportToFile (scene, durationMs, outPath, job) {
+  const frameCount = Math.round(durationMs * SAMPLE_RATE_HZ / 1000)
+  const encoder = await openAacEncoder(outPath)
+  let framesDone = 0
+
+  function stopIfCancelled () {
+    if (job.isCancelled) throw fault(FAULTS.CANCELLED, 'The export was cancelled')
+  }
+
+  async function onBlock (left, right) {
+    stopIfCancelled()
+    await encoder.append(left, right)
+    framesDone += left.length
+    job.onProgress(framesDone / frameCount)
+  }
+
+  try {
+    await renderMix(scene, frameCount, { onBlock })
+    stopIfCancelled()
+    await encoder.finish()
+  } catch (error) {
+    await encoder.discard()
+    throw error
+  }
+}

@@ -1,0 +1,91 @@
+import { FADE_SEC, QUANTUM_SEC, SCHEDULING_LEAD_SEC, fade } from './fade'
+
+const sameLane = (a, b) => a.kind === b.kind && String(a.tuning) === String(b.tuning)
+
+// A stage whose sound changes without a click. Its input runs through a lane: a gate, then whatever the route builds.
+// To change, it tunes a spare lane and crossfades the two gates. Because the gates come first, a new lane's
+// filters start from silence and the old lane's ring out, so that neither needs warming or flushing.
+//
+// A route is { kind, build, tuning, gain, ringSec }. Lanes of one kind are alike but for their tuning, and are reused.
+// `build` gives { gate, outlets, tune }, and each outlet feeds the stage's output of the same name.
+export class Crossfader {
+  current = null
+  ringing = []
+  freeAtSec = 0
+
+  constructor (workshop, input, outputs, fadeSec = FADE_SEC) {
+    Object.assign(this, { workshop, input, outputs, fadeSec })
+  }
+
+  // Moves towards `route`, and says whether it needs calling again soon. One fade runs at a time; the newest route waits.
+  follow (route, { silent }) {
+    const nowSec = this.workshop.context.currentTime
+    while (this.ringing[0]?.untilSec <= nowSec) this.release(this.ringing.shift())
+
+    const { current } = this
+    const arrived = current && sameLane(current.route, route) && current.route.gain === route.gain
+    if (arrived) return this.ringing.length > 0
+    if (!current || (silent && nowSec >= this.freeAtSec)) this.jumpTo(route)
+    // A fade is booked just before the last one ends, so that a drag is followed without a pause.
+    else if (nowSec + 2 * SCHEDULING_LEAD_SEC >= this.freeAtSec) this.fadeTo(route, Math.max(nowSec + SCHEDULING_LEAD_SEC, this.freeAtSec))
+    return true
+  }
+
+  jumpTo (route) {
+    if (this.current) this.ringOut(this.workshop.context.currentTime, gate => this.workshop.set(gate.gain, 0))
+    this.current = this.engage(route)
+    this.workshop.set(this.current.lane.gate.gain, route.gain)
+  }
+
+  fadeTo (route, atSec) {
+    const { workshop, current, fadeSec } = this
+    const fadeGate = (gate, from, to) => fade(workshop, gate, { from, to, atSec, lengthSec: fadeSec })
+    // The margin covers a start that the engine moved because it came late.
+    this.freeAtSec = atSec + fadeSec + QUANTUM_SEC / 2
+
+    if (sameLane(current.route, route)) {
+      fadeGate(current.lane.gate, current.route.gain, route.gain)
+      current.route = route
+    } else {
+      const next = this.engage(route)
+      fadeGate(next.lane.gate, 0, route.gain)
+      this.ringOut(this.freeAtSec, gate => fadeGate(gate, current.route.gain, 0))
+      this.current = next
+    }
+  }
+
+  ringOut (closedAtSec, closeGate) {
+    const { lane, route } = this.current
+    closeGate(lane.gate)
+    this.ringing.push({ lane, route, untilSec: closedAtSec + QUANTUM_SEC + (route.ringSec ?? 0) })
+  }
+
+  engage (route) {
+    const { workshop } = this
+    const lane = workshop.borrow(route.kind, route.build)
+    lane.tune?.(route.tuning)
+    workshop.chain(this.input, lane.gate)
+    for (const [name, outlet] of Object.entries(lane.outlets)) workshop.chain(outlet, this.outputs[name])
+    return { lane, route }
+  }
+
+  release ({ lane, route }) {
+    const { workshop } = this
+    workshop.cut(this.input, lane.gate)
+    for (const [name, outlet] of Object.entries(lane.outlets)) workshop.cut(outlet, this.outputs[name])
+    if (lane.discard) lane.discard()
+    else workshop.giveBack(route.kind, lane)
+  }
+
+  get isStill () {
+    return !this.ringing.length && this.workshop.context.currentTime >= this.freeAtSec
+  }
+
+  // Only while still, and once nothing sounds.
+  clear () {
+    if (!this.current) return
+    this.workshop.set(this.current.lane.gate.gain, 0)
+    this.release(this.current)
+    this.current = null
+  }
+}

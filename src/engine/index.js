@@ -1,0 +1,3 @@
+export { playedSpeed } from '@platform/queue-source'
+export { AudioEngine } from './audio-engine'
+export { syncTrack } from './sync-track'

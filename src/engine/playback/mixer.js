@@ -1,0 +1,86 @@
+import { POSITION_INTERVAL_MS, SAMPLE_RATE_HZ } from '../constants'
+import { LIMITER_LATENCY_FRAMES } from '../graph/limiter'
+import { Master } from '../graph/master'
+import { TrackChain } from '../graph/track-chain'
+import { Workshop } from '../graph/workshop'
+import { METER_INTERVAL_MS } from './meters'
+import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './pacer'
+
+// Tracks that start together wait for each other, but not for ever for one slow file.
+const LONGEST_START_WAIT_SEC = 1.5
+// For the last sound to leave the filters, the limiter and the device's buffer.
+const DRAIN_SEC = 0.2
+
+// Brings the live graph, a step at a time, to what the players and settings ask for.
+export class Mixer {
+  strips = new Map() // player > { chain, quietAtSec }
+  quietAtSec = 0
+  cuedAtSec = null
+
+  constructor (context, meters, onStarted) {
+    Object.assign(this, { context, meters, onStarted })
+    this.workshop = new Workshop(context)
+    this.master = new Master(this.workshop)
+    this.workshop.chain(this.master.output, context.destination)
+  }
+
+  get hasBudget () {
+    return this.workshop.editCount < EDITS_PER_STEP
+  }
+
+  step ({ players, masterGain, sleepFade, yawRad }) {
+    const { workshop, context } = this
+    const playing = [...players.values()].filter(player => player.isPlaying)
+    const silent = context.currentTime >= this.quietAtSec
+    // While the sound is stopping the master stays as it is: a sleep fade must not open again on the last moments.
+    let isBusy = playing.length > 0 && this.master.follow({ gain: masterGain, sleepFade }, { silent })
+
+    for (const player of playing) if (!this.strips.has(player)) this.strips.set(player, { quietAtSec: 0 })
+    for (const [player, strip] of [...this.strips]) isBusy = !this.hasBudget || this.stepStrip(player, strip, yawRad) || isBusy
+    this.startCued(playing.filter(player => player.isCued))
+    if ([...this.strips.keys()].some(player => player.isSounding)) this.quietAtSec = context.currentTime + DRAIN_SEC + POSITION_INTERVAL_MS / 1000
+
+    const isMetering = this.meters.step(workshop, context.destination, {
+      limiterCut: playing.length ? this.master.limiterCut : undefined,
+      trackInput: trackId => players.get(trackId)?.isPlaying ? this.strips.get(players.get(trackId))?.chain?.input : undefined
+    })
+    const edited = workshop.editCount > 0
+    workshop.editCount = 0
+    if (!this.strips.size) this.quietAtSec = 0
+    return { edited, intervalMs: this.strips.size && (isBusy ? BUSY_INTERVAL_MS : isMetering ? METER_INTERVAL_MS : POSITION_INTERVAL_MS) }
+  }
+
+  // Says whether it needs calling again soon.
+  stepStrip (player, strip, yawRad) {
+    const { workshop, master, context: { currentTime: nowSec } } = this
+    const chain = strip.chain ??= workshop.borrow('track', () => new TrackChain(workshop, master.buses))
+    if (player.isSounding) strip.quietAtSec = nowSec + DRAIN_SEC
+    const silent = nowSec >= strip.quietAtSec
+    // To the back of the line, so that a step that runs out of budget does not always pass over the same tracks.
+    this.strips.delete(player)
+
+    if (silent && !player.isPlaying && chain.isStill) {
+      chain.clear()
+      workshop.giveBack('track', chain)
+      return false
+    }
+    this.strips.set(player, strip)
+    const isChanging = chain.follow(player.settings, { silent, yawRad })
+    return player.step(workshop, chain.input) || isChanging || !player.isPlaying
+  }
+
+  startCued (cued) {
+    const nowSec = this.context.currentTime
+    this.cuedAtSec = cued.length ? this.cuedAtSec ?? nowSec : null
+    const ready = cued.filter(player => this.strips.get(player).chain && player.earliestStartSec() !== null)
+    if (!ready.length || (ready.length < cued.length && nowSec < this.cuedAtSec + LONGEST_START_WAIT_SEC)) return
+    // They need a step's whole budget.
+    if (this.workshop.editCount > EDITS_PER_STEP / 5 && nowSec < this.cuedAtSec + LONGEST_START_WAIT_SEC) return
+
+    const atSec = Math.max(...ready.map(player => player.earliestStartSec()))
+    for (const player of ready) {
+      if (this.workshop.editCount < 1.8 * EDITS_PER_STEP) player.begin(this.workshop, this.strips.get(player).chain.input, atSec)
+    }
+    this.onStarted(atSec + LIMITER_LATENCY_FRAMES / SAMPLE_RATE_HZ)
+  }
+}

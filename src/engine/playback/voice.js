@@ -1,0 +1,120 @@
+import { countFrames, silentPiece } from '@platform/pcm-pieces'
+import { createQueueSource, playedSpeed, sourceLeadSec, startsAbruptly } from '@platform/queue-source'
+import { SAMPLE_RATE_HZ } from '../constants'
+import { FADE_SEC, QUANTUM_SEC, fade } from '../graph/fade'
+import { STEREO } from '../graph/workshop'
+
+// A stretcher takes in this much more than it has played, and needs as much silence to give up its last sound.
+export const LOOKAHEAD_FRAMES = SAMPLE_RATE_HZ / 4
+const FIRST_READ_SEC = 0.6
+const LONGEST_READ_FRAMES = 4 * SAMPLE_RATE_HZ
+const BUFFERED_SEC = 3
+
+function dropFrames (pieces, frames) {
+  return pieces.flatMap(piece => {
+    const dropped = Math.min(frames, piece.left.length)
+    frames -= dropped
+    if (dropped === piece.left.length) return []
+    return { ...piece, frame: piece.frame + dropped, left: piece.left.subarray(dropped), right: piece.right.subarray(dropped) }
+  })
+}
+
+// One unbroken run of a track at one speed. A seek, a change of speed or an edit of the queue crossfades to a new voice,
+// so that what is heard at any moment follows from the audio clock alone.
+export class Voice {
+  waitingPieces = []
+  spans = [] // where in the queue each run of enqueued frames came from
+  enqueuedFrames = 0
+  reading = null
+
+  constructor (stream, speed, onRead) {
+    Object.assign(this, { stream, speed, onRead })
+    this.framesPerSec = playedSpeed(speed) * SAMPLE_RATE_HZ
+    this.leadSec = sourceLeadSec(speed, SAMPLE_RATE_HZ)
+  }
+
+  read (frames) {
+    if (this.reading || this.stream.isEnded) return
+    this.reading = this.stream.read(Math.round(Math.min(frames, LONGEST_READ_FRAMES))).then(pieces => {
+      this.waitingPieces = this.waitingPieces.concat(pieces)
+      this.reading = null
+      this.onRead()
+    })
+  }
+
+  // Reads until it could start `skippedFrames` into its stream, and says whether it can.
+  prepare (skippedFrames = 0) {
+    const firstFrames = FIRST_READ_SEC * this.framesPerSec + LOOKAHEAD_FRAMES
+    const frames = countFrames(this.waitingPieces) - skippedFrames
+    if (frames >= LOOKAHEAD_FRAMES + firstFrames / 4) return true
+    this.read(firstFrames - frames)
+    return !this.reading
+  }
+
+  start (workshop, destination, { atSec, skippedFrames = 0, fadesIn }) {
+    Object.assign(this, { workshop, destination, startSec: atSec })
+    this.source = workshop.counted(createQueueSource(workshop.context, this.speed), 'source')
+    const fades = fadesIn || startsAbruptly(this.speed)
+    this.gate = workshop.gain(fades ? 0 : 1, STEREO)
+    workshop.chain(this.source.node, this.gate, destination)
+    this.waitingPieces = dropFrames(this.waitingPieces, skippedFrames)
+    this.enqueueWaiting()
+    if (fades) fade(workshop, this.gate, { from: 0, to: 1, atSec })
+    this.source.start(atSec)
+  }
+
+  enqueueWaiting () {
+    const pieces = this.waitingPieces.splice(0)
+    for (const { itemId, frame, left } of pieces) {
+      this.spans.push({ itemId, frame, from: this.enqueuedFrames })
+      this.enqueuedFrames += left.length
+    }
+    if (this.stream.isEnded && !this.reading && !this.isComplete) {
+      this.isComplete = true
+      pieces.push(silentPiece(LOOKAHEAD_FRAMES))
+    }
+    if (pieces.length) this.workshop.counted(this.source.enqueue(pieces), 'event')
+  }
+
+  playedFrames (atSec) {
+    return Math.max(0, Math.round((atSec - this.startSec) * this.framesPerSec))
+  }
+
+  // 'playing'; 'ended' after its last frame; or 'starved' if reading fell behind, so that the clock no longer tells its place.
+  keepFed (nowSec) {
+    const played = this.playedFrames(nowSec)
+    if (this.isComplete) return played >= this.enqueuedFrames ? 'ended' : 'playing'
+    if (played + (this.speed === 1 ? 0 : LOOKAHEAD_FRAMES / 2) > this.enqueuedFrames) return 'starved'
+
+    while (this.spans[1]?.from <= played) this.spans.shift()
+    this.enqueueWaiting()
+    const aheadFrames = this.enqueuedFrames - played
+    // The reads grow, so that many tracks starting together all get a little before any gets a lot.
+    if (aheadFrames < BUFFERED_SEC * this.framesPerSec) this.read(Math.max(2 * aheadFrames, SAMPLE_RATE_HZ))
+    return 'playing'
+  }
+
+  // Null if it had nothing to play.
+  cursorAt (atSec) {
+    const played = Math.min(this.playedFrames(atSec), this.enqueuedFrames)
+    const span = this.spans.find((_, index) => !(this.spans[index + 1]?.from <= played))
+    return span ? { itemId: span.itemId, frame: span.frame + played - span.from } : null
+  }
+
+  // The earliest time at which it can fade out.
+  get steadyAtSec () {
+    return this.startSec + FADE_SEC + QUANTUM_SEC
+  }
+
+  fadeOut (atSec) {
+    fade(this.workshop, this.gate, { from: 1, to: 0, atSec })
+    const stopSec = atSec + FADE_SEC + 4 * QUANTUM_SEC
+    this.workshop.counted(this.source.stop(stopSec), 'event')
+    this.goneAtSec = stopSec + 2 * QUANTUM_SEC
+  }
+
+  dispose () {
+    this.workshop.counted(this.source.dispose(), 'node')
+    this.workshop.cut(this.gate, this.destination)
+  }
+}

@@ -1,0 +1,33 @@
+import { EngineEvents } from './engine-events'
+import { cleanBands } from './equaliser'
+
+const DEFAULTS = { gain: 1, speed: 1, eq: cleanBands([]), repeat: false, swapLR: false, mode: 'stereo', pan: 0, azimuthRad: 0 }
+
+// The calls that say how each track should sound. They only remember: playback and export read the result.
+export class TrackSettings extends EngineEvents {
+  settings = new Map()
+
+  load (trackId, files) {
+    if (!this.settings.has(trackId)) this.settings.set(trackId, DEFAULTS)
+    this.change(trackId, { files })
+  }
+
+  setGain (trackId, gain) { this.change(trackId, { gain }) }
+  setSpeed (trackId, speed) { this.change(trackId, { speed }) }
+  setEqBands (trackId, bandsDb) { this.change(trackId, { eq: cleanBands(bandsDb) }) }
+  setPan (trackId, pan) { this.change(trackId, { pan }) }
+  setMode (trackId, mode) { this.change(trackId, { mode }) }
+  setSwapLR (trackId, swapLR) { this.change(trackId, { swapLR }) }
+  setRepeat (trackId, repeat) { this.change(trackId, { repeat }) }
+
+  // Distance is heard through the gain alone.
+  setSpatial (trackId, azimuthRad, distance) { this.change(trackId, { azimuthRad, distance }) }
+
+  setEq (trackId, band, db) {
+    this.setEqBands(trackId, this.settings.get(trackId)?.eq.map((old, index) => index === band ? db : old))
+  }
+
+  change (trackId, changes) {
+    if (this.settings.has(trackId)) this.settings.set(trackId, { ...this.settings.get(trackId), ...changes })
+  }
+}

@@ -1,0 +1,32 @@
+import { AudioContext } from 'react-native-audio-api'
+
+// Android stops JavaScript timers in the background, but still delivers a playing source's position.
+function startTicker (context, onTick) {
+  const node = context.createBufferSource()
+  node.buffer = context.createBuffer(1, context.sampleRate / 10, context.sampleRate)
+  node.loop = true
+  node.onPositionChanged = onTick
+  node.connect(context.destination)
+  node.start()
+  return node
+}
+
+// The headphones: a context, and ticks that come from its audio thread for as long as it runs.
+export function openOutput ({ sampleRate, onTick }) {
+  const context = new AudioContext({ sampleRate })
+  let ticker = null
+  // The library runs these on a pool of threads, so that a later call could overtake an earlier one.
+  let lastCall = Promise.resolve()
+  const inTurn = call => (lastCall = lastCall.then(call, call))
+
+  return {
+    context,
+    resume: () => inTurn(async () => {
+      await context.resume()
+      ticker ??= startTicker(context, onTick)
+    }),
+    suspend: () => inTurn(() => context.suspend()),
+    close: () => inTurn(() => context.close()),
+    setTickInterval: intervalMs => { ticker.onPositionChangedInterval = intervalMs }
+  }
+}

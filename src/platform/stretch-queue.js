@@ -1,0 +1,65 @@
+import { Stretch } from '@soundtouchjs/core'
+
+// Short enough that slow speech does not echo; the search spans one cycle of 40 Hz.
+const STRETCH_SETTINGS = { sequenceMs: 60, seekWindowMs: 25, overlapMs: 16 }
+const FEED_FRAMES = 1024
+
+// Stereo samples in, the same sound at another speed out. The browser's worklet and its export share it.
+export class StretchQueue {
+  pieces = []
+  frameInPiece = 0
+
+  constructor ({ speed, sampleRate }) {
+    if (speed === 1) return
+    this.stretch = new Stretch({ sampleRate, createBuffers: true })
+    this.stretch.setStretchParameters(STRETCH_SETTINGS)
+    this.stretch.tempo = speed
+    this.feed = { left: new Float32Array(FEED_FRAMES), right: new Float32Array(FEED_FRAMES) }
+    this.interleaved = new Float32Array(2 * FEED_FRAMES)
+  }
+
+  enqueue (piece) {
+    this.pieces.push(piece)
+  }
+
+  // Fills the two arrays, or as much of them as the queue allows.
+  pull (left, right) {
+    if (!this.stretch) return this.take(left, right)
+
+    const { outputBuffer } = this.stretch
+    while (outputBuffer.frameCount < left.length && this.pieces.length) this.stretchMore()
+    const frames = Math.min(left.length, outputBuffer.frameCount)
+    const { vector, startIndex } = outputBuffer
+    for (let frame = 0; frame < frames; frame++) {
+      left[frame] = vector[startIndex + 2 * frame]
+      right[frame] = vector[startIndex + 2 * frame + 1]
+    }
+    outputBuffer.receive(frames)
+    return frames
+  }
+
+  stretchMore () {
+    const { feed: { left, right }, interleaved, stretch } = this
+    const frames = this.take(left, right)
+    for (let frame = 0; frame < frames; frame++) {
+      interleaved[2 * frame] = left[frame]
+      interleaved[2 * frame + 1] = right[frame]
+    }
+    stretch.inputBuffer.putSamples(interleaved, 0, frames)
+    stretch.process()
+  }
+
+  take (left, right) {
+    let filled = 0
+    while (filled < left.length && this.pieces.length) {
+      const [piece] = this.pieces
+      const end = Math.min(piece.left.length, this.frameInPiece + left.length - filled)
+      left.set(piece.left.subarray(this.frameInPiece, end), filled)
+      right.set(piece.right.subarray(this.frameInPiece, end), filled)
+      filled += end - this.frameInPiece
+      this.frameInPiece = end % piece.left.length
+      if (!this.frameInPiece) this.pieces.shift()
+    }
+    return filled
+  }
+}
