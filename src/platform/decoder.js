@@ -4,6 +4,8 @@ export const CLIPS_MP3 = true
 // Chromium skips twice as much FLAC as an edit list says.
 export const OBEYS_EDIT_LISTS = false
 export const LOSES_BACK_CHANNELS = false
+// Its filter does not lengthen with the ratio: from 96 kHz, a 26 kHz tone folds down at -41 dB.
+export const ALIASES_HIGH_RATES = true
 
 const contexts = new Map()
 

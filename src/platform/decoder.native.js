@@ -4,6 +4,7 @@ export const CLIPS_MP3 = false
 export const OBEYS_EDIT_LISTS = true
 // From quad and 5.1 in Ogg.
 export const LOSES_BACK_CHANNELS = true
+export const ALIASES_HIGH_RATES = false
 
 // The library's decoding thread has only a raw pointer to these, so they must not be collected.
 const inUse = new Set()

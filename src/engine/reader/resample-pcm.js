@@ -1,8 +1,10 @@
 // Resamples PCM by passing it off as uncompressed 24-bit FLAC. There is no other way to the phone's good resampler,
 // which is FFmpeg's: WAV goes to a linear one, and a filter in JavaScript costs over ten times as much as this.
+import { ALIASES_HIGH_RATES } from '@platform/decoder'
 import { bigEndian, joinBytes, viewOf } from './bytes'
 import { crc8 } from './checksums'
 import { flacCodec } from './codecs/flac'
+import { halveRate } from './halve-rate'
 import { amplify } from './stereo'
 
 const BLOCK_FRAMES = 16384
@@ -52,6 +54,10 @@ function fullScaleOf (samples) {
 }
 
 export async function resamplePcm (channels, sampleRateHz, outputRateHz) {
+  if (sampleRateHz === outputRateHz) return channels
+  if (ALIASES_HIGH_RATES && sampleRateHz >= 2 * outputRateHz && sampleRateHz % 2 === 0) {
+    return resamplePcm(channels.map(halveRate), sampleRateHz / 2, outputRateHz)
+  }
   const fullScale = Math.max(...channels.map(fullScaleOf))
   const packets = Array.from({ length: Math.ceil(channels[0].length / BLOCK_FRAMES) }, (_, number) => {
     const block = channels.map(samples => samples.subarray(number * BLOCK_FRAMES, (number + 1) * BLOCK_FRAMES))

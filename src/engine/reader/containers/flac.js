@@ -23,9 +23,9 @@ async function skipMetadata (file) {
   return refuse('The FLAC file has no sound')
 }
 
-// Gives `scan(offset, length)`: the packets that start in those bytes, the last of them perhaps cut off.
+// Gives `scan(offset, length, knownOffset)`: the packets that start in those bytes, the last of them perhaps cut off.
 function scanner (file, { audioOffset, channels, blockFrames }) {
-  return async (start, length) => {
+  return async (start, length, knownOffset = audioOffset) => {
     const bytes = await file.read(start, length)
     const found = []
     for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
@@ -37,7 +37,7 @@ function scanner (file, { audioOffset, channels, blockFrames }) {
     const starts = new Set(found.map(({ startFrame }) => startFrame))
     const ends = new Set(found.map(endOf))
     return found
-      .filter(packet => packet.offset === audioOffset || starts.has(endOf(packet)) || ends.has(packet.startFrame))
+      .filter(packet => packet.offset === knownOffset || starts.has(endOf(packet)) || ends.has(packet.startFrame))
       .map((packet, index, all) => ({ ...packet, data: bytes.subarray(packet.offset - start, all[index + 1] && all[index + 1].offset - start) }))
   }
 }
@@ -100,7 +100,7 @@ export async function openFlac (file) {
     const likelyBytes = Math.ceil(1.15 * bytesPerFrame * (endFrame - from.startFrame)) + layout.probeBytes
     for (let length = Math.min(likelyBytes, MAX_READ_BYTES); ; length *= 2) {
       const reachesEnd = from.offset + length >= end.offset
-      const found = await scan(from.offset, Math.min(length, end.offset - from.offset))
+      const found = await scan(from.offset, Math.min(length, end.offset - from.offset), from.offset)
       if (reachesEnd || length >= MAX_READ_BYTES || lastOf(found)?.startFrame >= endFrame) {
         recent = found.map(position)
         return overlapping(found, startFrame, endFrame)

@@ -1,0 +1,28 @@
+/* eslint-env jest */
+// The reader on the decoder of the engine under test. Call `useReader` at the top of a sound test.
+const { openHost } = require('../../scripts/host')
+const { floatsOf } = require('./media')
+
+function useReader () {
+  let host
+  beforeAll(async () => { host = await openHost({ entry: require.resolve('../../src/engine/reader/reader.hosted.js') }) })
+  afterAll(() => host.close())
+  return {
+    probe: async file => host.call('probeFile', await host.mount(file)),
+    async read (file, options) {
+      const { frameCount, left, right } = await host.call('readFrames', await host.mount(file), options)
+      return { frameCount, left: floatsOf(Buffer.from(left, 'base64')), right: floatsOf(Buffer.from(right, 'base64')) }
+    }
+  }
+}
+
+// The largest difference in either channel over those frames, in dBFS. `shift` is added to a frame to find it in `expected`.
+function worstErrorDb (sound, expected, { from = 0, to = sound.left.length, shift = 0 } = {}) {
+  let worst = 0
+  for (let frame = from; frame < to; frame++) {
+    worst = Math.max(worst, Math.abs(sound.left[frame] - expected.left[frame + shift]), Math.abs(sound.right[frame] - expected.right[frame + shift]))
+  }
+  return to > from ? 20 * Math.log10(worst) : NaN
+}
+
+module.exports = { useReader, worstErrorDb }

@@ -1,0 +1,70 @@
+// Media files for tests, made with FFmpeg, and FFmpeg's own reading of them.
+const { execFileSync } = require('child_process')
+const fs = require('fs')
+const os = require('os')
+const path = require('path')
+
+const ffmpeg = args => execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { maxBuffer: 2 ** 30, stdio: 'pipe' })
+
+const floatsOf = bytes => new Float32Array(new Uint8Array(bytes).buffer)
+
+// Two slow sweeps, so that a slip of one frame, or a swap of the channels, shows.
+const SWEEPS = ['0.3*sin(2*PI*(200+60*t)*t)', '0.2*cos(2*PI*(900-40*t)*t)']
+
+// AAC's noise substitution would make no two decodings alike.
+const REPEATABLE = ['-aac_pns', '0', '-fflags', '+bitexact', '-flags:a', '+bitexact']
+
+const PICTURE = ['-f', 'lavfi', '-i', 'testsrc=size=64x48:rate=10']
+
+// Call at the top of a test file. The folder is removed after its tests.
+function useMediaFolder () {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'mixer-media-'))
+  let count = 0
+  const freshPath = name => path.join(folder, `${count++}-${name}`)
+  global.afterAll(() => fs.rmSync(folder, { recursive: true, force: true }))
+
+  function write (name, bytes) {
+    const file = freshPath(name)
+    fs.writeFileSync(file, bytes)
+    return file
+  }
+
+  // The name's ending picks the format. `channels` has an expression of `t` for each, and `inputs` adds FFmpeg inputs.
+  // `pipedAs` names a format to write through a pipe, which leaves the lengths in its header unfilled.
+  function make (name, { seconds = 5, rateHz = 44100, channels = SWEEPS, layout, inputs = [], options = [], pipedAs } = {}) {
+    const source = `aevalsrc='${channels.join('|')}':s=${rateHz}${layout ? `:c=${layout}` : ''},atrim=end_sample=${Math.round(seconds * rateHz)}`
+    const args = ['-f', 'lavfi', '-i', source, ...inputs, ...REPEATABLE, ...options]
+    if (pipedAs) return write(name, ffmpeg([...args, '-f', pipedAs, '-']))
+    const file = freshPath(name)
+    ffmpeg([...args, file])
+    return file
+  }
+
+  const makeVideo = (name, { seconds = 5, options = [], ...rest } = {}) =>
+    make(name, { ...rest, seconds, inputs: ['-t', String(seconds), ...PICTURE], options: ['-pix_fmt', 'yuv420p', ...options] })
+
+  // The same packets in a new file.
+  function remux (name, source, { before = [], options = [] } = {}) {
+    const file = freshPath(name)
+    ffmpeg([...before, '-i', source, '-c', 'copy', ...options, file])
+    return file
+  }
+
+  // `change` gets the file's bytes, and either alters them or returns others.
+  function alter (source, change) {
+    const bytes = fs.readFileSync(source)
+    const changed = change(bytes)
+    return write(path.basename(source), Buffer.isBuffer(changed) ? changed : bytes)
+  }
+
+  return { make, makeVideo, remux, alter, write }
+}
+
+// Stereo at 44.1 kHz. Mono is the same in both ears.
+function decodeWithFfmpeg (file, { isMono = false } = {}) {
+  const samples = floatsOf(ffmpeg(['-i', file, '-vn', '-af', 'aformat=flt', '-ac', isMono ? '1' : '2', '-ar', '44100', '-f', 'f32le', '-']))
+  if (isMono) return { left: samples, right: samples }
+  return { left: samples.filter((_, index) => index % 2 === 0), right: samples.filter((_, index) => index % 2) }
+}
+
+module.exports = { decodeWithFfmpeg, floatsOf, PICTURE, useMediaFolder }
