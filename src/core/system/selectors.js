@@ -1,4 +1,5 @@
 import { createSelector, createStructuredSelector } from 'reselect'
+import { getIsExporting } from '@core/export'
 import { getActiveSceneName } from '@core/scenes'
 import { getSettings } from '@core/settings'
 import { getActiveTrackIds } from '@core/tracks'
@@ -17,7 +18,6 @@ const HEAD_TRACKING = {
 }
 
 const getMixWithOthers = state => getSettings(state).mixWithOthers
-const getIsExporting = state => false
 
 // For Settings: `isAvailable`, and a `reason` to show either way.
 export const getHeadTracking = state => HEAD_TRACKING[state.system.headTrackingStatus]
