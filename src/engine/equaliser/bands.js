@@ -9,4 +9,6 @@ const cleanBand = db => Number.isFinite(db) ? Math.max(-BAND_LIMIT_DB, Math.min(
 // One NaN in a filter silences its track for good, so whatever is not a number counts as flat.
 export const cleanBands = bandsDb => FLAT_BANDS.map((_, band) => cleanBand(Array.isArray(bandsDb) ? bandsDb[band] : 0))
 
-export const isFlat = bandsDb => bandsDb.every(db => db === 0)
+export const sameBands = (a, b) => a.every((db, band) => db === b[band])
+
+export const isFlat = bandsDb => sameBands(bandsDb, FLAT_BANDS)

@@ -1,3 +1,3 @@
-export { BAND_FREQUENCIES_HZ, BAND_LIMIT_DB, BAND_STEP_DB, FLAT_BANDS, cleanBands, isFlat } from './bands'
+export { BAND_FREQUENCIES_HZ, BAND_LIMIT_DB, BAND_STEP_DB, FLAT_BANDS, cleanBands, isFlat, sameBands } from './bands'
 export { designEqualiser, responseAt, responseDb } from './design'
 export { EQ_FILTERS } from './filters'

@@ -1,0 +1,40 @@
+import { BAND_LIMIT_DB, responseAt } from '@core/equaliser'
+
+const LOWEST_HZ = 20
+const HIGHEST_HZ = 20000
+
+// A little more than the sliders' range, so that a thumb at its end stays inside.
+export const EDGE_DB = BAND_LIMIT_DB + 3
+
+// Across the log axis, from 0 to 1.
+export const shareOfAxis = frequencyHz => Math.log(frequencyHz / LOWEST_HZ) / Math.log(HIGHEST_HZ / LOWEST_HZ)
+
+export const frequencyAt = share => LOWEST_HZ * (HIGHEST_HZ / LOWEST_HZ) ** share
+
+export const CURVE_FREQUENCIES_HZ = Array.from({ length: 121 }, (_, index) => frequencyAt(index / 120))
+
+// The response of the filters that the engine runs, at CURVE_FREQUENCIES_HZ.
+export const curveOf = responseAt(CURVE_FREQUENCIES_HZ)
+
+export function yOfDb (db, height) {
+  'worklet'
+  return height * (1 - db / EDGE_DB) / 2
+}
+
+// An SVG path through heights that are evenly spread across `width`.
+export function pathThrough (ys, width) {
+  'worklet'
+  const step = width / (ys.length - 1)
+  return `M${ys.map((y, index) => `${(index * step).toFixed(2)} ${y.toFixed(2)}`).join('L')}`
+}
+
+export function curvePath (curveDb, width, height) {
+  'worklet'
+  return pathThrough(curveDb.map(db => yOfDb(db, height)), width)
+}
+
+// Closes a path against a level line, for a fill.
+export function areaTo (path, y, width) {
+  'worklet'
+  return `${path}L${width} ${y}L0 ${y}Z`
+}
