@@ -1,5 +1,6 @@
 import { combineReducers } from 'redux'
 import { backupReducer } from './backup'
+import { equaliserReducer } from './equaliser'
 import { exportReducer } from './export'
 import { importingReducer } from './importing'
 import { lifecycleReducer } from './lifecycle'
@@ -15,6 +16,7 @@ import { transportReducer } from './transport'
 
 export default combineReducers({
   backup: backupReducer,
+  equaliser: equaliserReducer,
   export: exportReducer,
   importing: importingReducer,
   lifecycle: lifecycleReducer,

@@ -1,6 +1,7 @@
 import { all } from 'redux-saga/effects'
 import { backupSagas } from './backup'
 import { bridgeSagas } from './bridge'
+import { equaliserSagas } from './equaliser'
 import { exportSagas } from './export'
 import { importingSagas } from './importing'
 import { launchSagas } from './launch'
@@ -15,6 +16,7 @@ export default function * runFeatures () {
   yield all([
     ...backupSagas,
     ...bridgeSagas,
+    ...equaliserSagas,
     ...exportSagas,
     ...importingSagas,
     ...launchSagas,
