@@ -1,13 +1,29 @@
-import { Circle, Group, Oval, Path, RoundedRect } from '@shopify/react-native-skia'
+import { Canvas, Circle, Group, Oval, Path, RoundedRect } from '@shopify/react-native-skia'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-import { drawingScale, travel } from './geometry'
+import Text from '@components/text'
+import { useTheme } from '@styles'
+
+import { drawingScale, HEAD_RADIUS, travel } from './geometry'
+import { boxAround } from './place-labels'
 
 const RING_SHARES = [1 / 3, 2 / 3, 1]
 const TICK_COUNT = 72
 const TICKS_A_SECTOR = 6
 const CORNERS = [[1, 1], [1, -1], [-1, 1], [-1, -1]]
+const CAPTION = { width: 48, height: 16, maxTextScale: 1.3 }
 
-export const HEAD_SIZE = 46
+const marginOf = size => size / 2 - travel(size)
+
+// What labels should keep off: the head and the two captions.
+export function backdropBoxes (size) {
+  const headSize = 2 * HEAD_RADIUS * drawingScale(size)
+  return [
+    boxAround(size / 2, size / 2, headSize, headSize),
+    ...[marginOf(size) / 2, size - marginOf(size) / 2].map(y => boxAround(size / 2, y, CAPTION.width, CAPTION.height))
+  ]
+}
 
 function ticksPath (radius) {
   return Array.from({ length: TICK_COUNT }, (_, index) => {
@@ -22,22 +38,23 @@ const cornersPath = radius => CORNERS
   .map(([x, y]) => `M${x * (radius - 9)} ${y * radius}H${x * radius}V${y * (radius - 9)}`)
   .join('')
 
-// Both of these draw round the origin.
-export function Rings ({ size, theme }) {
-  const radius = travel(size)
+function Rings ({ radius, theme }) {
   return (
-    <Group style='stroke' strokeWidth={1}>
-      <Path path={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} color={theme.hairline} />
-      {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.hairline} />)}
-      <Path path={ticksPath(radius) + cornersPath(radius)} color={theme.rail} />
-    </Group>
+    <>
+      {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.text} opacity={0.018} />)}
+      <Group style='stroke' strokeWidth={1}>
+        <Path path={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} color={theme.hairline} />
+        {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.hairline} />)}
+        <Path path={ticksPath(radius) + cornersPath(radius)} color={theme.rail} />
+      </Group>
+    </>
   )
 }
 
 // A head in headphones, from above, with its nose to the front.
-export function Head ({ size, theme }) {
+function Head ({ scale, theme }) {
   return (
-    <Group transform={[{ scale: drawingScale(size) }]}>
+    <Group transform={[{ scale }]}>
       <Path path='M-5 -15Q-2 -23 0 -23Q2 -23 5 -15Z' color={theme.outline} />
       <Oval x={-15} y={-17.5} width={30} height={35} color={theme.rail} />
       <Oval x={-15} y={-17.5} width={30} height={35} color={theme.outline} style='stroke' strokeWidth={1.25} />
@@ -47,3 +64,31 @@ export function Head ({ size, theme }) {
     </Group>
   )
 }
+
+// All that stands still, on a canvas of its own so that a drag does not repaint it.
+function Backdrop ({ size }) {
+  // Context does not cross into a Skia canvas.
+  const theme = useTheme()
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Canvas colorSpace='srgb' style={{ width: size, height: size }}>
+        <Group transform={[{ translateX: size / 2 }, { translateY: size / 2 }]}>
+          <Rings radius={travel(size)} theme={theme} />
+          <Head scale={drawingScale(size)} theme={theme} />
+        </Group>
+      </Canvas>
+      {[['Front', 'top'], ['Behind', 'bottom']].map(([caption, edge]) => (
+        <View key={caption} style={[styles.caption, { height: marginOf(size), [edge]: 0 }]}>
+          <Text variant='label' tone='muted' maxFontSizeMultiplier={CAPTION.maxTextScale}>{caption}</Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+export default memo(Backdrop)
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', pointerEvents: 'none' },
+  caption: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' }
+})

@@ -1,9 +1,12 @@
 // Between a track's spot ({ x, y, distance }) and points on a square pad `size` across.
 // All of it runs on the UI thread. A worklet can call only those defined above it.
 
+export const RADIUS_AT_ONE_METRE = 13
+export const HEAD_RADIUS = 23
+export const HALO_SCALE = 1.42
+
 const EDGE_SHARE = 0.085
 const MIN_REACH = 26
-export const RADIUS_AT_ONE_METRE = 13
 const SHRINK_POWER = 0.36
 const PHONE_PAD_SIZE = 340
 

@@ -6,13 +6,10 @@ import Text from '@components/text'
 import { SPACE, useTheme, withAlpha } from '@styles'
 import { formatDistance } from '@views/format'
 
-import { HEAD_SIZE } from './backdrop'
-import { drawingScale, travel } from './geometry'
-import { boxAround, placeLabels } from './place-labels'
+import { backdropBoxes } from './backdrop'
+import { placeLabels } from './place-labels'
 
 const MAX_WIDTH_SHARE = 0.36
-const CAPTION = { width: 48, height: 16 }
-const CAPTION_TEXT_SCALE = 1.3
 
 // Labels are views and not Skia text, so that names in any script get the system's fonts and text size.
 const Label = memo(function Label ({ look, distance, boxes, size, onMeasure }) {
@@ -36,24 +33,10 @@ const Label = memo(function Label ({ look, distance, boxes, size, onMeasure }) {
   )
 })
 
-function Caption ({ height, edge, children }) {
-  return (
-    <View style={[styles.caption, { height, [edge]: 0 }]}>
-      <Text variant='label' tone='muted' maxFontSizeMultiplier={CAPTION_TEXT_SCALE}>{children}</Text>
-    </View>
-  )
-}
-
 function Labels ({ size, looks, circles, selectedId, selectedDistance }) {
   const [measures, setMeasures] = useState({})
   const onMeasure = useCallback((id, { width, height }) => setMeasures(known => ({ ...known, [id]: { width, height } })), [])
-  const margin = size / 2 - travel(size)
-
-  const fixedBoxes = useMemo(() => [
-    boxAround(size / 2, size / 2, HEAD_SIZE * drawingScale(size), HEAD_SIZE * drawingScale(size)),
-    boxAround(size / 2, margin / 2, CAPTION.width, CAPTION.height),
-    boxAround(size / 2, size - margin / 2, CAPTION.width, CAPTION.height)
-  ], [size, margin])
+  const fixedBoxes = useMemo(() => backdropBoxes(size), [size])
 
   const boxes = useDerivedValue(() => {
     const all = circles.value
@@ -70,8 +53,6 @@ function Labels ({ size, looks, circles, selectedId, selectedDistance }) {
 
   return (
     <View aria-hidden style={styles.layer}>
-      <Caption height={margin} edge='top'>Front</Caption>
-      <Caption height={margin} edge='bottom'>Behind</Caption>
       {looks.map(look => (
         <Label
           key={look.id}
@@ -90,7 +71,6 @@ export default memo(Labels)
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
-  caption: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
   label: {
     position: 'absolute',
     top: 0,

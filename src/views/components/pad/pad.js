@@ -3,7 +3,8 @@ import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useDerivedValue } from 'react-native-reanimated'
 
-import Drawing from './drawing'
+import Backdrop from './backdrop'
+import Dots from './dots'
 import { toCircle } from './geometry'
 import Handle from './handle'
 import Labels from './labels'
@@ -26,7 +27,8 @@ export default function Pad ({ size, looks, spots: storedSpots, onMove }) {
   return (
     <GestureDetector gesture={gesture}>
       <View ref={viewRef} testID='pad' role='group' aria-label='Pad' collapsable={false} style={{ width: size, height: size }}>
-        <Drawing size={size} looks={looks} circles={circles} selectedId={selectedId} />
+        <Backdrop size={size} />
+        <Dots size={size} looks={looks} circles={circles} selectedId={selectedId} />
         <Labels size={size} looks={looks} circles={circles} selectedId={selectedId} selectedDistance={storedSpots[selectedId]?.distance} />
         {looks.map(({ id, name }) => (
           <Handle key={id} trackId={id} name={name} {...storedSpots[id]} size={size} onMove={onMove} onSelect={setSelectedId} />

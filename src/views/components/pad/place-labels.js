@@ -1,6 +1,6 @@
-import { clamp } from './geometry'
+import { clamp, HALO_SCALE } from './geometry'
 
-const DOT_GAP = 7
+const DOT_GAP = 2
 const EDGE_GAP = 2
 const RING_COUNT = 3
 // Covering a label is far worse than covering a dot.
@@ -32,7 +32,7 @@ function bestBox ({ circle, width, height, prefersAbove }, size, labelBoxes, sha
   let leastCost = Infinity
   for (let attempt = 0; attempt < RING_COUNT * DIRECTIONS.length && leastCost > 0; attempt++) {
     const direction = DIRECTIONS[attempt % DIRECTIONS.length]
-    const gap = circle.radius + DOT_GAP + Math.floor(attempt / DIRECTIONS.length) * height
+    const gap = circle.radius * HALO_SCALE + DOT_GAP + Math.floor(attempt / DIRECTIONS.length) * height
     const isCorner = direction[0] !== 0 && direction[1] !== 0
     const x = circle.x + direction[0] * ((isCorner ? circle.radius / 2 : gap) + width / 2)
     const y = circle.y + direction[1] * (prefersAbove ? 1 : -1) * (gap + height / 2)

@@ -4,15 +4,17 @@ import { AccessibilityInfo, View } from 'react-native'
 import Icon from '@components/icon'
 import IconButton from '@components/icon-button'
 import Text from '@components/text'
-import { RADIUS, SPACE, themedStyles } from '@styles'
+import { RADIUS, SPACE, themedStyles, useScreen } from '@styles'
 import { UiToast } from '@views/ui'
 
 const SHOWN_MS = 5000
+const MAX_WIDTH = 520
 // Clear of the "+" button, and of the buttons at the foot of a sheet.
 const BOTTOM_CLEARANCE = 84
 
 export default function Toast ({ notice, onDismiss }) {
   const styles = useStyles()
+  const margin = Math.max(0, (useScreen().width - MAX_WIDTH) / 2)
   useEffect(() => {
     if (notice) AccessibilityInfo.announceForAccessibility(notice.message)
   }, [notice])
@@ -21,7 +23,7 @@ export default function Toast ({ notice, onDismiss }) {
   const { id, message, kind, isSticky } = notice
   const dismiss = () => onDismiss(id)
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, { left: margin, right: margin }]}>
       <UiToast key={id} visible position='bottom' autoDismiss={isSticky ? undefined : SHOWN_MS} onDismiss={dismiss}>
         <View role='alert' style={styles.toast}>
           {kind === 'error' && <Icon name='alert-circle-outline' size={20} tone='danger' />}
@@ -34,15 +36,7 @@ export default function Toast ({ notice, onDismiss }) {
 }
 
 const useStyles = themedStyles(theme => ({
-  anchor: {
-    position: 'absolute',
-    top: 0,
-    bottom: BOTTOM_CLEARANCE,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 520,
-    pointerEvents: 'box-none'
-  },
+  anchor: { position: 'absolute', top: 0, bottom: BOTTOM_CLEARANCE, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import EqualiserBadge from '@components/equaliser-badge'
 import Pill from '@components/pill'
 import PlayButton from '@components/play-button'
 import SeekBar from '@components/seek-bar'
@@ -44,6 +45,7 @@ export default function TrackRow ({ trackId, name, volume, mode, hasMissingFile,
             </View>
             {hasMissingFile && <Text variant='label' tone='danger'>File missing</Text>}
           </Touchable>
+          <EqualiserBadge trackId={trackId} />
           <Pill
             title={title}
             label={`${title} mode for ${name}`}

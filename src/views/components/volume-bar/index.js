@@ -21,5 +21,5 @@ export default function VolumeBar ({ value, isMain = false, style, ...props }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
-  slider: { flex: 1, marginHorizontal: 2 }
+  slider: { flex: 1, marginLeft: 2, marginRight: 6 }
 })

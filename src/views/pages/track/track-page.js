@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
+import Equaliser from '@components/equaliser'
 import Inset from '@components/inset'
 import PlayButton from '@components/play-button'
-import SectionLabel from '@components/section-label'
 import SeekBar from '@components/seek-bar'
 import Text from '@components/text'
 import Page from '@layouts/page'
@@ -39,10 +39,10 @@ export default function TrackPage ({ track, items, durationMs, isMono, hasVideo,
           Lasts {formatDuration(durationMs / speed)} at this speed. The pitch stays the same.
         </Text>
       </View>
+      <Equaliser trackId={id} />
       <PositionSection track={track} onEdit={onEdit} />
       <PlaybackSection repeat={repeat} swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
-      <SectionLabel>Track</SectionLabel>
-      <Inset><NameField name={name} onEdit={onEdit} /></Inset>
+      <Inset style={styles.name}><NameField name={name} onEdit={onEdit} /></Inset>
       <TrackActions trackId={id} name={name} itemCount={items.length} durationMs={durationMs} onDuplicate={onDuplicate} onDelete={onDelete} />
     </Page>
   )
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   seek: { flex: 1 },
   fault: { gap: 2, paddingTop: SPACE.lg },
   levels: { paddingTop: SPACE.sm },
+  name: { paddingTop: SPACE.xl },
   note: { paddingHorizontal: SPACE.lg }
 })
