@@ -1,5 +1,5 @@
 import { decodeBytes } from '@platform/decoder'
-import { textAt } from '../bytes'
+import { bigEndian, textAt } from '../bytes'
 import { refuse } from '../refuse'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
@@ -32,6 +32,27 @@ export const isSignedByFaac = data => data[FAAC_NAME_OFFSET] === 0x6c && textAt(
 const withoutFaacName = packet =>
   isSignedByFaac(packet.data) ? { ...packet, data: packet.data.slice().fill(0, FAAC_NAME_OFFSET, FAAC_NAME_OFFSET + 1) } : packet
 
+function parametricStereoConfig (coreRateHz) {
+  const [coreRate, trueRate] = [coreRateHz, 2 * coreRateHz].map(rateHz => RATES_HZ.indexOf(rateHz))
+  return bigEndian(OBJECT_TYPES.parametricStereo * 2 ** 27 + (coreRate << 23) + (1 << 19) + (trueRate << 15) + (OBJECT_TYPES.lowComplexity << 10), 4)
+}
+
+// HE-AAC v2 may declare itself plain mono, and the phone then gives only its left channel.
+// It is stereo if declaring it so leaves that channel as it was: plain AAC would come out delayed.
+function findingHiddenStereo (decodeAsDeclared, decodeAsStereo) {
+  let settled = null
+  return async packets => {
+    if (settled) return settled(packets)
+    const declared = await decodeAsDeclared(packets)
+    const [left] = declared
+    if (declared.length > 1 || !left.some(Boolean)) return declared
+    const stereo = await decodeAsStereo(packets).catch(() => [[]])
+    const isStereo = left.every((sample, frame) => sample === stereo[0][frame])
+    settled = isStereo ? decodeAsStereo : decodeAsDeclared
+    return isStereo ? stereo : declared
+  }
+}
+
 // `config` is the stream's AudioSpecificConfig.
 export function aacCodec (config) {
   const { objectType, coreRateHz, channelConfig } = parseConfig(config)
@@ -41,9 +62,13 @@ export function aacCodec (config) {
   const sampleRateHz = coreRateHz * doubling
   const packetFrames = CORE_FRAMES * doubling
   const channels = channelConfig < 7 ? channelConfig || 2 : 8
-  const entry = mpegSampleEntry({ channels, sampleRateHz }, MPEG_4_AUDIO, config)
-  const decodeAt = (packets, outputRateHz, skippedFrames) =>
-    decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz, skippedFrames), outputRateHz)
+  const decoderFor = config => {
+    const entry = mpegSampleEntry({ channels, sampleRateHz }, MPEG_4_AUDIO, config)
+    return (packets, outputRateHz = sampleRateHz, skippedFrames = 0) =>
+      decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz, skippedFrames), outputRateHz)
+  }
+  const decode = decoderFor(config)
+  const mayHideStereo = doubling === 2 && channels === 1 && RATES_HZ.includes(sampleRateHz) && RATES_HZ.includes(coreRateHz)
 
   return {
     sampleRateHz,
@@ -53,8 +78,8 @@ export function aacCodec (config) {
     preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
     countFrames: () => packetFrames,
     layoutOf: data => CHANNELS_OF_ELEMENT[data[0] >> 5],
-    decode: packets => decodeAt(packets, sampleRateHz),
+    decode: mayHideStereo ? findingHiddenStereo(decode, decoderFor(parametricStereoConfig(coreRateHz))) : decode,
     // An edit list would be misread if the rate had been doubled in error.
-    decodeAt: doubling === 1 ? decodeAt : undefined
+    decodeAt: doubling === 1 ? decode : undefined
   }
 }

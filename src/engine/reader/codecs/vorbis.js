@@ -7,6 +7,7 @@ import { fiveChannelDecoy } from './vorbis-decoy'
 
 const MODE_BITS = 41
 const MAX_MODES = 64
+const MIN_BLOCK_SIZE = 64
 const COMMENTS = joinBytes([emptyComments('\x03vorbis'), [1]])
 
 // The three headers come laced together: a count, the lengths of the first two, then all three.
@@ -44,6 +45,7 @@ export function vorbisCodec (lacedHeaders) {
   const { identity, setup } = splitHeaders(lacedHeaders)
   const sampleRateHz = littleEndianAt(identity, 12, 4)
   const blockSizes = [2 ** (identity[28] & 15), 2 ** (identity[28] >> 4)]
+  if (!(blockSizes[0] >= MIN_BLOCK_SIZE && blockSizes[0] <= blockSizes[1])) refuse('The Vorbis header is damaged')
   const modes = readModes(setup)
   const modeMask = 2 ** Math.ceil(Math.log2(modes.length)) - 1
   const blockSizeOf = data => blockSizes[modes[(data[0] >> 1) & modeMask] ?? 0]

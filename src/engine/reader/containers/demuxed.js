@@ -1,5 +1,5 @@
 // Ogg, WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
-import { CustomSource, EncodedPacketSink, Input, MATROSKA, MP4, OGG, QTFF, WEBM } from 'mediabunny'
+import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel, MATROSKA, MP4, OGG, QTFF, WEBM } from 'mediabunny'
 import { aacCodec } from '../codecs/aac'
 import { flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
 import { mp3Codec } from '../codecs/mp3'
@@ -11,6 +11,9 @@ import { refuse } from '../refuse'
 import { readDiscardSeconds, readLastGranule } from './end-padding'
 import { packetWalker } from './packet-walker'
 import { packetFinder } from './seek-points'
+
+// It warns of what we go on to refuse with a reason.
+Logging.level = LogLevel.Errors
 
 const CACHE_BYTES = 2 ** 19
 const PCM_ENCODINGS = { s: 'signed', u: 'unsigned', f: 'float' }
