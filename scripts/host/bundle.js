@@ -46,4 +46,4 @@ function bundleForPhone (entry, folder) {
   })
 }
 
-module.exports = { bundleForBrowser, bundleForPhone }
+module.exports = { bundleForBrowser, bundleForPhone, phoneEnginePath }

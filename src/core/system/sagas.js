@@ -37,9 +37,10 @@ function * obeyCommand (command) {
 }
 
 function * obeyInterruption (step) {
-  // The listener may have pressed play since it began.
-  if (step !== 'began' && (yield select(getIsSounding))) return
-  yield put(INTERRUPTION_ACTIONS[step])
+  if (step === 'began' || !(yield select(getIsSounding))) return yield put(INTERRUPTION_ACTIONS[step])
+  // Play was pressed during the call, when the system may have refused it, so it is started again.
+  yield put(INTERRUPTION_ACTIONS.began)
+  yield put(INTERRUPTION_ACTIONS.resume)
 }
 
 function * updateHeadTracking () {
