@@ -4,7 +4,7 @@ const fs = require('fs')
 const os = require('os')
 const path = require('path')
 
-const ASSETS_FOLDER = path.resolve(__dirname, '../../assets')
+const ASSETS_FOLDER = path.resolve(__dirname, '../../assets/samples')
 const ROOMY_DISK_BYTES = 64 * 2 ** 30
 const ENCODINGS = { utf8: 'utf8', ascii: 'latin1', base64: 'base64' }
 

@@ -1,6 +1,7 @@
 /* eslint-env jest */
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('@react-native-documents/picker', () => require('../doubles/documents-picker'))
 jest.mock('react-native-fs', () => require('../doubles/react-native-fs'))
 jest.mock('react-native-quick-base64', () => require('../doubles/react-native-quick-base64'))
 jest.mock('react-native-audio-api', () => require('../doubles/react-native-audio-api'))
