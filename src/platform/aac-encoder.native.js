@@ -1,7 +1,7 @@
 // The system's own AAC encoder, writing an m4a file.
 import { fromByteArray } from 'react-native-quick-base64'
 import { fault, FAULTS } from './fault'
-import { absolutePath, removeFile, rethrowWriteError, writeBytes } from './files'
+import { absolutePath, makeFolder, removeFile, rethrowWriteError } from './files'
 import { nativeModule } from './native-module'
 
 const SAMPLE_RATE_HZ = 44100
@@ -21,8 +21,7 @@ export async function openAacEncoder (path) {
     await removeFile(path)
   }
 
-  // Makes the folder too. Both encoders replace the empty file.
-  await writeBytes(path, new Uint8Array(0))
+  await makeFolder(path.split('/').slice(0, -1).join('/'))
   await system.openEncoder(file, SAMPLE_RATE_HZ, BITS_PER_SECOND).catch(async error => {
     await discard()
     await rethrowWriteError(error)
