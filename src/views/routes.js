@@ -2,7 +2,11 @@ import { Route, Routes } from 'react-router-native'
 
 import AddSheet from '@pages/add'
 import ExportSheet from '@pages/export'
+import QueueEditor from '@pages/queue'
 import ScenePage from '@pages/scene'
+import SceneList from '@pages/scenes'
+import Preferences from '@pages/settings'
+import TimerSheet from '@pages/timer'
 import TrackPage from '@pages/track'
 
 // Every page and sheet is drawn over the scene.
@@ -12,7 +16,11 @@ export default function AppRoutes () {
       <Route path='/' element={<ScenePage />}>
         <Route path='add' element={<AddSheet />} />
         <Route path='export' element={<ExportSheet />} />
+        <Route path='scenes' element={<SceneList />} />
+        <Route path='settings' element={<Preferences />} />
+        <Route path='timer' element={<TimerSheet />} />
         <Route path='track/:trackId' element={<TrackPage />} />
+        <Route path='track/:trackId/queue' element={<QueueEditor />} />
       </Route>
     </Routes>
   )

@@ -1,0 +1,1 @@
+export const DISCONNECT_NOTE = 'Always on. The mix stays paused when they are connected again.'

@@ -1,0 +1,34 @@
+import { useMemo } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { Navigate, useParams } from 'react-router-native'
+
+import { importActions } from '@core/importing'
+import { getCurrentItem } from '@core/positions'
+import { getQueueItems, getTrackDurationMs, queueActions } from '@core/queue'
+import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
+import { getIsTrackSounding } from '@core/transport'
+
+import QueueEditor from './queue-editor'
+
+const getSoundingItemId = (state, trackId) => getIsTrackSounding(state, trackId) ? getCurrentItem(state, trackId)?.id : null
+
+export default function BoundQueueEditor () {
+  const { trackId } = useParams()
+  const dispatch = useDispatch()
+  const useTrackValue = selector => useSelector(state => selector(state, trackId))
+  const isInScene = useSelector(state => getActiveTrackIds(state).includes(trackId))
+  const values = {
+    trackName: useTrackValue(state => getMixTrack(state, trackId)?.name),
+    items: useTrackValue(getQueueItems),
+    durationMs: useTrackValue(getTrackDurationMs),
+    soundingItemId: useTrackValue(getSoundingItemId)
+  }
+  const handlers = useMemo(() => ({
+    onAdd: () => dispatch(importActions.pickFiles(trackId)),
+    onMove: (fromIndex, toIndex) => dispatch(queueActions.moveItem(trackId, fromIndex, toIndex)),
+    onRemove: itemId => dispatch(queueActions.removeItem(trackId, itemId)),
+    onDeleteTrack: () => dispatch(mixTrackActions.remove(trackId))
+  }), [dispatch, trackId])
+
+  return isInScene ? <QueueEditor key={trackId} {...values} {...handlers} /> : <Navigate to='/' replace />
+}

@@ -1,0 +1,45 @@
+import { useCallback, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '@components/button'
+import ConfirmDialog from '@components/confirm-dialog'
+import ImportStatus from '@components/import-status'
+import Text from '@components/text'
+import Page from '@layouts/page'
+import { SPACE } from '@styles'
+import { formatCount, formatDuration } from '@views/format'
+
+import QueueList from './queue-list'
+
+export default function QueueEditor ({ trackName, items, durationMs, soundingItemId, onAdd, onMove, onRemove, onDeleteTrack }) {
+  const [isAsking, setAsking] = useState(false)
+  const ask = useCallback(() => setAsking(true), [])
+  const summary = (
+    <View style={styles.summary}>
+      <Text variant='heading' numberOfLines={1}>{trackName}</Text>
+      <Text variant='caption' tone='muted' aria-live='polite'>
+        {formatCount(items.length, 'file')} · {formatDuration(durationMs)} in total
+      </Text>
+    </View>
+  )
+
+  return (
+    <Page title='Queue' scrolls={false} toolbar={summary} footer={<Button kind='primary' icon='plus' title='Add files' onPress={onAdd} />}>
+      <ImportStatus />
+      <QueueList items={items} soundingItemId={soundingItemId} onMove={onMove} onRemove={items.length > 1 ? onRemove : ask} />
+      <ConfirmDialog
+        isOpen={isAsking}
+        isDestructive
+        title={`Delete “${trackName}”?`}
+        message='A queue needs at least one file, so removing the last one deletes the track.'
+        confirmTitle='Delete'
+        onConfirm={onDeleteTrack}
+        onCancel={() => setAsking(false)}
+      />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }
+})

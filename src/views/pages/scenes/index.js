@@ -1,0 +1,19 @@
+import { orderBy } from 'natural-orderby'
+import { connect } from 'react-redux'
+import { createSelector } from 'reselect'
+
+import { sceneActions } from '@core/scenes'
+import { getSceneSummaries } from '@core/tracks'
+
+import SceneList from './scene-list'
+
+// By name, so that a scene is easy to find and a copy appears beside its original.
+const getListedScenes = createSelector([getSceneSummaries], scenes => orderBy(scenes, [({ name }) => name]))
+
+export default connect(state => ({ scenes: getListedScenes(state) }), {
+  onCreate: sceneActions.create,
+  onRename: sceneActions.rename,
+  onDuplicate: sceneActions.duplicate,
+  onDelete: sceneActions.remove,
+  onSwitch: sceneActions.switchTo
+})(SceneList)
