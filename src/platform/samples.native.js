@@ -1,6 +1,6 @@
 import { Platform } from 'react-native'
 import RNFS from 'react-native-fs'
-import { rethrowWriteError } from './files'
+import { absolutePath, makeFolder, rethrowWriteError } from './files'
 
 // For `copyIntoStorage`.
 export function sampleSource (id) {
@@ -15,6 +15,10 @@ export async function copySamplesForPicker (ids) {
   if (Platform.OS !== 'ios') return
   for (const { name, copyTo } of ids.map(sampleSource)) {
     const target = `${RNFS.DocumentDirectoryPath}/${name}`
-    if (!await RNFS.exists(target)) await copyTo(target).catch(rethrowWriteError)
+    if (await RNFS.exists(target)) continue
+    // By way of a temporary file, so that the listener never meets half a sample.
+    await makeFolder('temp')
+    await copyTo(absolutePath(`temp/${name}`)).catch(rethrowWriteError)
+    await RNFS.moveFile(absolutePath(`temp/${name}`), target)
   }
 }

@@ -11,6 +11,7 @@ export const saveValue = (key, data) => storage.save({ key, data }).catch(rethro
 // Undefined if nothing is stored, and null if what is stored is not a value. Rejects if the storage fails.
 export const loadValue = key => storage.load({ key }).then(data => data ?? null, error => {
   if (error.name === 'NotFoundError') return undefined
-  if (error.name === 'SyntaxError') return null
+  // The library's own failures, on text that is not JSON or is "null". The backend's errors have other names.
+  if (['SyntaxError', 'TypeError'].includes(error.name)) return null
   throw error
 })

@@ -1,6 +1,6 @@
 import { buffers, channel } from 'redux-saga'
 import { call, fork, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
-import { mediaActions } from '@core/media'
+import { mediaActions, removeMedia } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { queueActions } from '@core/queue'
 import { getActiveSceneId, getScene, sceneActions } from '@core/scenes'
@@ -31,7 +31,7 @@ export function * addAsTrack (sceneId, file, fields) {
 }
 
 function * addToQueue (trackId, file) {
-  // If the track has gone meanwhile, the file has no user and goes at the next save.
+  if (!(yield select(getMixTrack, trackId))) return yield call(removeMedia, [file.localPath])
   yield put(mediaActions.add(file))
   yield put(queueActions.append(trackId, file))
 }

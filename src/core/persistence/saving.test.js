@@ -1,0 +1,129 @@
+/* eslint-env jest */
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Platform } from 'react-native'
+import { getActiveSceneId, sceneActions } from '@core/scenes'
+import { settingsActions } from '@core/settings'
+import { mixTrackActions } from '@core/tracks'
+import { transportActions } from '@core/transport'
+import { launchApp, launchWithTracks, storedMedia, usePretendPhone } from '@test/support/app-store'
+
+const { edit } = mixTrackActions
+const { holdAll, pauseOne, playAll, seek } = transportActions
+
+usePretendPhone()
+
+let app, a, b, setItem
+const writtenKeys = () => setItem.mock.calls.map(([key]) => key)
+const afterForceQuit = async () => (await launchApp()).document.tracks
+
+beforeEach(async () => {
+  app = await launchWithTracks({ durationMs: 600000 }, { durationMs: 600000 })
+  ;[a, b] = app.trackIds
+  setItem = jest.spyOn(AsyncStorage, 'setItem')
+})
+
+test('a track paused at 2:13 comes back paused at 2:13, with everything else', async () => {
+  await app.do(edit(a, { x: 0.25, eq: [1, 0, 0, 0, -1] }), settingsActions.change({ theme: 't4' }), seek(a, 130000), playAll())
+  await app.play(3000)
+  await app.do(holdAll())
+  const { document } = app
+  app = await launchApp()
+  expect(app.document).toEqual(document)
+  expect([app.engine.positionMs(a), app.engine.playingIds()]).toEqual([133000, []])
+})
+
+test('play saves the positions alone, every five seconds, with no JS timer', async () => {
+  await app.do(playAll())
+  await app.play(5000)
+  setItem.mockClear()
+  await app.play(60000)
+  expect(writtenKeys()).toEqual(Array(12).fill('positions-1'))
+  expect((await afterForceQuit())[0].positionMs).toBeGreaterThan(60000)
+})
+
+test.each([
+  ['a seek', () => app.do(seek(a, 777)), { positionMs: 777 }],
+  ["a row's pause", () => app.do(pauseOne(a)), { positionMs: 6100, playing: false }],
+  ['unplugging', async () => app.engine.unplugHeadphones(), { positionMs: 6100 }],
+  ['an edit', () => app.do(edit(a, { volume: 0.5 })), { volume: 0.5 }],
+  ['going to the background', () => app.setAppState('background'), { positionMs: 6000 }]
+])('%s is saved at once', async (_, act, saved) => {
+  await app.do(playAll())
+  await app.play(6100)
+  await act()
+  await app.do()
+  expect((await afterForceQuit())[0]).toMatchObject(saved)
+})
+
+test('a drag is saved twice a second, and its end is saved too', async () => {
+  for (let frame = 1; frame <= 120; frame++) {
+    await app.do(edit(a, { x: frame / 120 }))
+    await app.wait(16)
+  }
+  await app.wait(500)
+  expect(writtenKeys()).toHaveLength(5)
+  expect((await afterForceQuit())[0].x).toBe(1)
+})
+
+test('leaving in the middle of a drag saves it, and in the background nothing waits for a timer', async () => {
+  await app.do(edit(a, { x: 0.1 }))
+  await app.do(edit(a, { x: 0.2 }))
+  await app.setAppState('background')
+  expect(writtenKeys()).toHaveLength(2)
+  await app.do(playAll(), transportActions.skipAll(30000))
+  await app.play(100)
+  await app.do(holdAll())
+  expect((await afterForceQuit())[0]).toMatchObject({ x: 0.2, positionMs: 30100 })
+})
+
+test('while all is paused there are no saves, no changes and no timers, also after a launch', async () => {
+  await app.do(playAll(), holdAll())
+  await app.wait()
+  setItem.mockClear()
+  app = await launchApp()
+  const listener = jest.fn()
+  app.store.subscribe(listener)
+  await app.play(10000)
+  await app.wait(3600000)
+  expect([listener.mock.calls, jest.getTimerCount()]).toEqual([[], 0])
+  await app.setAppState('background')
+  expect(writtenKeys()).toEqual([])
+})
+
+test('a failed save is shown and loses nothing, and is made good on leaving', async () => {
+  const media = storedMedia()
+  setItem.mockRejectedValueOnce(new Error('ENOSPC'))
+  await app.do(mixTrackActions.remove(b))
+  await app.wait(60000)
+  expect([app.notices, writtenKeys().length, storedMedia()]).toEqual([[expect.stringMatching(/^Not enough space/)], 1, media])
+  await app.setAppState('background')
+  expect(storedMedia()).toHaveLength(1)
+  expect(await afterForceQuit()).toHaveLength(1)
+})
+
+test('an edit made during a slow save is saved after it', async () => {
+  const { getMockImplementation, mockImplementationOnce } = setItem
+  const write = getMockImplementation()
+  let finishWrite
+  mockImplementationOnce((...row) => new Promise(resolve => { finishWrite = resolve }).then(() => write(...row)))
+  await app.do(edit(a, { x: 0.1 }))
+  await app.do(edit(a, { x: 0.9 }))
+  await app.wait()
+  expect(writtenKeys()).toHaveLength(1)
+  finishWrite()
+  await app.wait()
+  expect((await afterForceQuit())[0].x).toBe(0.9)
+})
+
+test('on Android a hundred full scenes are stored in rows that it can read back', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android')
+  await app.do(edit(a, { name: '🌧'.repeat(100) }), ...Array(30).fill(mixTrackActions.duplicate(a)))
+  await app.do(...Array.from({ length: 99 }, () => sceneActions.duplicate(app.get(getActiveSceneId))))
+  await app.wait()
+  const rowsBytes = Object.values(await AsyncStorage.getMany(await AsyncStorage.getAllKeys())).map(text => Buffer.byteLength(text))
+  expect(rowsBytes.reduce((sum, bytes) => sum + bytes)).toBeGreaterThan(2 * 2 ** 20)
+  expect(Math.max(...rowsBytes)).toBeLessThan(1.5 * 2 ** 20)
+  const { document } = app
+  expect(document.tracks).toHaveLength(3200)
+  expect((await launchApp()).document).toEqual(document)
+})

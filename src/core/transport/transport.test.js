@@ -1,0 +1,155 @@
+/* eslint-env jest */
+import fs from 'fs'
+import { getCurrentItem, getPositionMs } from '@core/positions'
+import { getHasMissingFile, getIsTrackPlayable, getQueueItems } from '@core/queue'
+import { getActiveSceneId, sceneActions } from '@core/scenes'
+import { mixTrackActions } from '@core/tracks'
+import { launchApp, launchWithTracks, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
+import { getIsSounding, getPictureItem, getSoundingIds, transportActions } from '.'
+
+const { endInterruption, holdAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne } = transportActions
+
+usePretendPhone()
+
+let app, a, b, c
+
+// The store and the engine must say the same.
+function heard () {
+  expect([...app.get(getSoundingIds)].sort()).toEqual(app.engine.playingIds().sort())
+  return app.engine.playingIds()
+}
+
+const flags = () => app.tracks.map(({ playing }) => playing)
+const positions = () => app.trackIds.map(id => app.get(getPositionMs, id))
+const pathOf = (trackId, index = 0) => app.get(getQueueItems, trackId)[index].path
+
+beforeEach(async () => {
+  app = await launchWithTracks({ durationMs: 60000 }, { durationMs: 20000 }, { durationMs: 5000 })
+  ;[a, b, c] = app.trackIds
+})
+
+test('master pause leaves the flags alone, and master play resumes only the flagged tracks', async () => {
+  await app.do(playAll(), toggleOne(c), toggleAll())
+  expect([heard(), flags()]).toEqual([[], [true, true, false]])
+  await app.do(toggleAll())
+  expect(heard()).toEqual([a, b])
+})
+
+test('master play starts every track if none is flagged', async () => {
+  await app.do(pauseOne(a), pauseOne(b), pauseOne(c), playAll())
+  expect([heard(), flags()]).toEqual([[a, b, c], [true, true, true]])
+})
+
+test("a row's play during master pause releases that track alone", async () => {
+  await app.do(toggleOne(b))
+  expect([heard(), flags()]).toEqual([[b], [true, true, true]])
+})
+
+test('a track that ends stops while the others go on, and only its own button starts it again', async () => {
+  await app.do(playAll())
+  await app.play(6000)
+  expect([heard(), positions()]).toEqual([[a, b], [6000, 6000, 5000]])
+  await app.do(holdAll(), playAll())
+  expect(heard()).toEqual([a, b])
+  await app.do(playOne(c))
+  expect([heard(), positions()]).toEqual([[a, b, c], [6000, 6000, 0]])
+})
+
+test('a pause keeps the exact position', async () => {
+  await app.do(playAll())
+  await app.play(1100)
+  await app.do(holdAll())
+  expect(positions()).toEqual([1100, 1100, 1100])
+})
+
+test('a seek is clamped, and one that makes no sense is ignored', async () => {
+  await app.do(seek(a, 1234), seek(a, NaN), seek(b, 99999), seek(c, -5), seek('gone', 1))
+  expect(positions()).toEqual([1234, 20000, 0])
+})
+
+test('a skip moves only the sounding tracks, each within its bounds', async () => {
+  await app.do(seek(a, 15000), seek(b, 4000), seek(c, 1000), playOne(a), playOne(b), skipAll(-10000))
+  expect(positions()).toEqual([5000, 0, 1000])
+  await app.do(skipAll(30000))
+  expect(positions()).toEqual([35000, 20000, 1000])
+})
+
+test('unplugging holds everything', async () => {
+  await app.do(playAll())
+  await app.play(600)
+  app.engine.unplugHeadphones()
+  expect([heard(), flags(), positions()]).toEqual([[], [true, true, true], [600, 600, 600]])
+})
+
+test('the end of a call resumes just what was sounding', async () => {
+  await app.do(playOne(a), playOne(b), interrupt(), interrupt())
+  expect(heard()).toEqual([])
+  await app.do(endInterruption())
+  expect(heard()).toEqual([a, b])
+})
+
+test.each([
+  ['all was paused before it', () => app.do(holdAll(), interrupt())],
+  ['the headphones came out', () => app.do(interrupt()).then(() => app.engine.unplugHeadphones())],
+  ['the scene was changed', () => app.do(interrupt(), sceneActions.create('Other'))]
+])('the end of a call starts nothing if %s', async (_, during) => {
+  await app.do(playAll())
+  await during()
+  await app.do(endInterruption())
+  expect(heard()).toEqual([])
+})
+
+test('the head turns the listener, and its loss turns them back', () => {
+  app.engine.turnHead(0.5)
+  expect(app.engine.yawRad).toBe(0.5)
+  app.engine.turnHead(null)
+  expect(app.engine.yawRad).toBe(0)
+})
+
+test('another scene opens paused, and the first keeps its positions', async () => {
+  const first = app.get(getActiveSceneId)
+  await app.do(playAll(), sceneActions.switchTo(first))
+  await app.play(1100)
+  await app.do(sceneActions.create('Other'))
+  expect([heard(), app.engine.settings.size]).toEqual([[], 0])
+  await app.do(sceneActions.switchTo(first))
+  expect([heard(), positions(), app.engine.positionMs(a)]).toEqual([[], [1100, 1100, 1100], 1100])
+})
+
+test('deleting the only sounding track leaves the mix at rest', async () => {
+  await app.do(playOne(a), mixTrackActions.remove(a))
+  expect([app.get(getIsSounding), app.engine.settings.has(a), app.store.getState().positions.has(a)]).toEqual([false, false, false])
+})
+
+test('a file that is missing at launch is marked and skipped', async () => {
+  fs.rmSync(onDisk(pathOf(b)))
+  app = await launchApp()
+  expect(app.trackIds.map(id => app.get(getHasMissingFile, id))).toEqual([false, true, false])
+  await app.do(playAll(), playOne(b))
+  expect(heard()).toEqual([a, c])
+})
+
+test('a file lost while playing stops its track only, and is skipped in a queue', async () => {
+  await app.pick([ownFile('next.mp3')], c)
+  await app.do(playAll())
+  app.engine.loseFile(pathOf(b))
+  app.engine.loseFile(pathOf(c))
+  await app.play(250)
+  expect(heard()).toEqual([a, c])
+  expect([b, c].map(id => [app.get(getHasMissingFile, id), app.get(getIsTrackPlayable, id)])).toEqual([[true, false], [true, true]])
+  expect(app.get(getCurrentItem, c).name).toBe('next.mp3')
+})
+
+test('the picture shows only while a video item sounds and is not hidden', async () => {
+  const picture = () => app.get(getPictureItem, c)?.name
+  await app.pick([ownFile('film.mp4', { kind: 'video' })], c)
+  await app.do(playAll())
+  await app.play(4750)
+  expect(picture()).toBeUndefined()
+  await app.play(250)
+  expect(picture()).toBe('film.mp4')
+  await app.do(mixTrackActions.edit(c, { hidePicture: true }))
+  expect(picture()).toBeUndefined()
+  await app.do(mixTrackActions.edit(c, { hidePicture: false }), holdAll())
+  expect(picture()).toBeUndefined()
+})
