@@ -9,11 +9,12 @@ import { shareFile } from '@platform/share'
 
 // What some file system refuses, and half an emoji.
 // eslint-disable-next-line no-control-regex
-const UNSAFE_IN_NAMES = /[\x00-\x1f\x7f"*/:<>?\\|\ud800-\udfff]/gu
+const UNSAFE_CHARACTER = /^[\x00-\x1f\x7f"*/:<>?\\|\ud800-\udfff]$/
 
 // The receiving app shows the file under its own name. A leading dot would hide it.
 export function outboxPath (outbox, title, ending) {
-  const name = title.replace(UNSAFE_IN_NAMES, ' ').replace(/\s+/g, ' ').replace(/^[. ]+|[. ]+$/g, '')
+  const name = Array.from(title, character => character.replace(UNSAFE_CHARACTER, ' ')).join('')
+    .replace(/\s+/g, ' ').replace(/^[. ]+|[. ]+$/g, '')
   return `temp/${outbox}/${name || outbox}.${ending}`
 }
 
