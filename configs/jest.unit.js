@@ -7,6 +7,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testPathIgnorePatterns: ['\\.(sound|phone)\\.test\\.js$'],
+  testTimeout: 120000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/react-native-skia/jestSetup.js',

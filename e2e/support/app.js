@@ -57,12 +57,14 @@ export class InstalledApp {
     })
   }
 
-  // A force-quit kills the page, so the app gets no chance to save.
+  // Leaves the page as a user would, and restarts the browser. A force-quit kills it, with no chance to save.
   async relaunch ({ forceQuit = false } = {}) {
     if (forceQuit) {
       const crash = this.page.waitForEvent('crash')
       this.cdp.send('Page.crash').catch(() => {}) // a dead page never answers
       await crash
+    } else {
+      await this.page.goto('about:blank')
     }
     await this.context.close()
     await this.launch()

@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'timers/promises'
+
 const MOVE_STEPS = 12
+// A finger that lifts while moving starts a fling, and the browser spends the next tap on stopping it.
+const REST_MS = 150
 
 const between = (from, to, share) => ({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share })
 
@@ -24,6 +28,7 @@ export function touchScreen (cdp) {
       await send('touchMove', paths.map(([from, to]) => between(from, to, step / steps)))
     }
     await whileDown?.()
+    await sleep(REST_MS)
     await send('touchEnd', [])
   }
 

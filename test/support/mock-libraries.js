@@ -8,3 +8,6 @@ jest.mock('react-native-audio-api', () => require('../doubles/react-native-audio
 jest.mock('react-native-share', () => require('../doubles/react-native-share'))
 jest.mock('react-native-zip-archive', () => require('../doubles/react-native-zip-archive'))
 require('react-native').NativeModules.MixerSystem = require('../doubles/mixer-system').createMixerSystem().methods
+
+// As on a phone. Without it react-redux takes this for a server, and connected views miss updates.
+global.navigator = { product: 'ReactNative' }

@@ -16,7 +16,7 @@ export function useOverlay ({ coversScene, onClose }) {
 
   useLayoutEffect(() => takeFocus(titleRef.current), [])
   useEffect(() => watchBackButton(close), [close])
-  useEffect(() => {
+  useLayoutEffect(() => {
     setSceneCovered(coversScene)
     return () => setSceneCovered(false)
   }, [coversScene, setSceneCovered])

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import Icon from '@components/icon'
 import IconButton from '@components/icon-button'
+import SleepChip from '@components/sleep-chip'
 import Text from '@components/text'
 import Touchable from '@components/touchable'
 import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
@@ -38,6 +39,7 @@ export default function SceneHeader ({ name, trackCount, soundingCount, onToggle
         </Touchable>
       </View>
       <View style={styles.tools}>
+        <SleepChip />
         <IconButton icon='cog-outline' label='Settings' size={22} tone='muted' onPress={() => onOpen('/settings')} />
       </View>
     </View>

@@ -5,6 +5,7 @@ import Inset from '@components/inset'
 import PlayButton from '@components/play-button'
 import SeekBar from '@components/seek-bar'
 import Text from '@components/text'
+import VideoFrame from '@components/video-frame'
 import Page from '@layouts/page'
 import { SPACE } from '@styles'
 import { formatDuration } from '@views/format'
@@ -26,6 +27,7 @@ export default function TrackPage ({ track, items, durationMs, isMono, hasVideo,
 
   return (
     <Page title={name} toolbar={transport}>
+      <VideoFrame trackId={id} />
       {hasMissingFile && (
         <Inset style={styles.fault}>
           <Text variant='heading' tone='danger'>File missing</Text>
