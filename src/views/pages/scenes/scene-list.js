@@ -12,15 +12,15 @@ import NameDialog from './name-dialog'
 import SceneRow from './scene-row'
 
 export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, onDelete, onSwitch }) {
-  const goBack = useGoBack()
+  const leave = useGoBack()
   const [openId, setOpenId] = useState(null)
   const [question, setQuestion] = useState(null)
   const openScene = scenes.find(({ id }) => id === openId)
   const dismiss = () => setQuestion(null)
 
-  const thenGoBack = action => value => {
+  const thenLeave = action => value => {
     action(value)
-    goBack()
+    leave()
   }
   const onOpenScene = action => value => {
     action(openId, value)
@@ -32,7 +32,7 @@ export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, on
     <SceneRow
       scene={scene}
       isOpen={scene.id === openId}
-      onSwitch={thenGoBack(onSwitch)}
+      onSwitch={thenLeave(onSwitch)}
       onToggle={() => setOpenId(scene.id === openId ? null : scene.id)}
       onRename={() => setQuestion('rename')}
       onDuplicate={onOpenScene(onDuplicate)}
@@ -45,7 +45,7 @@ export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, on
       {scenes.length === 0
         ? <Placeholder icon='layers-outline' title='No scenes' detail='Make one here, or add a sound and one is made for you.' />
         : <FlatList testID='scene-list' data={scenes} renderItem={renderRow} initialNumToRender={16} indicatorStyle='white' />}
-      {question === 'create' && <NameDialog title='New scene' confirmTitle='Create' onDone={thenGoBack(onCreate)} onCancel={dismiss} />}
+      {question === 'create' && <NameDialog title='New scene' confirmTitle='Create' onDone={thenLeave(onCreate)} onCancel={dismiss} />}
       {question === 'rename' && (
         <NameDialog title='Rename scene' confirmTitle='Save' initialName={openScene.name} onDone={onOpenScene(onRename)} onCancel={dismiss} />
       )}

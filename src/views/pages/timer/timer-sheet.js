@@ -26,7 +26,7 @@ const MINUTES_RULE = `a whole number from ${SLEEP_MINUTES_RANGE.min} to ${SLEEP_
 const minutesOf = ({ state, startedAtMs, endsAtMs }) => state === 'idle' ? DEFAULT_MINUTES : Math.round((endsAtMs - startedAtMs) / 60000)
 
 export default function TimerSheet ({ timer, onStart, onCancel }) {
-  const goBack = useGoBack()
+  const leave = useGoBack()
   const [choice, setChoice] = useState(SLEEP_PRESETS_MINUTES.includes(minutesOf(timer)) ? minutesOf(timer) : CUSTOM)
   const [minutesText, setMinutesText] = useState(String(minutesOf(timer)))
   const [fadeSec, setFadeSec] = useState(timer.fadeSec)
@@ -37,11 +37,11 @@ export default function TimerSheet ({ timer, onStart, onCancel }) {
   function start () {
     if (!isValid) return
     onStart(minutes, fadeSec)
-    goBack()
+    leave()
   }
   function cancel () {
     onCancel()
-    goBack()
+    leave()
   }
 
   return (
