@@ -4,12 +4,13 @@ const { parseSync, traverse } = require('@babel/core')
 const { GLOBALS, MISSING_METHODS } = require('./hermes')
 
 const ROOT = path.resolve(__dirname, '../..')
-const BROWSER_PACKAGES = /^(react-native-web|react-dom|canvaskit-wasm|@soundtouchjs\/.*|@zip\.js\/.*|@mediabunny\/aac-encoder)$/
+// The browser's own, and uilib-native, which is installed but not linked.
+const BARRED_PACKAGES = /^(uilib-native|react-native-web|react-dom|canvaskit-wasm|@soundtouchjs\/.*|@zip\.js\/.*|@mediabunny\/aac-encoder)$/
 const NOT_FOR_PHONES = /^(web|test|e2e|scripts)\/|\.(test|hosted)\.js$/
 
 const packageOf = file => file.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1]
 const hasPhoneTwin = file => fs.existsSync(path.join(ROOT, file.replace(/\.js$/, '.native.js')))
-const isBrowserOnly = file => packageOf(file) ? BROWSER_PACKAGES.test(packageOf(file)) : NOT_FOR_PHONES.test(file) || hasPhoneTwin(file)
+const isBarred = file => packageOf(file) ? BARRED_PACKAGES.test(packageOf(file)) : NOT_FOR_PHONES.test(file) || hasPhoneTwin(file)
 
 // A library holds much that the app never calls, so there only what runs unconditionally on loading counts.
 const runsOnLoad = node => !node.findParent(parent =>
@@ -37,7 +38,7 @@ function inspectBundle ({ sources, sourcesContent }) {
     const file = path.relative(ROOT, source).replaceAll(path.sep, '/')
     const library = packageOf(file)
     if (!/\.[cm]?js$/.test(file)) return []
-    if (isBrowserOnly(file)) return [`${file} is not for phones`]
+    if (isBarred(file)) return [`${file} is not for phones`]
     if (library && /react|^metro/.test(library)) return []
     return findMissingFeatures(sourcesContent[index], Boolean(library)).map(name => `${file} uses ${name}, which a phone lacks`)
   })

@@ -1,0 +1,3 @@
+import { describeWholeApp } from '@test/support/walk-app'
+
+describeWholeApp('ios')
