@@ -27,7 +27,7 @@ const press = async name => fireEvent.press(await screen.findByRole('button', { 
 const pathsOf = routes => routes.flatMap(({ path, children = [] }) => [path, ...pathsOf(children)])
 
 export function describeWholeApp (os) {
-  const goBack = () => os === 'android' ? act(() => DeviceEventEmitter.emit('hardwareBackPress')) : press(/^(Back|Close)$/)
+  const leave = () => os === 'android' ? act(() => DeviceEventEmitter.emit('hardwareBackPress')) : press(/^(Back|Close)$/)
   let App
 
   beforeAll(() => {
@@ -52,7 +52,7 @@ export function describeWholeApp (os) {
     for (const [buttons, heading] of Object.values(WALKS)) {
       for (const button of buttons) await press(button)
       expect(screen.getByRole('heading', { name: heading })).toBeTruthy()
-      for (let depth = buttons.length; depth > 0; depth--) await goBack()
+      for (let depth = buttons.length; depth > 0; depth--) await leave()
       expect(screen.queryByRole('button', { name: /^(Back|Close)$/ })).toBeNull()
     }
 
