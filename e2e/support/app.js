@@ -32,7 +32,7 @@ export class InstalledApp {
       hasTouch: true
     })
     this.context.setDefaultTimeout(30000)
-    this.context.on('weberror', event => this.problems.push(`Page error: ${event.error().stack}`))
+    this.context.on('weberror', event => this.problems.push(`Page error: ${event.error().stack || event.error()}`))
     this.context.on('request', request => this.noteRequest(request.url()))
     await this.context.addInitScript({ path: path.join(__dirname, 'audio-tap.page.js') })
     await this.prepare?.(this.context)
@@ -79,7 +79,15 @@ export class InstalledApp {
   control (role, name) { return this.page.getByRole(role, { name, exact: true }) }
   button (name) { return this.control('button', name) }
   slider (name) { return this.control('slider', name) }
-  press (name) { return this.button(name).tap() }
+
+  // Playwright would tap a toast while it is still transparent, just before it slides away from the finger.
+  async press (name) {
+    const button = this.button(name)
+    await eventually(async () => {
+      if (!await button.evaluate(view => view.checkVisibility({ opacityProperty: true }))) throw new Error(`${name} cannot be seen`)
+    })
+    await button.tap()
+  }
 
   async sliderValue (name) { return Number(await this.slider(name).getAttribute('aria-valuenow')) }
 

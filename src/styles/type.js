@@ -25,3 +25,10 @@ export const TYPE = {
   value: face(FONTS.mono, 14, 20),
   time: face(FONTS.mono, 11, 16)
 }
+
+// A phone keeps to `maxFontSizeMultiplier` by itself. In a browser the scale is ours, and so is the limit.
+export function limitedType (variant, maxScale) {
+  const type = TYPE[variant]
+  const share = maxScale / BASE_TEXT_SCALE
+  return share < 1 ? { ...type, fontSize: type.fontSize * share, lineHeight: type.lineHeight * share } : type
+}

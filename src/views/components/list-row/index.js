@@ -7,15 +7,16 @@ import Touchable from '@components/touchable'
 import { HAIRLINE, SPACE, themedStyles } from '@styles'
 
 // A full-width row over a hairline. `trailing` is part of the row's own target; `actions` are buttons beside it.
+// A disabled row is not dimmed, since its `detail` says why.
 export default function ListRow ({
-  title, detail, icon, leading, trailing, actions, tone = 'text', isTinted = false, titleLines, onPress, ...props
+  title, detail, icon, leading, trailing, actions, tone = 'text', isTinted = false, isDisabled = false, titleLines, onPress, ...props
 }) {
   const styles = useStyles()
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} tone={tone === 'text' ? 'muted' : tone} />)}
       <View style={styles.words}>
-        <Text tone={tone} numberOfLines={titleLines}>{title}</Text>
+        <Text tone={isDisabled ? 'muted' : tone} numberOfLines={titleLines}>{title}</Text>
         {Boolean(detail) && <Text variant='caption' tone='muted'>{detail}</Text>}
       </View>
       {trailing}
@@ -24,7 +25,7 @@ export default function ListRow ({
   return (
     <View style={[styles.row, isTinted && styles.tinted]}>
       {onPress
-        ? <Touchable {...props} onPress={onPress} style={styles.main}>{content}</Touchable>
+        ? <Touchable {...props} isDisabled={isDisabled} dimsWhenDisabled={false} onPress={onPress} style={styles.main}>{content}</Touchable>
         : <View style={styles.main}>{content}</View>}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
@@ -39,6 +40,7 @@ ListRow.propTypes = {
   trailing: PropTypes.node,
   actions: PropTypes.node,
   isTinted: PropTypes.bool,
+  isDisabled: PropTypes.bool,
   titleLines: PropTypes.number,
   onPress: PropTypes.func
 }

@@ -41,7 +41,7 @@ const cornersPath = radius => CORNERS
 function Rings ({ radius, theme }) {
   return (
     <>
-      {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.text} opacity={0.018} />)}
+      {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.text} opacity={0.014} />)}
       <Group style='stroke' strokeWidth={1}>
         <Path path={`M${-radius} 0H${radius}M0 ${-radius}V${radius}`} color={theme.hairline} />
         {RING_SHARES.map(share => <Circle key={share} cx={0} cy={0} r={radius * share} color={theme.hairline} />)}

@@ -9,12 +9,15 @@ import { formatDistance } from '@views/format'
 import { backdropBoxes } from './backdrop'
 import { placeLabels } from './place-labels'
 
+const MAX_WIDTH = 150
 const MAX_WIDTH_SHARE = 0.36
+const MAX_TEXT_SCALE = 1.4
 
 // Labels are views and not Skia text, so that names in any script get the system's fonts and text size.
 const Label = memo(function Label ({ look, distance, boxes, size, onMeasure }) {
   const theme = useTheme()
   const { id } = look
+  const maxWidth = Math.min(MAX_WIDTH, size * MAX_WIDTH_SHARE)
   const left = useDerivedValue(() => boxes.value[id]?.left ?? null)
   const top = useDerivedValue(() => boxes.value[id]?.top ?? null)
   const placement = useAnimatedStyle(() => ({
@@ -25,10 +28,12 @@ const Label = memo(function Label ({ look, distance, boxes, size, onMeasure }) {
     <Animated.View
       testID='pad-label'
       onLayout={({ nativeEvent: { layout } }) => onMeasure(id, layout)}
-      style={[styles.label, { backgroundColor: withAlpha(theme.well, 0.8) }, placement]}
+      style={[styles.label, { backgroundColor: withAlpha(theme.well, 0.55) }, placement]}
     >
-      <Text variant='label' numberOfLines={1} style={{ color: look.color, maxWidth: size * MAX_WIDTH_SHARE }}>{look.name}</Text>
-      {distance !== undefined && <Text variant='time'>{formatDistance(distance)}</Text>}
+      <Text variant='label' numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={{ color: look.color, maxWidth }}>
+        {look.name}
+      </Text>
+      {distance !== undefined && <Text variant='time' maxFontSizeMultiplier={MAX_TEXT_SCALE}>{formatDistance(distance)}</Text>}
     </Animated.View>
   )
 })

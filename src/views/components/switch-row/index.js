@@ -6,7 +6,7 @@ import { coveredProps } from '@platform/access'
 import { DISABLED_OPACITY, useTheme } from '@styles'
 import { UiSwitch } from '@views/ui'
 
-// The whole row is the switch. When it is disabled, `detail` says why, so the words are not dimmed.
+// The whole row is the switch.
 export default function SwitchRow ({ title, detail, icon, value, isDisabled = false, onChange }) {
   const theme = useTheme()
   const toggle = (
@@ -25,13 +25,12 @@ export default function SwitchRow ({ title, detail, icon, value, isDisabled = fa
       label={title}
       accessibilityHint={detail}
       aria-checked={value}
-      disabled={isDisabled}
-      tone={isDisabled ? 'muted' : 'text'}
+      isDisabled={isDisabled}
       title={title}
       detail={detail}
       icon={icon}
       trailing={toggle}
-      onPress={() => { if (!isDisabled) onChange(!value) }}
+      onPress={() => onChange(!value)}
     />
   )
 }

@@ -1,13 +1,15 @@
 import PropTypes from 'prop-types'
 import { Text as NativeText } from 'react-native'
 
-import { TYPE, useTheme } from '@styles'
+import { limitedType, TYPE, useTheme } from '@styles'
 
-const MAX_TEXT_SCALE = 2
+// A title is big already, and shares its line with buttons.
+const maxScaleOf = variant => variant === 'title' ? 1.5 : 2
 
-export default function Text ({ variant = 'body', tone = 'text', style, ...props }) {
+export default function Text ({ variant = 'body', tone = 'text', maxFontSizeMultiplier = maxScaleOf(variant), style, ...props }) {
   const theme = useTheme()
-  return <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} style={[TYPE[variant], { color: theme[tone] }, style]} />
+  const type = limitedType(variant, maxFontSizeMultiplier)
+  return <NativeText {...props} maxFontSizeMultiplier={maxFontSizeMultiplier} style={[type, { color: theme[tone] }, style]} />
 }
 
 Text.propTypes = {

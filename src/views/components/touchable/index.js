@@ -5,7 +5,7 @@ import { keyProps } from '@platform/access'
 import { DISABLED_OPACITY, TARGET_SIZE, themedStyles, withAlpha } from '@styles'
 
 // What every tappable thing is made of: a thumb-sized target that shows when it is pressed or disabled.
-export default function Touchable ({ label, role = 'button', isDisabled = false, onPress, style, pressedStyle, ...props }) {
+export default function Touchable ({ label, role = 'button', isDisabled = false, onPress, style, pressedStyle, dimsWhenDisabled = true, ...props }) {
   const styles = useStyles()
   // A browser presses only buttons with the space bar.
   const spaceBar = role !== 'button' && !isDisabled && keyProps({ ' ': onPress })
@@ -17,7 +17,7 @@ export default function Touchable ({ label, role = 'button', isDisabled = false,
       onPress={onPress}
       {...spaceBar}
       {...props}
-      style={({ pressed }) => [styles.target, style, pressed && (pressedStyle ?? styles.pressed), isDisabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && (pressedStyle ?? styles.pressed), isDisabled && dimsWhenDisabled && styles.disabled]}
     />
   )
 }

@@ -8,12 +8,15 @@ import Placeholder from '@components/placeholder'
 import TrackRow from '@components/track-row'
 import { SPACE, themedStyles } from '@styles'
 
+import useRevealAdded from './use-reveal-added'
+
 const ADD_BUTTON_SIZE = 56
 
 export default function TrackList ({ trackIds, onOpen }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const renderRow = useCallback(({ item }) => <TrackRow trackId={item} onOpen={onOpen} />, [onOpen])
+  const revealAdded = useRevealAdded(trackIds)
   const add = () => onOpen('/add')
 
   if (trackIds.length === 0) {
@@ -29,6 +32,7 @@ export default function TrackList ({ trackIds, onOpen }) {
   return (
     <View style={styles.list}>
       <FlatList
+        {...revealAdded}
         data={trackIds}
         keyExtractor={String}
         renderItem={renderRow}

@@ -21,7 +21,7 @@ export default function Page ({ title, actions, toolbar, footer, scrolls = true,
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
         <View style={[styles.header, { marginTop: insets.top }]}>
           <IconButton icon='arrow-left' label='Back' onPress={close} />
-          <Text {...titleProps} variant='title' numberOfLines={1} style={styles.fill}>{title}</Text>
+          <Text {...titleProps} variant='title' numberOfLines={1} style={styles.title}>{title}</Text>
           {actions}
         </View>
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
@@ -55,6 +55,7 @@ const useStyles = themedStyles(theme => ({
   page: { position: 'absolute', top: 0, right: 0, bottom: 0, backgroundColor: theme.background },
   column: { borderLeftWidth: HAIRLINE, borderColor: theme.hairline },
   fill: { flex: 1 },
+  title: { flex: 1, marginRight: 10 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -74,5 +74,5 @@ const useStyles = themedStyles(theme => ({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: SPACE.lg, paddingRight: 6 },
   title: { flex: 1 },
   content: { paddingBottom: SPACE.lg },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg }
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm }
 }))

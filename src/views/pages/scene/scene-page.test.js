@@ -21,6 +21,7 @@ const FRAME_MS = 17
 const PAD_SIZE = 354
 
 usePretendPhone()
+beforeEach(() => [TrackRow, SeekBar].forEach(component => component.mockClear()))
 
 const renderedIds = component => [...new Set(component.mock.calls.splice(0).map(([{ trackId }]) => trackId))]
 

@@ -10,12 +10,14 @@ import TrackList from '@components/track-list'
 import { HAIRLINE, themedStyles, useScreen } from '@styles'
 
 const PAD_SHARE_OF_HEIGHT = 0.42
+// On a shorter screen, or with larger text, the pad would leave no room for a row, so it starts collapsed.
+const MIN_HEIGHT_FOR_BOTH = 380
 
 // The phone's layout: the pad above the list.
 export default function Stacked ({ onOpen }) {
   const styles = useStyles()
-  const { width, height } = useScreen()
-  const [isPadShown, setPadShown] = useState(true)
+  const { width, height, textScale } = useScreen()
+  const [isPadShown, setPadShown] = useState(height >= MIN_HEIGHT_FOR_BOTH * textScale)
 
   return (
     <>

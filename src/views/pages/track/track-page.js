@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Equaliser from '@components/equaliser'
 import Inset from '@components/inset'
 import PlayButton from '@components/play-button'
+import SectionLabel from '@components/section-label'
 import SeekBar from '@components/seek-bar'
 import Text from '@components/text'
 import VideoFrame from '@components/video-frame'
@@ -34,6 +35,7 @@ export default function TrackPage ({ track, items, durationMs, isMono, hasVideo,
           <Text variant='caption' tone='muted'>It is skipped. Open the queue to add the file again.</Text>
         </Inset>
       )}
+      <Inset style={styles.name}><NameField name={name} onEdit={onEdit} /></Inset>
       <View style={styles.levels}>
         <FieldSlider field='volume' value={volume} onEdit={onEdit} />
         <FieldSlider field='speed' value={speed} onEdit={onEdit} />
@@ -44,7 +46,7 @@ export default function TrackPage ({ track, items, durationMs, isMono, hasVideo,
       <Equaliser trackId={id} />
       <PositionSection track={track} onEdit={onEdit} />
       <PlaybackSection repeat={repeat} swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
-      <Inset style={styles.name}><NameField name={name} onEdit={onEdit} /></Inset>
+      <SectionLabel>Track</SectionLabel>
       <TrackActions trackId={id} name={name} itemCount={items.length} durationMs={durationMs} onDuplicate={onDuplicate} onDelete={onDelete} />
     </Page>
   )
@@ -55,6 +57,6 @@ const styles = StyleSheet.create({
   seek: { flex: 1 },
   fault: { gap: 2, paddingTop: SPACE.lg },
   levels: { paddingTop: SPACE.sm },
-  name: { paddingTop: SPACE.xl },
+  name: { paddingTop: SPACE.lg },
   note: { paddingHorizontal: SPACE.lg }
 })
