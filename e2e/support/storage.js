@@ -17,8 +17,8 @@ export async function leaveRoom (app, freeBytes) {
   await app.cdp.send('Storage.overrideQuotaForOrigin', { origin: app.origin, quotaSize: freeBytes && usage + freeBytes })
 }
 
-// A browser's estimate can promise more room than there is.
-export const overstateRoom = app => app.page.evaluate('navigator.storage.estimate = async () => ({ quota: 2 ** 40, usage: 0 }); undefined')
+// Chromium's estimate ignores that quota, so the app finds out only as it writes. Other browsers tell it beforehand.
+export const admitNoRoom = app => app.page.evaluate('navigator.storage.estimate = async () => ({ quota: 1, usage: 0 }); undefined')
 
 // Presses a button, and gives the file that is then downloaded.
 export async function downloadBy (app, buttonName) {

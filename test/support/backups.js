@@ -1,15 +1,13 @@
 /* eslint-env jest */
 // Backing up and restoring on the pretend phone.
 import { picker } from '@react-native-documents/picker'
-import crypto from 'crypto'
 import fs from 'fs'
 import path from 'path'
 import { device } from 'react-native-fs'
 import { shareSheet } from 'react-native-share'
 import { backupActions, getBackupJob } from '@core/backup'
 import { onDisk, ownFile } from './app-store'
-
-export const hashOf = bytes => crypto.createHash('sha256').update(bytes).digest('hex')
+import { hashOf } from './zip-bytes'
 
 export function cachedFiles () {
   const folder = path.join(device.folder, 'cache')

@@ -1,4 +1,5 @@
 // A plain zip writer and reader for tests, apart from both libraries that the app uses. No zip64.
+const crypto = require('crypto')
 const zlib = require('zlib')
 
 const STORED = 0
@@ -61,4 +62,6 @@ function listZip (zip) {
 // The files of a zip, as `packZip` takes them.
 const unpackZip = zip => listZip(zip).filter(({ name }) => !name.endsWith('/')).map(({ name, read }) => ({ name, bytes: read() }))
 
-module.exports = { listZip, packZip, unpackZip }
+const hashOf = bytes => crypto.createHash('sha256').update(bytes).digest('hex')
+
+module.exports = { hashOf, listZip, packZip, unpackZip }

@@ -12,6 +12,7 @@ import { transportActions } from '@core/transport'
 import { manifestOf } from '@test/support/altered-backups'
 import { launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone } from '@test/support/app-store'
 import { backUp, cachedFiles, chooseBackup, libraryOf, restore } from '@test/support/backups'
+import { expectedOfFrozen, FROZEN_BACKUPS } from '@test/support/frozen-backups'
 import { unpackZip } from '@test/support/zip-bytes'
 import { backupActions, getBackupJob } from '.'
 
@@ -66,6 +67,14 @@ test('a restore on another phone replaces what was there, and leaves the mix pau
   expect([...app.engine.players.keys()]).toEqual(app.trackIds)
   expect(app.engine.playingIds()).toEqual([])
   expect(picker.lentUris.size).toBe(0)
+})
+
+test('the frozen backups of format 1 open, whichever side made them', async () => {
+  for (const file of FROZEN_BACKUPS) {
+    await wipePhone()
+    await restore(await launchApp(), fs.readFileSync(file))
+    expect(libraryOf(await launchApp())).toMatchObject(expectedOfFrozen)
+  }
 })
 
 test('the zip holds the manifest and the media, and nothing of this device', async () => {

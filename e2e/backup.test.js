@@ -1,0 +1,178 @@
+/* eslint-env jest */
+import { execFileSync } from 'child_process'
+import fs from 'fs'
+import path from 'path'
+
+import { ACCEPTED, manifestOf, REFUSED } from '@test/support/altered-backups'
+import { expectedOfFrozen, FROZEN_BACKUPS } from '@test/support/frozen-backups'
+import { pitchHz, rmsDb } from '@test/support/measure'
+import { hashOf } from '@test/support/zip-bytes'
+
+import { eventually, fileNamed, pressKeys, useApp } from './support'
+import { admitNoRoom, downloadBy, leaveRoom, storedFiles } from './support/storage'
+
+const openApp = useApp()
+
+const mp3Of = frequencyHz => execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', `sine=${frequencyHz}:d=60`, '-f', 'mp3', '-'])
+const notice = (app, text) => app.page.getByRole('alert').getByText(text)
+const chooseBackup = (app, zip) => app.pickFiles('Restore', [fileNamed('backup.zip', zip)])
+
+const storedSounds = async app =>
+  Object.fromEntries(Object.entries(await storedFiles(app)).filter(([name]) => name.startsWith('media/') && !name.endsWith('.index')))
+
+// The saved document, with each file's hash in place of its path, which a restore changes. Strays are listed apart.
+async function libraryOf (app) {
+  const { saveId, mediaFiles, ...rest } = JSON.parse(await app.page.evaluate("localStorage['document-1']")).rawData
+  const hashes = await storedSounds(app)
+  const strays = Object.keys(hashes).filter(name => !mediaFiles.some(({ localPath }) => localPath === name))
+  return { ...rest, strays, mediaFiles: mediaFiles.map(({ localPath, ...file }) => ({ ...file, hash: hashes[localPath] ?? null })) }
+}
+
+async function restore (app, zip) {
+  await chooseBackup(app, zip)
+  await app.press('Replace')
+  await notice(app, 'Backup restored').waitFor()
+  await notice(app, 'Backup restored').waitFor({ state: 'detached' })
+}
+
+// Once the demo has been saved.
+async function openSettings () {
+  const app = await openApp()
+  await eventually(() => libraryOf(app))
+  await app.press('Settings')
+  return app
+}
+
+const openScenes = app => app.page.getByRole('button', { name: /^Switch scene/ }).tap()
+
+test('acceptance check 10: two deleted scenes and all their media return unchanged', async () => {
+  const app = await openApp()
+  const sounds = [['雨 #1 100% [a]?.mp3', 330], ['01.mp3', 550], ['01.mp3', 770]].map(([name, frequencyHz]) => fileNamed(name, mp3Of(frequencyHz)))
+  await openScenes(app)
+  await app.press('New scene')
+  await app.control('textbox', 'Scene name').fill('夜 / late')
+  await app.press('Create')
+  await app.addFiles(sounds)
+  await app.openTrack('雨 #1 100% [a]?')
+  await pressKeys(app, 'Speed', ['ArrowLeft'])
+  await app.press('Back')
+  await app.relaunch()
+  const before = await libraryOf(app)
+  expect(before.scenes).toHaveLength(2)
+  expect(before.mediaFiles.slice(3).map(({ hash }) => hash).sort()).toEqual(sounds.map(({ buffer }) => hashOf(buffer)).sort())
+
+  await app.press('Settings')
+  const file = await downloadBy(app, 'Back up')
+  expect(path.basename(file)).toMatch(/^Sound mixer backup \d{4}-\d\d-\d\d \d\d\.\d\d\.zip$/)
+  await app.press('Back')
+  await openScenes(app)
+  for (const name of ['Forest camp', '夜 / late']) {
+    await app.press(`Actions for ${name}`)
+    await app.press(`Delete ${name}`)
+    await app.press('Delete')
+  }
+  await eventually(async () => expect(await storedSounds(app)).toEqual({}))
+  await app.press('Back')
+
+  await app.press('Settings')
+  await app.pickFiles('Restore', [file])
+  await app.page.getByText('has 2 scenes and 6 sounds').waitFor()
+  await app.press('Cancel')
+  expect((await libraryOf(app)).scenes).toEqual([])
+  await restore(app, fs.readFileSync(file))
+  expect(await libraryOf(app)).toEqual(before)
+  expect(Object.keys(await storedFiles(app)).filter(name => name.startsWith('temp/'))).toEqual([])
+
+  await app.press('Back')
+  await app.press('Play 雨 #1 100% [a]?')
+  await eventually(async () => {
+    const { right } = await app.audio.record(500, { settleMs: 300 })
+    expect(rmsDb(right)).toBeGreaterThan(-40)
+    expect(pitchHz(right, 1000, 0.9)).toBeCloseTo(330, -1)
+  })
+  await app.press('Pause all')
+  await app.relaunch()
+  expect((await libraryOf(app)).mediaFiles).toEqual(before.mediaFiles)
+})
+
+test('each bad backup is refused with its reason, and nothing changes', async () => {
+  const app = await openSettings()
+  const before = await libraryOf(app)
+  const zip = fs.readFileSync(FROZEN_BACKUPS[0])
+
+  for (const [name, alter, message] of REFUSED) {
+    await chooseBackup(app, alter(zip))
+    // Damage inside a sound shows only once it is unpacked.
+    await app.button('Replace').or(app.page.getByRole('alert')).waitFor()
+    if (await app.button('Replace').count()) await app.press('Replace')
+    expect([name, await notice(app, /\w/).textContent()]).toEqual([name, expect.stringMatching(message)])
+    expect([name, await libraryOf(app)]).toEqual([name, before])
+    await app.press('Dismiss')
+  }
+})
+
+test('the frozen backups of format 1 open, whichever side made them, and repacked too', async () => {
+  const app = await openSettings()
+  const zips = FROZEN_BACKUPS.map(file => fs.readFileSync(file))
+  for (const zip of [...zips, ...ACCEPTED.map(([, alter]) => alter(zips[0]))]) {
+    const pathsBefore = Object.keys(await storedSounds(app))
+    await restore(app, zip)
+    expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: [] })
+    expect(Object.keys(await storedSounds(app)).filter(name => pathsBefore.includes(name))).toEqual([])
+  }
+  await app.press('Back')
+  expect(await app.page.getByText('File missing').count()).toBe(1)
+})
+
+test.each([['at the start', admitNoRoom], ['part-way', () => {}]])('running out of room %s says "Not enough space" and changes nothing', async (when, prepare) => {
+  const app = await openSettings()
+  const before = await libraryOf(app)
+  const zip = fs.readFileSync(await downloadBy(app, 'Back up'))
+  await app.relaunch()
+  const filesBefore = await storedFiles(app)
+  // Room for the first sound, and not for all three.
+  await leaveRoom(app, manifestOf(zip).mediaFiles[0].sizeBytes + 100000)
+  await prepare(app)
+  await app.press('Settings')
+
+  await app.press('Back up')
+  await notice(app, 'Not enough space').waitFor()
+  expect(await storedFiles(app)).toEqual(filesBefore)
+  await app.press('Dismiss')
+
+  await chooseBackup(app, zip)
+  if (when === 'part-way') await app.press('Replace')
+  await notice(app, 'Not enough space').waitFor()
+  expect([await storedFiles(app), await libraryOf(app)]).toEqual([filesBefore, before])
+})
+
+// Lets the first sound be unpacked, and holds the second at its first write until `releaseWrites()`.
+const holdSecondFile = app => app.page.evaluate(`{
+  const { write } = FileSystemWritableFileStream.prototype
+  const streams = new Set()
+  const released = new Promise(resolve => { window.releaseWrites = resolve })
+  FileSystemWritableFileStream.prototype.write = async function (bytes) {
+    await write.call(this, bytes)
+    window.isHeld = streams.add(this).size > 1
+    if (window.isHeld) await released
+  }
+}; undefined`)
+
+test.each([
+  ['cancelled', async app => {
+    await app.press('Cancel')
+    await app.page.evaluate('releaseWrites()')
+    await app.button('Restore').waitFor()
+  }],
+  ['force-quit', app => app.relaunch({ forceQuit: true })]
+])('a restore that is %s half way leaves the old data whole, and no stray file', async (how, stop) => {
+  const app = await openSettings()
+  const zip = fs.readFileSync(await downloadBy(app, 'Back up'))
+  const before = await libraryOf(app)
+  await holdSecondFile(app)
+  await chooseBackup(app, zip)
+  await app.press('Replace')
+  await app.page.waitForFunction('window.isHeld')
+  await stop(app)
+  expect(await libraryOf(app)).toEqual(before)
+})
