@@ -2,8 +2,9 @@ import { EQ_FILTERS, designEqualiser } from '../equaliser'
 import { closedGate } from './plain-route'
 import { MONO, STEREO } from './workshop'
 
-// Long enough that a change at 60 Hz leaves nothing below 12 Hz.
-export const EQUALISER_FADE_SEC = 0.06
+// Any shorter, and a change at 60 Hz leaves a thump below 12 Hz. Any longer, and a value that waits
+// for the running fade is not fully heard within 150 ms.
+export const EQUALISER_FADE_SEC = 0.055
 // The lowest filter's ringing takes this long to die away.
 const RING_SEC = 0.15
 
