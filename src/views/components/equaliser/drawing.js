@@ -27,13 +27,13 @@ function Drawing ({ width, colour, curveDb, bypassedCurveDb, spectrum }) {
 
   return (
     <Canvas colorSpace='srgb' style={{ width, height: HEIGHT }}>
-      <Stroke path={uprights(GRID_HZ, width, 0)} color={withAlpha(theme.hairline, 0.5)} />
+      <Stroke path={uprights(GRID_HZ, width, 0)} color={withAlpha(theme.hairline, 0.4)} />
       <Stroke path={levels(GRID_DB, width)} color={theme.hairline} />
       <Path path={spectrumArea}>
         <LinearGradient {...ENDS} colors={[withAlpha(theme.text, 0.3), withAlpha(theme.text, 0.08)]} />
       </Path>
       <Stroke path={levels([0], width)} color={theme.rail} />
-      <Stroke path={uprights(BAND_FREQUENCIES_HZ, width, yOfDb(BAND_LIMIT_DB, HEIGHT))} color={theme.rail} strokeWidth={3} strokeCap='round' />
+      <Stroke path={uprights(BAND_FREQUENCIES_HZ, width, yOfDb(BAND_LIMIT_DB, HEIGHT))} color={withAlpha(theme.text, 0.18)} strokeWidth={3} strokeCap='round' />
       {bypassedCurveDb && (
         <Stroke path={curvePath(bypassedCurveDb, width, HEIGHT)} color={theme.outline} strokeWidth={1.5}>
           <DashPathEffect intervals={[4, 4]} />

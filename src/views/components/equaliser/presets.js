@@ -1,34 +1,46 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import EqualiserCurve from '@components/equaliser-curve'
-import Pill from '@components/pill'
+import Text from '@components/text'
+import Touchable from '@components/touchable'
 import { BUILT_IN_PRESETS } from '@core/equaliser'
-import { SPACE, useTheme } from '@styles'
+import { RADIUS, SPACE, themedStyles, useTheme } from '@styles'
 
 function Presets ({ currentId, onChoose }) {
+  const styles = useStyles()
   const theme = useTheme()
   return (
     <View role='radiogroup' aria-label='Equaliser presets' style={styles.presets}>
-      {BUILT_IN_PRESETS.map(({ id, name, eq }) => (
-        <Pill
-          key={id}
-          role='radio'
-          title={name}
-          aria-checked={id === currentId}
-          isActive={id === currentId}
-          leading={<EqualiserCurve bands={eq} width={20} colour={id === currentId ? theme.accent : theme.muted} />}
-          onPress={() => onChoose(eq)}
-          style={styles.preset}
-        />
-      ))}
+      {BUILT_IN_PRESETS.map(({ id, name, eq }) => {
+        const isCurrent = id === currentId
+        return (
+          <Touchable key={id} role='radio' label={name} aria-checked={isCurrent} onPress={() => onChoose(eq)} style={[styles.preset, isCurrent && styles.current]}>
+            <EqualiserCurve bands={eq} width={52} height={22} colour={isCurrent ? theme.accent : theme.muted} />
+            <Text variant='label' tone={isCurrent ? 'accent' : 'text'} style={styles.name}>{name}</Text>
+          </Touchable>
+        )
+      })}
     </View>
   )
 }
 
 export default memo(Presets)
 
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: SPACE.lg },
-  preset: { flexGrow: 1 }
-})
+const useStyles = themedStyles(theme => ({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  preset: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: SPACE.xs,
+    paddingBottom: 6,
+    borderWidth: 1,
+    borderColor: theme.rail,
+    borderRadius: RADIUS.control
+  },
+  current: { borderColor: theme.accent, backgroundColor: theme.tint },
+  name: { textAlign: 'center' }
+}))

@@ -34,7 +34,7 @@ export default function useBandGesture (band, shownDb, { hold, move, release, se
       })
       .onUpdate(follow)
       .onEnd(() => scheduleOnRN(release, band))
-    const doubleTap = Gesture.Tap().withTestId(`band-reset-${band}`).numberOfTaps(2).maxDistance(TAP_SLOP)
+    const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(TAP_SLOP)
       .onStart(() => scheduleOnRN(set, band, 0))
     // Together, so that a double tap still counts when the finger slips a little.
     return Gesture.Simultaneous(drag, doubleTap)
