@@ -1,12 +1,15 @@
 import { copyPieces, countFrames, silentPiece } from './pcm-pieces'
 import { QUANTUM_FRAMES } from './quantum'
 
-// The stretcher is silent until it holds 70 ms. Six quanta at four times the speed fill it; a seventh makes it drop out.
+// The source does not resample, but its stretcher sizes its windows by the buffer's stated rate.
+// Stating twice the rate doubles them, which keeps a minor chord within 5 cents where it was 12 to 24 out.
+const WINDOW_SCALE = 2
+// The stretcher is silent until it holds 140 ms. These quanta at four times the speed fill it; one more makes it drop out.
 const PRIMING_SPEED = 4
-const PRIMING_QUANTA = 6
-// At the lowest speeds it stumbles 20 ms after its first sound, so it starts that much earlier, unheard.
+const PRIMING_QUANTA = 6 * WINDOW_SCALE
+// At the lowest speeds it stumbles 40 ms after its first sound, so it starts that much earlier, unheard.
 const STUMBLING_BELOW_SPEED = 0.35
-const STUMBLING_QUANTA = 14
+const STUMBLING_QUANTA = 14 * WINDOW_SCALE
 
 // The library takes in a whole number of frames a quantum. At any other speed it builds up a backlog.
 export const playedSpeed = speed => Math.round(speed * QUANTUM_FRAMES) / QUANTUM_FRAMES
@@ -26,7 +29,7 @@ export function createQueueSource (context, speed) {
   const node = context.createBufferQueueSource({ pitchCorrection: speed !== 1 })
 
   function enqueue (pieces) {
-    const buffer = context.createBuffer(2, countFrames(pieces), sampleRate)
+    const buffer = context.createBuffer(2, countFrames(pieces), WINDOW_SCALE * sampleRate)
     copyPieces(pieces, buffer.getChannelData(0), buffer.getChannelData(1))
     node.enqueueBuffer(buffer)
   }

@@ -1,8 +1,18 @@
 import { Stretch } from '@soundtouchjs/core'
 
-// Short enough that slow speech does not echo; the search spans one cycle of 40 Hz.
-const STRETCH_SETTINGS = { sequenceMs: 60, seekWindowMs: 25, overlapMs: 16 }
+// A narrower search pulls the notes of a chord out of tune.
+const STRETCH_SETTINGS = { sequenceMs: 80, seekWindowMs: 35, overlapMs: 16 }
 const FEED_FRAMES = 1024
+const COARSE_STEP_FRAMES = 8
+const FINER_STEPS = [[-4, 4], [-2, 2], [-1, 1]]
+
+// The library's quick search for a splice tries a dozen places, and its full one is too slow for the audio thread.
+class CloselySearchedStretch extends Stretch {
+  getQuickScanOffsets (stage) {
+    if (stage) return FINER_STEPS[stage - 1]
+    return Array.from({ length: this.seekLength / COARSE_STEP_FRAMES }, (_, step) => step * COARSE_STEP_FRAMES)
+  }
+}
 
 // Stereo samples in, the same sound at another speed out. The browser's worklet and its export share it.
 export class StretchQueue {
@@ -11,7 +21,7 @@ export class StretchQueue {
 
   constructor ({ speed, sampleRate }) {
     if (speed === 1) return
-    this.stretch = new Stretch({ sampleRate, createBuffers: true })
+    this.stretch = new CloselySearchedStretch({ sampleRate, createBuffers: true })
     this.stretch.setStretchParameters(STRETCH_SETTINGS)
     this.stretch.tempo = speed
     this.feed = { left: new Float32Array(FEED_FRAMES), right: new Float32Array(FEED_FRAMES) }

@@ -10,7 +10,8 @@ const HOLD_STAGES = 9 // 512 frames: from peak to peak of 43 Hz, so that bass is
 const SMOOTHING_STAGES = 8
 const RELEASE_SEC = 0.15
 
-export const LIMITER_LATENCY_FRAMES = 2 ** SMOOTHING_STAGES - 1
+// At least the smoothing's span. The browser takes a delay as float seconds, and 257 frames survive that exactly.
+export const LIMITER_LATENCY_FRAMES = 257
 
 let cutCurve = null
 

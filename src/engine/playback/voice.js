@@ -5,8 +5,8 @@ import { FADE_SEC, QUANTUM_SEC, fade } from '../graph/fade'
 import { STEREO } from '../graph/workshop'
 
 // A stretcher takes in this much more than it has played, and needs as much silence to give up its last sound.
-export const LOOKAHEAD_FRAMES = SAMPLE_RATE_HZ / 4
-const FIRST_READ_SEC = 0.6
+export const LOOKAHEAD_FRAMES = 0.4 * SAMPLE_RATE_HZ
+const READY_WITH_SEC = 0.2
 const LONGEST_READ_FRAMES = 4 * SAMPLE_RATE_HZ
 const BUFFERED_SEC = 3
 
@@ -44,10 +44,10 @@ export class Voice {
 
   // Reads until it could start `skippedFrames` into its stream, and says whether it can.
   prepare (skippedFrames = 0) {
-    const firstFrames = FIRST_READ_SEC * this.framesPerSec + LOOKAHEAD_FRAMES
-    const frames = countFrames(this.waitingPieces) - skippedFrames
-    if (frames >= LOOKAHEAD_FRAMES + firstFrames / 4) return true
-    this.read(firstFrames - frames)
+    const neededFrames = skippedFrames + LOOKAHEAD_FRAMES + READY_WITH_SEC * this.framesPerSec
+    if (countFrames(this.waitingPieces) >= neededFrames) return true
+    // A read may come back short, and a second would delay the start.
+    this.read(1.5 * neededFrames)
     return !this.reading
   }
 
