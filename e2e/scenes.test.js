@@ -1,0 +1,101 @@
+/* eslint-env jest */
+import { eventually, positionMs, useApp, waitUntilHeard } from './support'
+
+const openApp = useApp()
+
+const openList = app => app.page.getByRole('button', { name: /^Switch scene: / }).tap()
+const nameField = app => app.control('textbox', 'Scene name')
+const sceneNames = app => app.page.getByTestId('scene-row').getByRole('radio').evaluateAll(rows => rows.map(row => row.getAttribute('aria-label')))
+
+async function act (app, action, name) {
+  await app.press(`Actions for ${name}`)
+  await app.press(`${action} ${name}`)
+}
+
+async function openRenamedDemo (name) {
+  const app = await openApp()
+  await openList(app)
+  await act(app, 'Rename', (await sceneNames(app))[0])
+  await nameField(app).fill(name)
+  await app.press('Save')
+  return app
+}
+
+test('scenes are made, renamed, duplicated and switched, and each keeps its own tracks', async () => {
+  const app = await openRenamedDemo('Camp')
+  await act(app, 'Duplicate', 'Camp')
+  expect(await app.control('radio', 'Camp copy').textContent()).toMatch(/3 tracks · Edited \d+ \w{3} \d{4}/)
+
+  await app.press('New scene')
+  await app.press('Create')
+  await app.page.getByRole('alert').getByText('A scene needs a name.').waitFor()
+  await nameField(app).fill('x'.repeat(41))
+  await app.press('Create')
+  await app.page.getByRole('alert').getByText('Use 40 characters or fewer.').waitFor()
+  const longest = 'Rain' + '🌧'.repeat(36)
+  await nameField(app).fill(longest)
+  await app.page.keyboard.press('Enter')
+  await app.button(`Switch scene: ${longest}`).waitFor()
+  expect(await app.trackRows().count()).toBe(0)
+
+  await openList(app)
+  await app.control('radio', 'Camp').tap()
+  await app.press('Play all')
+  await waitUntilHeard(app, 'Brook')
+  await openList(app)
+  await app.control('radio', 'Camp copy').tap()
+  await app.button('Play all').waitFor()
+  await eventually(async () => expect(await app.audio.isRunning()).toBe(false))
+  expect(await positionMs(app, 'Brook')).toBe(0)
+  await app.deleteAllTracks()
+
+  await app.relaunch()
+  await openList(app)
+  expect(await sceneNames(app)).toEqual(['Camp', 'Camp copy', longest])
+  expect(await app.control('radio', 'Camp copy').isChecked()).toBe(true)
+  await app.control('radio', 'Camp').tap()
+  expect(await positionMs(app, 'Brook')).toBeGreaterThan(0)
+  await app.press('Play all')
+  await waitUntilHeard(app, 'Brook')
+  expect(await app.page.getByText('File missing').count()).toBe(0)
+})
+
+test('deleting every scene leaves the empty state, the demo never returns, and the next sound makes a scene', async () => {
+  const app = await openRenamedDemo('Camp')
+  await act(app, 'Delete', 'Camp')
+  await app.press('Cancel')
+  expect(await sceneNames(app)).toEqual(['Camp'])
+  await app.press('Delete Camp')
+  await app.press('Delete')
+  await app.page.getByText('No scenes').waitFor()
+
+  await app.relaunch()
+  await app.page.getByText('No sounds yet — add audio or video files').waitFor()
+  await app.press('Add sounds')
+  await app.press('Add Rain')
+  await app.button('Open Rain').waitFor()
+  await openList(app)
+  expect(await sceneNames(app)).toEqual(['New scene'])
+})
+
+test('the last of 100 scenes can be reached, renamed and opened', async () => {
+  const app = await openApp()
+  await app.context.addInitScript(() => {
+    const stored = JSON.parse(window.localStorage.getItem('document-1'))
+    const { scenes } = stored.rawData
+    while (scenes.length < 100) scenes.push({ ...scenes[0], id: `s${scenes.length}`, name: `Scene ${scenes.length + 1}`, isActive: false })
+    window.localStorage.setItem('document-1', JSON.stringify(stored))
+  })
+  await app.page.reload()
+  await openList(app)
+  await eventually(async () => {
+    await app.page.getByTestId('scene-list').evaluate(list => { list.scrollTop = list.scrollHeight })
+    expect((await sceneNames(app)).slice(-2)).toEqual(['Scene 99', 'Scene 100'])
+  })
+
+  await act(app, 'Rename', 'Scene 100')
+  await nameField(app).fill('Zzz')
+  await app.press('Save')
+  await app.control('radio', 'Zzz').tap()
+  await app.button('Switch scene: Zzz').waitFor()
+})

@@ -1,0 +1,116 @@
+/* eslint-env jest */
+import { between, firstSoundSec, lastSoundSec, pitchHz, rmsDb } from '@test/support/measure'
+import { useMediaFolder } from '@test/support/media'
+import { RATE_HZ } from '@test/support/signals'
+
+import { eventually, pressKeys, replaceDemo, useApp } from './support'
+import { renamed } from './support/files'
+import { addToQueue, openQueue } from './support/queue'
+
+const openApp = useApp()
+const media = useMediaFolder()
+
+const note = frequencyHz => Array(2).fill(`0.2*sin(2*PI*${frequencyHz}*t)`)
+const frame = app => app.page.getByTestId('video-frame')
+const readPlayer = app => app.page.locator('video')
+  .evaluate(({ currentTime, playbackRate, muted, paused, videoWidth, videoHeight }) => ({ currentTime, playbackRate, muted, paused, videoWidth, videoHeight }))
+
+async function play (file) {
+  const app = await openApp()
+  await replaceDemo(app, [renamed('clip.mp4', file)])
+  await app.openTrack('clip')
+  await app.press('Play clip')
+  await frame(app).waitFor()
+  return app
+}
+
+const expectNote = (app, frequencyHz) => eventually(async () => {
+  const { left } = await app.audio.record(500, { settleMs: 300 })
+  expect(rmsDb(left)).toBeCloseTo(-17, 0)
+  expect(pitchHz(left, 1000, 0.9)).toBeCloseTo(frequencyHz, -1)
+})
+
+test('acceptance 5: an audio item runs into a video item with no gap, and only the second has a picture', async () => {
+  const app = await openApp()
+  await replaceDemo(app, [renamed('talk.flac', media.make('talk.flac', { seconds: 5, channels: note(400) }))])
+  await openQueue(app, 'talk')
+  await addToQueue(app, [renamed('film.mp4', media.makeVideo('film.mp4', { seconds: 5, channels: note(600) }))], 2)
+  await app.press('Back')
+
+  // Notes, on the recording's clock, when the picture comes and goes.
+  await app.page.evaluate(`window.pictureChanges = []
+    new MutationObserver(() => {
+      const isShown = Boolean(document.querySelector('[data-testid=video-frame]'))
+      if (isShown !== (pictureChanges.length % 2 === 1)) pictureChanges.push(audioTap.recordedFrames())
+    }).observe(document.body, { childList: true, subtree: true })`)
+
+  // A busy machine can starve the decoder for a moment, so the queue may be played again.
+  await eventually(async () => {
+    await app.audio.start()
+    await app.press('Play talk')
+    await app.page.waitForFunction('document.querySelector("video")?.getVideoPlaybackQuality().totalVideoFrames > 0')
+    await eventually(async () => expect(await app.audio.isRunning()).toBe(false))
+    await frame(app).waitFor({ state: 'detached' })
+    const { left } = await app.audio.stop()
+    const changesSec = (await app.page.evaluate('pictureChanges.splice(0)')).map(frames => frames / RATE_HZ - firstSoundSec(left))
+
+    const sound = between(left, firstSoundSec(left))
+    expect(lastSoundSec(sound)).toBeCloseTo(10, 1)
+    expect(pitchHz(between(sound, 4.5, 4.99), 500, 0.5)).toBeCloseTo(400, -1)
+    expect(pitchHz(between(sound, 5.01, 5.5), 500, 0.5)).toBeCloseTo(600, -1)
+    const levelsDb = Array.from({ length: 400 }, (_, step) => rmsDb(between(sound, 4.8 + step / 1000, 4.805 + step / 1000)))
+    expect(Math.min(...levelsDb)).toBeGreaterThan(-18)
+    expect(changesSec).toEqual([expect.closeTo(5, 0), expect.closeTo(10, 0)])
+  }, { timeoutMs: 60000 })
+})
+
+test('the muted picture follows a seek, the speed and a repeat; a pause or one tap hides it', async () => {
+  const app = await play(media.makeVideo('clip.mp4', { seconds: 90, channels: note(600) }))
+  const expectInStep = (fromSec, toSec) => eventually(async () => {
+    const [player, soundMs] = await Promise.all([readPlayer(app), app.sliderValue('Progress')])
+    expect(player).toMatchObject({ muted: true, paused: false })
+    expect(player.currentTime).toBeGreaterThan(fromSec)
+    expect(player.currentTime).toBeLessThan(toSec)
+    expect(Math.abs(player.currentTime - soundMs / 1000)).toBeLessThan(0.5)
+  })
+
+  await app.slide('Progress', 0.7)
+  await expectInStep(55, 90)
+  await pressKeys(app, 'Speed', ['End'])
+  await eventually(async () => expect((await readPlayer(app)).playbackRate).toBe(2))
+  await app.control('switch', 'Repeat').tap()
+  await app.slide('Progress', 0.8)
+  await expectInStep(1, 50)
+  await pressKeys(app, 'Speed', ['Home'])
+
+  await app.press('Pause clip')
+  await frame(app).waitFor({ state: 'detached' })
+  await app.press('Play clip')
+  await expectInStep(1, 90)
+  expect((await readPlayer(app)).playbackRate).toBe(0.25)
+
+  await frame(app).tap()
+  await frame(app).waitFor({ state: 'detached' })
+  expect(await app.control('switch', 'Hide picture').isChecked()).toBe(true)
+  await expectNote(app, 600)
+  await app.control('switch', 'Hide picture').tap()
+  await frame(app).waitFor()
+})
+
+test('a video that a phone recorded upright is shown upright', async () => {
+  const sideways = media.makeVideo('sideways.mp4', { seconds: 90 })
+  // A quarter turn in the picture track's matrix, which is how phones record it.
+  const app = await play(media.alter(sideways, bytes => {
+    const matrixOffset = bytes.indexOf('tkhd', bytes.lastIndexOf('moov')) + 44
+    for (const [index, value] of [0, 0x10000, 0, -0x10000, 0].entries()) bytes.writeInt32BE(value, matrixOffset + 4 * index)
+  }))
+  await eventually(async () => expect(await readPlayer(app)).toMatchObject({ videoWidth: 48, videoHeight: 64, paused: false }))
+  await app.screenshot('video-upright')
+})
+
+test('a picture that cannot be decoded says so, and the sound plays on', async () => {
+  const app = await play(media.makeVideo('old.mp4', { seconds: 90, channels: note(600), options: ['-c:v', 'mpeg2video'] }))
+  await app.page.getByText('Can’t show this picture').waitFor()
+  await expectNote(app, 600)
+  await app.screenshot('video-undecodable')
+})
