@@ -5,7 +5,8 @@ import { POSITION_INTERVAL_MS } from '@engine/constants'
 
 // The position event nearest to five seconds.
 const PLAY_INTERVAL_MS = 5000 - POSITION_INTERVAL_MS / 2
-const EDIT_INTERVAL_MS = 500
+// Edits closer together than this are a drag.
+const DRAG_GAP_MS = 500
 
 const EDITED_SLICES = ['scenes', 'tracks', 'settings', 'sleepTimer']
 const JUMPS = [transportActions.SEEK, transportActions.SKIP_ALL]
@@ -13,38 +14,41 @@ const JUMPS = [transportActions.SEEK, transportActions.SKIP_ALL]
 export const hasEdits = (state, earlier) => EDITED_SLICES.some(slice => state[slice] !== earlier[slice])
 
 const hasChanges = (state, earlier) => hasEdits(state, earlier) || getPositionsMs(state) !== getPositionsMs(earlier)
+const hasPaused = (state, earlier) => !getSoundingIds(earlier).isSubset(getSoundingIds(state))
+const isLeaving = ({ type, payload }) => type === lifecycleActions.VISIBILITY_CHANGED && payload.isInBackground
 
-// Decides when to save. Only the end of a drag needs a timer, and nobody drags in the background, where timers stop.
+// The clock can be set back.
+const msSince = timeMs => Math.abs(Date.now() - timeMs)
+
+// Decides when to save: an edit, a pause or a seek at once, a drag as it begins and ends, and play every five seconds.
+// Only the end of a drag needs a timer, and nobody drags in the background, where timers stop.
 export class SaveSchedule {
   triedAtMs = -Infinity
-  hasPausedOrJumped = false
+  actedAtMs = -Infinity
+  hasActedSinceTry = false
 
   constructor (savedState) {
-    this.savedState = this.triedState = savedState
-    this.soundingIds = getSoundingIds(savedState)
+    this.savedState = this.triedState = this.seenState = savedState
   }
 
   // 0 to save now, a time to wait, or null if only a further action can make a save due.
   waitMs (state, actions) {
-    const isLeaving = actions.some(({ type, payload }) => type === lifecycleActions.VISIBILITY_CHANGED && payload.isInBackground)
-    const soundingIds = getSoundingIds(state)
-    this.hasPausedOrJumped ||= !this.soundingIds.isSubset(soundingIds) || actions.some(({ type }) => JUMPS.includes(type))
-    this.soundingIds = soundingIds
-    // A failed save is tried again on leaving or at the next change, not over and over.
-    if (!hasChanges(state, isLeaving ? this.savedState : this.triedState)) return null
-    if (isLeaving) return 0
+    const quietMs = msSince(this.actedAtMs)
+    const hasActed = hasEdits(state, this.seenState) || hasPaused(state, this.seenState) || actions.some(({ type }) => JUMPS.includes(type))
+    this.seenState = state
+    if (hasActed) Object.assign(this, { actedAtMs: Date.now(), hasActedSinceTry: true })
 
-    // The clock can be set back.
-    const sinceMs = Math.abs(Date.now() - this.triedAtMs)
-    const isOnlyPlaying = getIsSounding(state) && !this.hasPausedOrJumped && !hasEdits(state, this.triedState)
-    if (isOnlyPlaying) return sinceMs >= PLAY_INTERVAL_MS ? 0 : null
-    return getIsInBackground(state) ? 0 : Math.max(0, EDIT_INTERVAL_MS - sinceMs)
+    // A failed save is tried again on leaving or at the next change, not over and over.
+    if (actions.some(isLeaving) && hasChanges(state, this.savedState)) return 0
+    if (!hasChanges(state, this.triedState)) return null
+    if (msSince(this.triedAtMs) >= PLAY_INTERVAL_MS) return 0
+    if (getIsSounding(state) && !this.hasActedSinceTry) return null
+    if (getIsInBackground(state) || quietMs >= DRAG_GAP_MS) return 0
+    return hasActed ? DRAG_GAP_MS : DRAG_GAP_MS - quietMs
   }
 
   tried (state) {
-    this.triedState = state
-    this.triedAtMs = Date.now()
-    this.hasPausedOrJumped = false
+    Object.assign(this, { triedState: state, triedAtMs: Date.now(), hasActedSinceTry: false })
   }
 
   saved (state) {

@@ -3,9 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Platform } from 'react-native'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { settingsActions } from '@core/settings'
+import { sleepTimerActions } from '@core/sleep-timer'
 import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
-import { launchApp, launchWithTracks, storedMedia, usePretendPhone } from '@test/support/app-store'
+import { launchApp, launchWithTracks, ownFile, storedMedia, usePretendPhone } from '@test/support/app-store'
+import { parseDocument } from '.'
+import { persistenceActions } from './actions'
 
 const { edit } = mixTrackActions
 const { holdAll, pauseOne, playAll, seek } = transportActions
@@ -55,13 +58,13 @@ test.each([
   expect((await afterForceQuit())[0]).toMatchObject(saved)
 })
 
-test('a drag is saved twice a second, and its end is saved too', async () => {
+test('a drag is saved as it begins and after it ends', async () => {
   for (let frame = 1; frame <= 120; frame++) {
     await app.do(edit(a, { x: frame / 120 }))
     await app.wait(16)
   }
   await app.wait(500)
-  expect(writtenKeys()).toHaveLength(5)
+  expect(writtenKeys()).toHaveLength(2)
   expect((await afterForceQuit())[0].x).toBe(1)
 })
 
@@ -102,10 +105,9 @@ test('a failed save is shown and loses nothing, and is made good on leaving', as
 })
 
 test('an edit made during a slow save is saved after it', async () => {
-  const { getMockImplementation, mockImplementationOnce } = setItem
-  const write = getMockImplementation()
+  const write = setItem.getMockImplementation()
   let finishWrite
-  mockImplementationOnce((...row) => new Promise(resolve => { finishWrite = resolve }).then(() => write(...row)))
+  setItem.mockImplementationOnce((...row) => new Promise(resolve => { finishWrite = resolve }).then(() => write(...row)))
   await app.do(edit(a, { x: 0.1 }))
   await app.do(edit(a, { x: 0.9 }))
   await app.wait()
@@ -126,4 +128,31 @@ test('on Android a hundred full scenes are stored in rows that it can read back'
   const { document } = app
   expect(document.tracks).toHaveLength(3200)
   expect((await launchApp()).document).toEqual(document)
+})
+
+describe('replacing the document while playing', () => {
+  let earlier
+
+  beforeEach(async () => {
+    await app.do(seek(a, 9000), mixTrackActions.remove(b))
+    earlier = parseDocument(app.document)
+    await app.pick([ownFile('later.mp3')])
+    await app.do(seek(a, 50000), playAll(), sleepTimerActions.start(30, 30))
+    await app.play(6000)
+  })
+
+  test('leaves its tracks paused at its own positions, keeps the timer, and deletes the media it does not use', async () => {
+    const { sleepFade } = app.engine
+    await app.do(persistenceActions.replace(earlier))
+    expect([app.trackIds, app.engine.positionMs(a), app.engine.playingIds(), app.engine.sleepFade]).toEqual([[a], 9000, [], sleepFade])
+    expect(storedMedia()).toEqual([earlier.mediaFiles[0].localPath])
+    expect(await afterForceQuit()).toEqual(earlier.tracks)
+  })
+
+  test('changes nothing if it cannot be saved', async () => {
+    const [{ document }, media] = [app, storedMedia()]
+    setItem.mockRejectedValueOnce(new Error('EIO'))
+    await app.do(persistenceActions.replace(earlier))
+    expect([app.document, storedMedia(), app.engine.playingIds().length]).toEqual([document, media, 2])
+  })
 })

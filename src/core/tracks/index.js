@@ -3,6 +3,6 @@ export { newQueueItem, newTrack } from './new-track'
 export { mixTracksReducer } from './reducer'
 export { mixTrackSagas } from './sagas'
 export {
-  getActiveTrackIds, getActiveTracks, getMixTrack, getMixTracksById, getSceneSummaries, getSceneTrackIds, getSceneTracks
+  getActiveTrackIds, getActiveTracks, getMixTrack, getMixTracksById, getSceneSummaries, getSceneTracks
 } from './selectors'
 export { FLAT_EQ, MixTrack, TRACK_COLOURS, TRACK_NAME_MAX_LENGTH, TRACK_RANGES, TRACK_RULES } from './track'

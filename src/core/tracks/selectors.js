@@ -10,7 +10,7 @@ export const getMixTracksById = state => state.tracks.byId
 // Null once it has been deleted.
 export const getMixTrack = (state, trackId) => getMixTracksById(state).get(trackId, null)
 
-export const getSceneTrackIds = (state, sceneId) => getIdsByScene(state).get(sceneId, NO_IDS)
+const getSceneTrackIds = (state, sceneId) => getIdsByScene(state).get(sceneId, NO_IDS)
 
 export const getSceneTracks = createSelector([getMixTracksById, getSceneTrackIds], (byId, ids) => ids.map(id => byId.get(id)))
 

@@ -31,7 +31,7 @@ export const TRACK_RULES = {
   distance: numberIn(TRACK_RANGES.distance),
   playing: v.boolean(),
   hidePicture: v.boolean(),
-  color: v.pipe(v.string(), v.hexColor())
+  color: v.pipe(v.string(), v.regex(/^#[\da-f]{6}$/i))
 }
 
 // `playing` means "in the mix": whether it is heard now is the transport's business.
