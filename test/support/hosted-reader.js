@@ -3,6 +3,9 @@
 const { openHost } = require('../../scripts/host')
 const { floatsOf } = require('./media')
 
+// Looking up a global is slow in jest's sandbox.
+const { abs, max } = Math
+
 function useReader () {
   let host
   beforeAll(async () => { host = await openHost({ entry: require.resolve('../../src/engine/reader/reader.hosted.js') }) })
@@ -20,7 +23,7 @@ function useReader () {
 function worstErrorDb (sound, expected, { from = 0, to = sound.left.length, shift = 0 } = {}) {
   let worst = 0
   for (let frame = from; frame < to; frame++) {
-    worst = Math.max(worst, Math.abs(sound.left[frame] - expected.left[frame + shift]), Math.abs(sound.right[frame] - expected.right[frame + shift]))
+    worst = max(worst, abs(sound.left[frame] - expected.left[frame + shift]), abs(sound.right[frame] - expected.right[frame + shift]))
   }
   return to > from ? 20 * Math.log10(worst) : NaN
 }

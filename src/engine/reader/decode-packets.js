@@ -1,14 +1,17 @@
+import { hasBlast } from './levels'
 import { endOf, lastOf } from './packets'
 
 // A decoder that resamples keeps this much back at the end. No packet is so short.
-export const HELD_BACK_FRAMES = 48
+const HELD_BACK_FRAMES = 48
 
 // After this many tries at one stretch of damage, the rest of it stays silent.
 const MAX_ATTEMPTS = 96
 
+const isLossy = codec => codec.preRollFrames > 0
+
 // With those before them that a lossy decoder needs to settle.
 export async function packetsToDecode ({ codec, packets }, startFrame, endFrame) {
-  const margin = codec.preRollFrames && 2 * HELD_BACK_FRAMES
+  const margin = isLossy(codec) ? 2 * HELD_BACK_FRAMES : 0
   const found = await packets(Math.max(0, startFrame - codec.preRollFrames), endFrame + margin)
   return codec.dropSparePreRoll?.(found, startFrame) ?? found
 }
@@ -26,13 +29,19 @@ export function splitIntoRuns (packets, codec) {
   return runs
 }
 
-// Null unless all of it decodes: at a bad packet, decoders stop or skip without a word.
+// Null unless it is all there and sane: at a bad packet, decoders stop or skip without a word.
+// `ratio` is of the rate that it is decoded at to the codec's.
+export async function ifIntact (decoding, { codec, frames, ratio = 1 }) {
+  const channels = await decoding.catch(() => null)
+  const isWhole = channels && Math.abs(channels[0].length - frames * ratio) <= HELD_BACK_FRAMES * Math.max(1, ratio)
+  return isWhole && !(isLossy(codec) && hasBlast(channels)) ? channels : null
+}
+
 async function decodeWhole (packets, codec) {
   const startFrame = codec.firstPacketIsSilent ? endOf(packets[0]) : packets[0].startFrame
   const frames = endOf(lastOf(packets)) - startFrame
-  if (!frames) return { startFrame, channels: [] }
-  const channels = await codec.decode(packets).catch(() => null)
-  return channels && Math.abs(channels[0].length - frames) <= HELD_BACK_FRAMES ? { startFrame, channels } : null
+  const channels = frames ? await ifIntact(codec.decode(packets), { codec, frames }) : []
+  return channels && { startFrame, channels }
 }
 
 // Decodes the longest good stretch, drops the packet that ends it, and goes on from there.

@@ -60,6 +60,12 @@ describe('channels', () => {
     await expectToMatchFfmpeg(file, { boundDb: -100, isMono: true })
   })
 
+  test('mono AAC at a low rate is not taken for HE-AAC that hides its stereo', async () => {
+    const file = make('a.m4a', '-ac 1', { rateHz: 22050 })
+    expect((await reader.probe(file)).channels).toBe(1)
+    await expectToMatchFfmpeg(file, { boundDb: -50, isMono: true, edgeFrames: EDGE_FRAMES })
+  })
+
   test.each([
     ...['a.wav', 'a.aiff', 'a.flac', 'a.m4a', 'a.ogg', 'a.opus'].flatMap(name => [[name, '5.1', 6], [name, '7.1', 8]]),
     ['a.wav', '2.1', 3], ['a.wav', '4.0', 4], ['a.flac', 'quad', 4], ['a.opus', 'quad', 4]

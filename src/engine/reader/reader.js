@@ -6,7 +6,7 @@ import { assemble, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
 const MAX_SOURCE_SAMPLES = 600000
 const MAX_READ_FRAMES = 6 * SAMPLE_RATE_HZ
 // A file this short is kept once it has been heard right through.
-const MAX_KEPT_FRAMES = 10 * SAMPLE_RATE_HZ
+const MAX_KEPT_FRAMES = 8 * SAMPLE_RATE_HZ
 // AAC makes up some of its noise afresh at each decoding, so reads overlap a little and are blended.
 const BLEND_FRAMES = 256
 

@@ -140,6 +140,20 @@ describe.each([['zeros', 0], ['ones', 0xff]])('after 40 bytes of %s', (_, byte) 
   })
 })
 
+test('a packet that decodes to a blast is dropped', async () => {
+  const original = media.make('a.mp3', { options: ['-ac', '1', '-b:a', '64k', '-ar', '48000', '-id3v2_version', '0'] })
+  const packetBytes = 192
+  const sound = await reader.read(media.alter(original, bytes => {
+    // The global gain of the packet's first block, from its 71st bit.
+    const offset = 100 * packetBytes + 8
+    bytes.writeUInt16BE(bytes.readUInt16BE(offset) | 0xff << 1, offset)
+  }))
+  const expected = await reader.read(original)
+  expect(worstErrorDb(sound, expected)).toBeGreaterThan(-20)
+  expect(sound.left.filter(sample => Math.abs(sample) > 1)).toHaveLength(0)
+  expect(worstErrorDb(sound, expected, { from: 3 * RATE_HZ })).toBeLessThan(-100)
+})
+
 test('a float that is not a number, or absurd, is silenced', async () => {
   const file = media.alter(media.make('a.wav', { options: ['-c:a', 'pcm_f32le'] }), bytes => {
     ;[NaN, Infinity, -1e30].forEach((value, index) => bytes.writeFloatLE(value, bytes.indexOf('data') + 8 + 8 * (1000 + index)))

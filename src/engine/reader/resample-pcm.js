@@ -5,6 +5,7 @@ import { bigEndian, joinBytes, viewOf } from './bytes'
 import { crc8 } from './checksums'
 import { flacCodec } from './codecs/flac'
 import { halveRate } from './halve-rate'
+import { fullScaleOf } from './levels'
 import { amplify } from './stereo'
 
 const BLOCK_FRAMES = 16384
@@ -38,19 +39,6 @@ function packetOf (channels, number, scale) {
     writeSamples(viewOf(data), offset + 1, samples, scale)
   })
   return { data, frames }
-}
-
-// A power of two above every sample. Nearly always 1, which is found with no loop over the samples:
-// copying to integers leaves nothing but zeros, and those are checked eight at a time.
-function fullScaleOf (samples) {
-  const wholeParts = new Int8Array(Math.ceil(samples.length / 8) * 8)
-  wholeParts.set(samples)
-  const groups = new Float64Array(wholeParts.buffer)
-  let highest = 0
-  for (let group = 0, { length } = groups; group < length; group++) {
-    if (groups[group] !== 0) highest = Math.max(highest, ...wholeParts.subarray(8 * group, 8 * group + 8).map(Math.abs))
-  }
-  return 2 ** (32 - Math.clz32(highest))
 }
 
 export async function resamplePcm (channels, sampleRateHz, outputRateHz) {

@@ -1,7 +1,7 @@
 // Any stretch of a stream at the engine's sample rate, the same whichever stretch it is asked for in.
 import { OBEYS_EDIT_LISTS } from '@platform/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
-import { HELD_BACK_FRAMES, packetsToDecode, splitIntoRuns } from './decode-packets'
+import { ifIntact, packetsToDecode, splitIntoRuns } from './decode-packets'
 import { endOf, lastOf } from './packets'
 import { resamplePcm } from './resample-pcm'
 import { readSourceSound } from './source-sound'
@@ -37,10 +37,9 @@ async function decodeResampled (stream, from, to) {
   // FFmpeg decodes only the last second of what an edit list skips.
   if (skippedFrames < 0 || skippedFrames > codec.sampleRateHz) return null
 
-  const channels = await codec.decodeAt(packets, SAMPLE_RATE_HZ, skippedFrames).catch(() => null)
-  const ratio = SAMPLE_RATE_HZ / codec.sampleRateHz
-  const isWhole = channels && Math.abs(channels[0].length - (endOf(lastOf(packets)) - startFrame) * ratio) <= HELD_BACK_FRAMES * Math.max(1, ratio)
-  return isWhole ? foldToStereo(channels, codec.channelMask) : null
+  const expected = { codec, frames: endOf(lastOf(packets)) - startFrame, ratio: SAMPLE_RATE_HZ / codec.sampleRateHz }
+  const channels = await ifIntact(codec.decodeAt(packets, SAMPLE_RATE_HZ, skippedFrames), expected)
+  return channels && foldToStereo(channels, codec.channelMask)
 }
 
 async function decodeThenResample (stream, from, to) {

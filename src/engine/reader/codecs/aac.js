@@ -5,7 +5,8 @@ import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
 const RATES_HZ = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350]
 const EXPLICIT_RATE = 15
-const OBJECT_TYPES = { main: 1, lowComplexity: 2, longTermPrediction: 4, highEfficiency: 5, parametricStereo: 29 }
+// Those from `escape` up are other codecs, such as ALS and xHE-AAC.
+const OBJECT_TYPES = { lowComplexity: 2, parametricStereo: 29, escape: 31 }
 const MPEG_4_AUDIO = 0x40
 const CORE_FRAMES = 1024
 const HIGHEST_DOUBLED_RATE_HZ = 24000
@@ -56,7 +57,7 @@ function findingHiddenStereo (decodeAsDeclared, decodeAsStereo) {
 // `config` is the stream's AudioSpecificConfig.
 export function aacCodec (config) {
   const { objectType, coreRateHz, channelConfig } = parseConfig(config)
-  if (!Object.values(OBJECT_TYPES).includes(objectType)) refuse('This kind of AAC is not supported')
+  if (objectType === OBJECT_TYPES.escape) refuse('This kind of AAC is not supported')
   // HE-AAC often declares only its core, at half the true rate. So low rates are decoded at double, whichever they are.
   const doubling = coreRateHz <= HIGHEST_DOUBLED_RATE_HZ ? 2 : 1
   const sampleRateHz = coreRateHz * doubling

@@ -13,8 +13,8 @@ const MPEG_1_AUDIO = 0x6b
 const RESERVOIR_BYTES = 511
 const OVERLAPPING_PACKETS = 2
 const MAX_PRE_ROLL_PACKETS = { mpeg1: 12, mpeg2: 90 }
-// Each step of a block's global gain is 1.5 dB.
-const HEADROOM_STEPS = 8
+// Each step of a block's global gain is 1.5 dB. What still clips after 18 dB counts as a blast.
+const HEADROOM_STEPS = 12
 const HEADROOM = 2 ** (HEADROOM_STEPS / 4)
 
 const isMpeg1 = header => (header[1] & 0x18) === 0x18

@@ -64,6 +64,15 @@ test.each([
   }), { seed: SEED, numRuns: RUNS })
 }, 120000)
 
+test("sound that looks like the header of another of FLAC's packets is not taken for one", async () => {
+  const bytes = new Uint8Array(readFileSync(media.make('a.flac', { seconds: 1 })))
+  const readPackets = async () => (await openStream(fileOf(bytes), 'media/a')).packets(0, 44100)
+  const packets = await readPackets()
+  const lengths = found => found.map(({ data }) => data.length)
+  bytes.set(packets[1].data.subarray(0, 6), packets[7].offset + 100)
+  expect(lengths(await readPackets())).toEqual(lengths(packets))
+})
+
 test('noise is refused, whatever it begins like', () => fc.assert(fc.asyncProperty(
   fc.constantFrom('', 'ID3', 'fLaC', 'OggS', 'RIFF....WAVE', 'FORM....AIFF', '\0\0\0\x10ftyp', '\x1a\x45\xdf\xa3', '\xff\xfb\x90', '\xff\xf1\x50'),
   fc.uint8Array({ maxLength: 3000, size: 'max' }),

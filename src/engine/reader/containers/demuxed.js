@@ -1,5 +1,6 @@
 // Ogg, WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
 import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel, MATROSKA, MP4, OGG, QTFF, WEBM } from 'mediabunny'
+import { textAt } from '../bytes'
 import { aacCodec } from '../codecs/aac'
 import { flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
 import { mp3Codec } from '../codecs/mp3'
@@ -38,13 +39,14 @@ function codecFor (name, config, firstPacket) {
   })
 }
 
-const openInput = file => new Input({
+const openInput = (file, isOgg) => new Input({
   formats: [MP4, QTFF, WEBM, MATROSKA, OGG],
   source: new CustomSource({
     getSize: () => file.sizeBytes,
     read: (start, end) => file.read(start, end - start),
     maxCacheSize: CACHE_BYTES,
-    prefetchProfile: 'fileSystem',
+    // Reading ahead saves a round trip a packet. Ogg is read by the page anyway, and its seeks would read three times as much.
+    prefetchProfile: isOgg ? 'none' : 'fileSystem',
     // A read ahead that fails is tried again when its bytes are needed.
     handleUnhandledError: () => {}
   })
@@ -58,7 +60,7 @@ async function paddedFrames ({ format, file, codec, originSeconds, finalPacket }
 }
 
 export async function openDemuxed (file) {
-  const input = openInput(file)
+  const input = openInput(file, textAt(await file.read(0, 4), 0) === 'OggS')
   const format = await input.getFormat()
   const track = await input.getPrimaryAudioTrack() ?? refuse('The file has no sound that can be played')
   const name = await track.getCodec() ?? refuse(`${await track.getInternalCodecId()} is not supported`)
@@ -70,7 +72,11 @@ export async function openDemuxed (file) {
   const finalPacket = await packetAt(Infinity)
   const { frameAt, packets } = packetWalker({ sink, packetAt, codec, originSeconds, finalNumber: finalPacket.sequenceNumber })
 
-  const last = lastOf(await packets(frameAt(finalPacket.timestamp) - 2 * codec.preRollFrames, Infinity))
+  const finalFrame = frameAt(finalPacket.timestamp)
+  // A Vorbis packet's length depends on the one before.
+  const last = codec.firstPacketIsSilent
+    ? lastOf(await packets(finalFrame - 2 * codec.preRollFrames, Infinity))
+    : { startFrame: finalFrame, frames: codec.countFrames(finalPacket.data) }
   const paddingFrames = Math.round(await paddedFrames({ format, file, codec, originSeconds, finalPacket }, last))
   const isPlausible = paddingFrames > 0 && paddingFrames < codec.sampleRateHz
   // Whatever is stamped before zero is the encoder's delay, or was edited out. Matroska rounds Opus's, which is known exactly.

@@ -23,21 +23,32 @@ async function skipMetadata (file) {
   return refuse('The FLAC file has no sound')
 }
 
+function findHeaders (bytes, channels) {
+  const headers = []
+  for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
+    const header = (bytes[index + 1] & 0xfe) === 0xf8 && parseFlacHeader(bytes, index)
+    if (header?.channels === channels) headers.push({ ...header, index })
+  }
+  return headers
+}
+
+// Packets are numbered by frame if their sizes vary. Early encoders did so without saying.
+function framesPerNumber ([first, second]) {
+  if (!first) refuse('The FLAC file has no sound')
+  return first.blocksVary || second?.number === first.number + first.frames ? 1 : first.frames
+}
+
 // Gives `scan(offset, length, knownOffset)`: the packets that start in those bytes, the last of them perhaps cut off.
-function scanner (file, { audioOffset, channels, blockFrames }) {
+async function scanner (file, { audioOffset, channels, probeBytes }) {
+  const unitFrames = framesPerNumber(findHeaders(await file.read(audioOffset, probeBytes), channels))
   return async (start, length, knownOffset = audioOffset) => {
     const bytes = await file.read(start, length)
-    const found = []
-    for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
-      const header = (bytes[index + 1] & 0xfe) === 0xf8 && parseFlacHeader(bytes, index)
-      if (header?.channels !== channels) continue
-      found.push({ offset: start + index, startFrame: header.number * (header.blocksVary ? 1 : blockFrames), frames: header.frames })
-    }
+    const found = findHeaders(bytes, channels).map(({ index, number, frames }) => ({ offset: start + index, startFrame: number * unitFrames, frames }))
     // Sound can look like a header by chance, but not like one that fits its neighbours.
-    const starts = new Set(found.map(({ startFrame }) => startFrame))
-    const ends = new Set(found.map(endOf))
+    const fits = (packet, index) => found.slice(Math.max(0, index - 2), index).some(earlier => endOf(earlier) === packet.startFrame) ||
+      found.slice(index + 1, index + 3).some(later => later.startFrame === endOf(packet))
     return found
-      .filter(packet => packet.offset === knownOffset || starts.has(endOf(packet)) || ends.has(packet.startFrame))
+      .filter((packet, index) => packet.offset === knownOffset || fits(packet, index))
       .map((packet, index, all) => ({ ...packet, data: bytes.subarray(packet.offset - start, all[index + 1] && all[index + 1].offset - start) }))
   }
 }
@@ -68,12 +79,11 @@ export async function openFlac (file) {
   const packetBytes = Math.ceil(blockFrames * codec.channels * (codec.sampleBits + 1) / 8) + 64
   const layout = {
     audioOffset,
-    blockFrames,
     channels: codec.channels,
     probeBytes: 3 * packetBytes,
     statedFrames: bigEndianAt(streamInfo, 13, 5) % 2 ** 36
   }
-  const scan = scanner(file, layout)
+  const scan = await scanner(file, layout)
   const position = ({ offset, startFrame }) => ({ offset, startFrame })
   const beginning = position((await scan(audioOffset, layout.probeBytes))[0] ?? { offset: audioOffset, startFrame: 0 })
   const end = await findEnd(file, scan, layout)

@@ -1,7 +1,7 @@
 // AAC in an ordinary MP4 or MOV file. mediabunny would load the whole sample table, so it gets only the rarer kinds.
 import { findText, textAt } from '../bytes'
-import { aacCodec } from '../codecs/aac'
-import { lastOf } from '../packets'
+import { aacCodec, isSignedByFaac } from '../codecs/aac'
+import { lastOf, spanBetween } from '../packets'
 import { refuse } from '../refuse'
 import { openDemuxed } from './demuxed'
 import { childrenOf, contentOf, findBox, wholeFile } from './mp4-boxes'
@@ -92,12 +92,12 @@ export async function openMp4 (file) {
   const framesPerTick = sampleRateHz / await timescaleOf(file, await findBox(file, media, 'mdhd'))
   const lastFrames = packetCount === listedCount && Math.round(await lastPacketTicks(file, tables) * framesPerTick)
   const frameCount = (packetCount - 1) * frames + Math.min(frames, lastFrames || frames)
+  const packets = async (startFrame, endFrame) =>
+    readPackets(file, await locate(Math.floor(startFrame / frames), Math.ceil(endFrame / frames)), frames)
 
-  return {
-    kind,
-    codec,
-    spans: await readSpans(file, { movie, track, framesPerTick, sampleRateHz, frameCount }),
-    packets: async (startFrame, endFrame) =>
-      readPackets(file, await locate(Math.floor(startFrame / frames), Math.ceil(endFrame / frames)), frames)
-  }
+  const [first] = await packets(0, 1)
+  const untoldDelayFrames = first && isSignedByFaac(first.data) ? frames : 0
+  const spans = (await readSpans(file, { movie, track, framesPerTick, sampleRateHz, frameCount }))
+    .map(span => span.startFrame ? span : spanBetween(untoldDelayFrames, Math.min(frameCount, untoldDelayFrames + span.frames)))
+  return { kind, codec, spans, packets }
 }
