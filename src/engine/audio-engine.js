@@ -41,7 +41,7 @@ export class AudioEngine extends TrackSettings {
     this.players.set(trackId, new Player(this.settings.get(trackId), {
       clock: () => this.pacer.nowSec,
       onRead: () => this.pacer.soon(),
-      onFailure: (path, { code = FAULTS.UNSUPPORTED, message }) => this.emitter.emit('error', { trackId, path, code, message }),
+      onFailure: (path, error) => this.reportFailure(trackId, path, error),
       onEnded: () => Promise.resolve().then(() => {
         this.report([trackId])
         if (this.players.get(trackId)?.isPlaying === false) this.emitter.emit('ended', { trackId })
@@ -65,7 +65,7 @@ export class AudioEngine extends TrackSettings {
     if (this.sleepDeadline?.endsAtMs <= Date.now() && !this.sleepFade) this.sleepDeadline = null
     this.withPlayer(trackId, player => {
       player.play()
-      this.pacer.start()
+      this.pacer.start().catch(error => this.giveUp(error))
     })
   }
 
@@ -100,8 +100,12 @@ export class AudioEngine extends TrackSettings {
   }
 
   async exportMix (scene, durationMs, outPath) {
-    const job = this.exportJob = { isCancelled: false, onProgress: fraction => this.emitter.emit('exportProgress', fraction) }
-    await exportToFile(scene, durationMs, outPath, job)
+    this.exportJob = {
+      isCancelled: false,
+      onProgress: fraction => this.emitter.emit('exportProgress', fraction),
+      onFailure: (...failure) => this.reportFailure(...failure)
+    }
+    await exportToFile(scene, durationMs, outPath, this.exportJob)
   }
 
   cancelExport () {
@@ -123,6 +127,13 @@ export class AudioEngine extends TrackSettings {
     this.unsubscribers.forEach(unsubscribe => unsubscribe())
     for (const trackId of [...this.players.keys()]) this.unload(trackId)
     await this.pacer.close()
+  }
+
+  // The system has refused the output, as iOS does during a call.
+  giveUp ({ message }) {
+    const playingIds = this.playingIds()
+    playingIds.forEach(trackId => this.pause(trackId))
+    if (playingIds.length) this.emitter.emit('outputRefused', { message })
   }
 
   withPlayer (trackId, act) {
@@ -163,6 +174,10 @@ export class AudioEngine extends TrackSettings {
     if (!loadedIds.length) return
     this.emitter.emit('position', Object.fromEntries(loadedIds.map(trackId => [trackId, this.positionMs(trackId)])))
     loadedIds.forEach(trackId => this.reportItem(trackId))
+  }
+
+  reportFailure (trackId, path, { code = FAULTS.UNSUPPORTED, message }) {
+    this.emitter.emit('error', { trackId, path, code, message })
   }
 
   reportItem (trackId) {

@@ -24,7 +24,7 @@ function tapStereo (context, node) {
   })
 }
 
-// Gives a function that renders one more block. The library's own wrapper allows one booked stop, so this goes round it.
+// Renders a block at a time. The library's own wrapper allows one booked stop, so this goes round it.
 async function stepInBlocks (context, blockCount) {
   const stops = []
   let booked = 0
@@ -38,13 +38,19 @@ async function stepInBlocks (context, blockCount) {
   bookStops()
   await new Promise(resolve => setTimeout(resolve, FIRST_BOOKING_WAIT_MS))
 
-  return async function renderBlock () {
+  let rendering = null
+
+  async function renderBlock () {
     if (rendered++) context.context.resume()
-    else context.startRendering()
+    else rendering = context.startRendering()
     await Promise.race([stops.shift(), ...stops.slice(0, 1)])
     if (Math.round(context.currentTime * context.sampleRate) !== rendered * BLOCK_FRAMES) throw new Error('Rendering ran past a stop')
     bookStops()
   }
+
+  // The context must outlive its thread, which holds no reference to it.
+  const finish = () => Promise.all([context.context.resume(), rendering])
+  return { renderBlock, finish }
 }
 
 // Renders `frameCount` frames in flat memory, and hands them to `onBlock` in order.
@@ -54,7 +60,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
   const blockCount = silentBlocks + Math.ceil(frameCount / BLOCK_FRAMES)
   // With no channels the context keeps no result, which for three hours would be 3.6 GB.
   const context = new OfflineAudioContext(0, blockCount * BLOCK_FRAMES + QUANTUM_FRAMES, sampleRate)
-  const renderBlock = await stepInBlocks(context, blockCount)
+  const { renderBlock, finish } = await stepInBlocks(context, blockCount)
   const mix = buildMix(context)
   const readBlock = tapStereo(context, mix.output)
   const sources = []
@@ -74,7 +80,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
       await renderBlock()
       await onBlock(...readBlock().map(samples => samples.subarray(0, frameCount - frame)))
     }
-    context.context.resume()
+    await finish()
   } finally {
     sources.forEach(source => source.node.clearBuffers())
   }

@@ -20,7 +20,7 @@ export async function exportToFile (scene, durationMs, outPath, job) {
   }
 
   try {
-    await renderMix(scene, frameCount, { onBlock })
+    await renderMix(scene, frameCount, { onBlock, onFailure: job.onFailure })
     stopIfCancelled()
     await encoder.finish()
   } catch (error) {

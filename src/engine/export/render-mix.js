@@ -33,11 +33,11 @@ function offlineTrack (settings, onFailure) {
 }
 
 // Plays a scene from its beginning through the same graph as playback, as fast as it can, into `onBlock(left, right)`.
-// Items that cannot be read are skipped, as in playback, and told to `onFailure(path, error)`.
+// Items that cannot be read are skipped, as in playback, and told to `onFailure(trackId, path, error)`.
 export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCount, { onBlock, onFailure = () => {} }) {
   const table = new TrackSettings()
   sceneTracks.forEach(track => syncTrack(table, track))
-  const tracks = [...table.settings.values()].map(settings => offlineTrack(settings, onFailure))
+  const tracks = [...table.settings].map(([trackId, settings]) => offlineTrack(settings, (...failure) => onFailure(trackId, ...failure)))
 
   function buildMix (context) {
     const workshop = new Workshop(context)

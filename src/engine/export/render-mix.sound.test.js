@@ -34,7 +34,7 @@ test('a track that does not repeat goes silent, and the export starts from zero'
 })
 
 test('32 equalised tracks are all exported', async () => {
-  const track = { files: [wav(noise(1, 0.01))], eq: [1, 2, 3, 4, 5], mode: 'spatial', x: 1 }
+  const track = { files: [wav(noise(1, 0.002))], eq: [1, 2, 3, 4, 5], mode: 'spatial', x: 1 }
   const one = await renderer.exportSamples({ durationMs: 1000, tracks: [track] })
   const all = await renderer.exportSamples({ durationMs: 1000, tracks: Array(32).fill(track) })
   expect(differenceDb(all.right, one.right.map(sample => 32 * sample))).toBeLessThan(-90)

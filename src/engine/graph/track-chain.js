@@ -16,13 +16,17 @@ export class TrackChain {
   // Says whether it needs calling again soon.
   follow (settings, { yawRad = 0, ...conditions }) {
     const { mode, swapLR, eq, gain, pan, azimuthRad } = settings
+    if (this.settledOn?.settings === settings && this.settledOn.yawRad === yawRad) return false
+
     const shape = String([mode, swapLR, eq])
     // Solving the filters is the costly part, and most changes leave them alone.
     if (shape !== this.shape) Object.assign(this, { shape, shapeRoute: equaliserRoute(settings) })
-    return [
+    const isChanging = [
       this.shaping.follow(this.shapeRoute, conditions),
       this.placing.follow(mode === 'spatial' ? binauralRoute(azimuthRad - yawRad, gain) : balanceRoute(pan, gain), conditions)
     ].includes(true)
+    this.settledOn = isChanging ? null : { settings, yawRad }
+    return isChanging
   }
 
   get isStill () {
@@ -30,6 +34,7 @@ export class TrackChain {
   }
 
   clear () {
+    this.settledOn = null
     this.shaping.clear()
     this.placing.clear()
   }

@@ -25,11 +25,14 @@ export class Pacer {
   // Also when already awake, since the system may have stopped the context, as it does for a call.
   start () {
     this.output ??= this.openOutput({ sampleRate: SAMPLE_RATE_HZ, onTick: () => this.tick() })
-    this.starting ??= this.output.resume().finally(() => { this.starting = null }).then(() => {
-      this.isAwake = true
-      this.tick()
+    // Each call asks anew: a browser leaves a request waiting for ever if no gesture came with it.
+    const starting = this.starting = this.output.resume().finally(() => {
+      if (this.starting === starting) this.starting = null
+    }).then(() => {
+      this.isAwake = !this.isClosed
+      this.soon()
     })
-    return this.starting
+    return starting
   }
 
   // Calls made together share one step.
@@ -60,7 +63,7 @@ export class Pacer {
   }
 
   async close () {
-    await this.starting
+    this.isClosed = true
     this.isAwake = false
     await this.output?.close()
   }

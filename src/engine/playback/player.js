@@ -119,11 +119,13 @@ export class Player {
   keepPlaying () {
     const state = this.voice.keepFed(this.clock())
     if (state === 'starved') this.moveTo(this.place)
-    if (state === 'ended' && !this.next) {
-      this.isPlaying = false
-      this.seek(Infinity)
-      this.onEnded()
-    }
+    if (state !== 'ended' || this.next) return
+
+    // A file that failed under the listener keeps its place, in case it can be read again.
+    const hasFailed = this.voice.stream.failedPaths.has(this.settings.files[this.itemIndex].path)
+    this.pause()
+    if (!hasFailed) this.seek(Infinity)
+    this.onEnded()
   }
 
   close () {
