@@ -74,7 +74,8 @@ test('"longest" is the track as it is heard: 6 s at half speed make 12 s', async
 test('when every track repeats the sheet says so, and takes only 1 to 180 minutes', async () => {
   const app = await openApp()
   await app.press('Export mix')
-  expect(await app.page.getByRole('radio', { name: /Every track repeats/ }).isDisabled()).toBe(true)
+  await app.page.getByText('Every track repeats').waitFor()
+  expect(await app.control('radio', 'Longest non-repeating track').isDisabled()).toBe(true)
   for (const [minutes, isTaken] of [['0', false], ['1', true], ['181', false], ['180', true], ['', false], ['1.5', false], ['1e1', false]]) {
     await chooseMinutes(app, minutes)
     expect([minutes, await app.button('Export').isEnabled()]).toEqual([minutes, isTaken])

@@ -10,9 +10,9 @@ const RESTORE_TITLES = { checking: 'Checking the backup', unpacking: 'Restoring'
 
 function describe ({ createdAt, sceneCount, fileCount, missingCount }) {
   const made = createdAt ? ` from ${dayjs(createdAt).format('D MMM YYYY, HH:mm')}` : ''
-  const missing = missingCount ? ` It lacks ${formatCount(missingCount, 'sound')} that had already gone missing.` : ''
-  return `This backup${made} has ${formatCount(sceneCount, 'scene')} and ${formatCount(fileCount, 'sound')}.${missing}` +
-    ' It will replace all your scenes, sounds and settings. This cannot be undone.'
+  const missing = missingCount ? ` (${missingCount} more had gone missing)` : ''
+  return `This backup${made} has ${formatCount(sceneCount, 'scene')} and ${formatCount(fileCount, 'sound')}${missing}.` +
+    ' Your present scenes, sounds and settings will be lost.'
 }
 
 // Two rows for Settings. The one that is at work shows its progress in place.

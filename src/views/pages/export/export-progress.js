@@ -15,7 +15,7 @@ export default function ExportProgress ({ job: { progress, durationMs } }) {
         <Text variant='title'>{formatPercent(progress)}</Text>
       </ProgressRing>
       <Text variant='value'>{formatDuration(progress * durationMs)} of {formatDuration(durationMs)}</Text>
-      <Text variant='caption' tone='muted' style={styles.words}>You can close this sheet and go on listening. Keep the app open.</Text>
+      <Text variant='caption' tone='muted' style={styles.words}>You can close this sheet. Keep the app open.</Text>
     </View>
   )
 }

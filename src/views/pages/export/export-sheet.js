@@ -11,14 +11,14 @@ import LengthForm from './length-form'
 import useLength from './use-length'
 
 export default function ExportSheet ({ job, longestMs, canExport, skipsFiles, onStart, onCancel, onShare, onClear }) {
-  const goBack = useGoBack()
+  const leave = useGoBack()
   const length = useLength(longestMs)
   const start = () => onStart(length.minutes)
 
   // An export that is under way goes on.
   function close () {
     onClear()
-    goBack()
+    leave()
   }
   const sheet = (content, footer) => <Sheet title='Export mix' footer={footer} onClose={close}>{content}</Sheet>
 

@@ -11,10 +11,9 @@ import { formatDuration } from '@views/format'
 
 const { min, max } = EXPORT_MINUTES_RANGE
 
-const formatMegabytes = durationMs => `${Math.max(1, Math.round(exportSizeBytes(durationMs) / 1e6))} MB`
+const formatMegabytes = durationMs => `${Math.max(1, Math.round(exportSizeBytes(durationMs) / 1e6))}\u00a0MB`
 
 function describeLongest (longestMs) {
-  if (longestMs === null) return 'Every track repeats, so none is the longest'
   const isCut = exportDurationMs(null, longestMs) < longestMs
   return isCut ? `${formatDuration(longestMs)}, cut to the limit of ${max} minutes` : formatDuration(longestMs)
 }
@@ -32,10 +31,11 @@ export default function LengthForm ({ job, length, longestMs, skipsFiles, onSubm
   const { isCustom, minutesText, durationMs, setWantsCustom, setMinutesText } = length
   return (
     <>
+      {job.state === 'failed' && <Inset><Text variant='caption' tone='danger'>{describeFailure(job)}</Text></Inset>}
       <View role='radiogroup' aria-label='Length'>
         <Choice
           title='Longest non-repeating track'
-          detail={describeLongest(longestMs)}
+          detail={longestMs === null ? undefined : describeLongest(longestMs)}
           isChosen={!isCustom}
           isDisabled={longestMs === null}
           onPress={() => setWantsCustom(false)}
@@ -56,10 +56,11 @@ export default function LengthForm ({ job, length, longestMs, skipsFiles, onSubm
           />
         )}
         <Text variant='caption' tone='muted'>
-          Every track plays from its start, into one m4a file{durationMs ? ` of about ${formatMegabytes(durationMs)}` : ''}.
+          {longestMs === null && 'Every track repeats, so choose a length. '}
+          Tracks play from their start.
+          {durationMs !== null && ` The m4a takes about ${formatMegabytes(durationMs)}.`}
           {skipsFiles && ' Missing files are left out.'}
         </Text>
-        {job.state === 'failed' && <Text variant='caption' tone='danger'>{describeFailure(job)}</Text>}
       </Inset>
     </>
   )
