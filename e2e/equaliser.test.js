@@ -54,6 +54,7 @@ test('a dragged slider is heard while the finger is down; bypass, undo and a dou
   await bypass(app).tap()
   await expectHeard(app, FLAT)
   await expectSliders(app, shaped)
+  await app.screenshot('equaliser-bypassed')
   await bypass(app).tap()
   await expectHeard(app, shaped)
 

@@ -105,6 +105,12 @@ describe('the same everywhere', () => {
     for (const centreHz of CENTRES_HZ) await expectZigzag(chordFile(44100, 7, [centreHz]), { speed })
   })
 
+  test('in an export', async () => {
+    const tracks = [{ files: [clickFile], eq: ZIGZAG }]
+    const { left } = await renderer.exportSamples({ durationMs: 600, tracks })
+    expect(centreErrorDb(ZIGZAG, centreHz => levelDb(left, centreHz) - levelDb(clickSlot(), centreHz))).toBeLessThan(0.1)
+  })
+
   test.each([8000, 22050, 48000, 96000])('for a file at %i Hz', rateHz => expectZigzag(chordFile(rateHz, 4)))
 
   test.each([['before the first play', false], ['after playing', true]])('when set a hundred times while paused, %s', (_, playing) => {
