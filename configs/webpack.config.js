@@ -33,8 +33,11 @@ module.exports = (env, { mode }) => ({
     name: `${mode}-${crypto.createHash('sha256').update(OUTPUT_FOLDER).digest('hex').slice(0, 8)}`,
     buildDependencies: { config: [__filename, path.join(ROOT, 'patches/')] }
   },
-  // Webpack's own minifier miscompiles react-router.
-  optimization: { minimize: IS_MINIFIED && mode === 'production', minimizer: [new TerserPlugin()] },
+  // Webpack's own minifier miscompiles react-router, and Terser's is slow.
+  optimization: {
+    minimize: IS_MINIFIED && mode === 'production',
+    minimizer: [new TerserPlugin({ minify: TerserPlugin.esbuildMinify })]
+  },
   // Both ask for optional native packages that are not installed.
   ignoreWarnings: [{ module: /node_modules[\\/]react-native-(ui-lib|svg)[\\/]/ }],
   // No live reload: its client would be added to the worklet too, and a reload would stop the sound.

@@ -26,7 +26,7 @@ async function loadFont ([family, url]) {
 async function start () {
   await Promise.all([LoadSkiaWeb({ locateFile: () => canvasKit }), ...Object.entries(FONT_URLS).map(loadFont)])
   // Skia's modules need CanvasKit as they load, so the app comes after it.
-  const { default: App } = await import(/* webpackChunkName: "app", webpackPreload: true */ '../src/app')
+  const { default: App } = await import('../src/app')
   AppRegistry.registerComponent(app.name, () => App)
   AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') })
 }

@@ -9,8 +9,8 @@ export const CoverContext = createContext(() => {})
 
 // What pages and sheets share: they cover the scene, take the focus at their title, and close on "back".
 export function useOverlay ({ coversScene, onClose }) {
-  const goBack = useGoBack()
-  const close = onClose ?? goBack
+  const leave = useGoBack()
+  const close = onClose ?? leave
   const setSceneCovered = useContext(CoverContext)
   const titleRef = useRef()
 

@@ -5,12 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@components/button'
 import IconButton from '@components/icon-button'
 import Placeholder from '@components/placeholder'
+import Text from '@components/text'
 import TrackRow from '@components/track-row'
 import { SPACE, themedStyles } from '@styles'
 
 import useRevealAdded from './use-reveal-added'
 
 const ADD_BUTTON_SIZE = 56
+
+function Hint () {
+  return <Text variant='caption' tone='muted'>Drag a dot to place it, pinch to bring it nearer, or double-tap to centre it.</Text>
+}
 
 export default function TrackList ({ trackIds, onOpen }) {
   const styles = useStyles()
@@ -37,7 +42,9 @@ export default function TrackList ({ trackIds, onOpen }) {
         keyExtractor={String}
         renderItem={renderRow}
         indicatorStyle='white'
-        contentContainerStyle={{ paddingBottom: bottom + ADD_BUTTON_SIZE + 2 * SPACE.lg }}
+        ListFooterComponent={Hint}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={{ paddingBottom: bottom }}
       />
       <IconButton
         icon='plus'
@@ -54,6 +61,13 @@ export default function TrackList ({ trackIds, onOpen }) {
 
 const useStyles = themedStyles(theme => ({
   list: { flex: 1 },
+  // Also the room that lets the last row scroll clear of the "+" button.
+  footer: {
+    justifyContent: 'center',
+    minHeight: ADD_BUTTON_SIZE + 2 * SPACE.lg,
+    padding: SPACE.lg,
+    paddingRight: ADD_BUTTON_SIZE + 2 * SPACE.lg
+  },
   add: {
     position: 'absolute',
     right: SPACE.lg,

@@ -11,10 +11,10 @@ import useGoBack from '@views/use-go-back'
 const SAMPLE_ICONS = { stream: 'waves', birds: 'bird', campfire: 'campfire', rain: 'weather-pouring' }
 
 export default function AddSheet ({ onPickFiles, onAddSample }) {
-  const goBack = useGoBack()
+  const leave = useGoBack()
   const thenClose = action => () => {
     action()
-    goBack()
+    leave()
   }
 
   return (

@@ -9,10 +9,10 @@ import useGoBack from '@views/use-go-back'
 
 function TrackActions ({ trackId, name, itemCount, durationMs, onDuplicate, onDelete }) {
   const navigate = useNavigate()
-  const goBack = useGoBack()
+  const leave = useGoBack()
   const [isAsking, setAsking] = useState(false)
-  const thenGoBack = action => () => {
-    goBack()
+  const thenLeave = action => () => {
+    leave()
     action()
   }
 
@@ -26,7 +26,7 @@ function TrackActions ({ trackId, name, itemCount, durationMs, onDuplicate, onDe
         trailing={<Icon name='chevron-right' tone='muted' />}
         onPress={() => navigate(`/track/${trackId}/queue`)}
       />
-      <ListRow icon='content-copy' title='Duplicate' onPress={thenGoBack(onDuplicate)} />
+      <ListRow icon='content-copy' title='Duplicate' onPress={thenLeave(onDuplicate)} />
       <ListRow icon='trash-can-outline' title='Delete track' tone='danger' onPress={() => setAsking(true)} />
       <ConfirmDialog
         isOpen={isAsking}
@@ -34,7 +34,7 @@ function TrackActions ({ trackId, name, itemCount, durationMs, onDuplicate, onDe
         title={`Delete “${name}”?`}
         message='The track and its settings will go. Your original files are not touched.'
         confirmTitle='Delete'
-        onConfirm={thenGoBack(onDelete)}
+        onConfirm={thenLeave(onDelete)}
         onCancel={() => setAsking(false)}
       />
     </>
