@@ -150,8 +150,8 @@ export class AudioEngine extends TrackSettings {
     const nowSec = context.currentTime
     if (this.sleepDeadline) this.followSleepDeadline(nowSec)
     if (nowSec >= this.reportAtSec) {
-      // A little early, so that a tick that comes a little early is not passed over.
-      this.reportAtSec = nowSec + 0.95 * POSITION_INTERVAL_MS / 1000
+      // On a fixed grid, so that uneven ticks do not add up to fewer reports.
+      this.reportAtSec = (Math.floor(nowSec * 1000 / POSITION_INTERVAL_MS) + 1) * POSITION_INTERVAL_MS / 1000
       this.report(this.playingIds())
     }
     this.mixer ??= new Mixer(context, this.meters, atSec => this.emitter.emit('started', atSec))

@@ -47,7 +47,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
     mix.output.connect(context.destination)
     for (const [index, nextSegment] of sources.entries()) {
       const node = await nextSegment(context)
-      node.connect(mix.addTrack(index))
+      node.connect(mix.buildChain(index))
       node.start()
     }
     const rendered = await context.startRendering()

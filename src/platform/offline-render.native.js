@@ -70,7 +70,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
     for (const [index, { speed, supply }] of tracks.entries()) {
       const source = createQueueSource(context, speed)
       sources.push(source)
-      source.node.connect(mix.addTrack(index))
+      source.node.connect(mix.buildChain(index))
       await supply(source, BLOCK_FRAMES)
       source.start(silentBlocks * BLOCK_FRAMES / sampleRate)
       await renderBlock()

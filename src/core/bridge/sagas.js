@@ -3,6 +3,7 @@ import { buffers, channel } from 'redux-saga'
 import { actionChannel, fork, getContext, put, select, take } from 'redux-saga/effects'
 import { lifecycleActions } from '@core/lifecycle'
 import { mediaActions } from '@core/media'
+import { noticeActions } from '@core/notices'
 import { positionActions } from '@core/positions'
 import { getQueueItems } from '@core/queue'
 import { sleepTimerActions } from '@core/sleep-timer'
@@ -32,6 +33,10 @@ const listenTo = (engine, send) => [
   }),
   engine.onError(({ path }) => send(() => mediaActions.markMissing([path]))),
   engine.onRouteChanged(() => send(transportActions.holdAll)),
+  engine.onOutputRefused(() => {
+    send(transportActions.holdAll)
+    send(() => noticeActions.showError("The sound couldn't start. Try again in a moment."))
+  }),
   engine.onHeadYaw(yawRad => send(() => transportActions.setListenerYaw(yawRad))),
   engine.onSleepEnded(() => send(sleepTimerActions.ended))
 ]

@@ -1,5 +1,6 @@
 /* eslint-env jest */
 import fs from 'fs'
+import { getCurrentNotice } from '@core/notices'
 import { getCurrentItem, getPositionMs } from '@core/positions'
 import { getHasMissingFile, getIsTrackPlayable, getQueueItems } from '@core/queue'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
@@ -72,6 +73,13 @@ test('a skip moves only the sounding tracks, each within its bounds', async () =
   expect(positions()).toEqual([5000, 0, 1000])
   await app.do(skipAll(30000))
   expect(positions()).toEqual([35000, 20000, 1000])
+})
+
+test('an output that the system refuses holds everything, and says so', async () => {
+  await app.do(playAll())
+  app.engine.emitter.emit('outputRefused', { message: 'In a call' })
+  expect([heard(), flags()]).toEqual([[], [true, true, true]])
+  expect(app.select(getCurrentNotice).message).toMatch(/couldn't start/)
 })
 
 test('unplugging holds everything', async () => {

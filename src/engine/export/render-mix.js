@@ -43,12 +43,12 @@ export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCou
     const workshop = new Workshop(context)
     const master = new Master(workshop)
     master.follow({ gain: masterVolume }, FROM_SILENCE)
-    function addTrack (index) {
+    function buildChain (index) {
       const chain = new TrackChain(workshop, master.buses)
       chain.follow(tracks[index].settings, FROM_SILENCE)
       return chain.input
     }
-    return { output: master.output, addTrack }
+    return { output: master.output, buildChain }
   }
 
   let framesToSkip = LIMITER_LATENCY_FRAMES

@@ -33,9 +33,7 @@ export class QueueStream {
     try {
       const reader = await this.readers.use(path)
       if (frame >= reader.frameCount) return this.nextItem()
-      const { left, right } = frame === 0 && this.whole?.path === path ? this.whole : await reader.read(frame, wantedFrames)
-      // A very short loop would otherwise be decoded many times a second.
-      if (left.length === reader.frameCount) this.whole = { path, left, right }
+      const { left, right } = await reader.read(frame, wantedFrames)
       this.frame += left.length
       this.emptyItemsInARow = -1
       return { itemId, frame, left, right }
