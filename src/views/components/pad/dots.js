@@ -58,17 +58,24 @@ function Dot ({ look, circles, isSelected, theme }) {
   )
 }
 
-// Positions come through the shared value `circles`, so a drag repaints the canvas without a render.
-function Dots ({ size, looks, circles, selectedId }) {
+function Layer ({ size, looks, circles, isSelected }) {
   const theme = useTheme()
   return (
     <View aria-hidden style={styles.layer}>
       <Canvas colorSpace='srgb' style={{ width: size, height: size }}>
         {looks.map(look => look.mode === 'spatial' && <Ray key={look.id} look={look} circles={circles} size={size} />)}
-        {looks.map(look => <Dot key={look.id} look={look} circles={circles} isSelected={look.id === selectedId} theme={theme} />)}
+        {looks.map(look => <Dot key={look.id} look={look} circles={circles} isSelected={isSelected} theme={theme} />)}
       </Canvas>
     </View>
   )
+}
+
+// Positions come through the shared value `circles`, so a drag repaints without a render. The touched dot has a
+// canvas to itself, on top, so that a drag repaints one dot however many there are.
+function Dots ({ looks, selectedId, ...props }) {
+  return [false, true].map(isSelected => (
+    <Layer key={String(isSelected)} {...props} isSelected={isSelected} looks={looks.filter(({ id }) => (id === selectedId) === isSelected)} />
+  ))
 }
 
 export default memo(Dots)
