@@ -4,6 +4,8 @@ import { AudioSample, AudioSampleSource, Mp4OutputFormat, Output, StreamTarget }
 import { AAC_BITS_PER_SECOND, AAC_SAMPLE_RATE_HZ } from './aac-format'
 
 const WRITE_BYTES = 2 ** 18
+// Blocks that may wait for the worker, so that it has work while the next part of the mix is rendered.
+const BACKLOG_BLOCKS = 16
 
 export async function startM4a (writable) {
   registerAacEncoder()
@@ -15,6 +17,8 @@ export async function startM4a (writable) {
   })
   output.addAudioTrack(source)
   await output.start()
+  const backlog = []
+  let lastAdded = Promise.resolve()
   let framesDone = 0
 
   async function append (left, right) {
@@ -24,8 +28,11 @@ export async function startM4a (writable) {
     const timestamp = framesDone / AAC_SAMPLE_RATE_HZ
     const sample = new AudioSample({ data, format: 'f32-planar', numberOfChannels: 2, sampleRate: AAC_SAMPLE_RATE_HZ, timestamp })
     framesDone += left.length
-    await source.add(sample).finally(() => sample.close())
+    lastAdded = lastAdded.then(() => source.add(sample)).finally(() => sample.close())
+    // A failure is thrown by a later `append`, or by `finish`.
+    lastAdded.catch(() => {})
+    if (backlog.push(lastAdded) > BACKLOG_BLOCKS) await backlog.shift()
   }
 
-  return { append, finish: () => output.finalize(), cancel: () => output.cancel() }
+  return { append, finish: () => lastAdded.then(() => output.finalize()), cancel: () => output.cancel() }
 }
