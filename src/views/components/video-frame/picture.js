@@ -22,7 +22,7 @@ export default function Picture ({ path, offsetMs, speed }) {
   const [isReady, setReady] = useState(false)
   const [hasFailed, setFailed] = useState(false)
   const [startPosition] = useState(offsetMs)
-  useFollowSound(playerRef, isReady && !hasFailed ? offsetMs : null)
+  useFollowSound(playerRef, isReady && !hasFailed ? offsetMs : null, speed)
 
   useEffect(() => {
     const opening = openMediaUri(path)
