@@ -1,4 +1,5 @@
 export { importActions } from './actions'
+export { inNaturalOrder } from './file-names'
 export { importingReducer } from './reducer'
 export { addAsTrack, importingSagas } from './sagas'
 export { SAMPLES } from './samples'

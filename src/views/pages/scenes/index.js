@@ -1,14 +1,14 @@
-import { orderBy } from 'natural-orderby'
 import { connect } from 'react-redux'
 import { createSelector } from 'reselect'
 
+import { inNaturalOrder } from '@core/importing'
 import { sceneActions } from '@core/scenes'
 import { getSceneSummaries } from '@core/tracks'
 
 import SceneList from './scene-list'
 
 // By name, so that a scene is easy to find and a copy appears beside its original.
-const getListedScenes = createSelector([getSceneSummaries], scenes => orderBy(scenes, [({ name }) => name]))
+const getListedScenes = createSelector([getSceneSummaries], inNaturalOrder)
 
 export default connect(state => ({ scenes: getListedScenes(state) }), {
   onCreate: sceneActions.create,
