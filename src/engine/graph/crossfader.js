@@ -27,36 +27,37 @@ export class Crossfader {
     if (arrived) return this.ringing.length > 0
     if (!current || (silent && nowSec >= this.freeAtSec)) this.jumpTo(route)
     // A fade is booked just before the last one ends, so that a drag is followed without a pause.
-    else if (nowSec + 2 * SCHEDULING_LEAD_SEC >= this.freeAtSec) this.fadeTo(route, Math.max(nowSec + SCHEDULING_LEAD_SEC, this.freeAtSec))
+    else if (nowSec + 2 * SCHEDULING_LEAD_SEC >= this.freeAtSec) this.fadeTo(route)
     return true
   }
 
   jumpTo (route) {
-    if (this.current) this.ringOut(this.workshop.context.currentTime, gate => this.workshop.set(gate.gain, 0))
+    if (this.current) {
+      this.workshop.set(this.current.lane.gate.gain, 0)
+      this.ringOut(this.workshop.context.currentTime)
+    }
     this.current = this.engage(route)
     this.workshop.set(this.current.lane.gate.gain, route.gain)
   }
 
-  fadeTo (route, atSec) {
-    const { workshop, current, fadeSec } = this
-    const fadeGate = (gate, from, to) => fade(workshop, gate, { from, to, atSec, lengthSec: fadeSec })
-    // The margin covers a start that the engine moved because it came late.
-    this.freeAtSec = atSec + fadeSec + QUANTUM_SEC / 2
+  fadeTo (route) {
+    const { workshop, current } = this
+    const next = sameLane(current.route, route) ? { lane: current.lane, route } : this.engage(route)
+    // Only now, as building a lane can take longer than the lead.
+    const atSec = Math.max(workshop.context.currentTime + SCHEDULING_LEAD_SEC, this.freeAtSec)
+    const fadeGate = ({ lane }, from, to) => fade(workshop, lane.gate, { from, to, atSec, lengthSec: this.fadeSec })
 
-    if (sameLane(current.route, route)) {
-      fadeGate(current.lane.gate, current.route.gain, route.gain)
-      current.route = route
+    if (next.lane === current.lane) {
+      this.freeAtSec = fadeGate(next, current.route.gain, route.gain)
     } else {
-      const next = this.engage(route)
-      fadeGate(next.lane.gate, 0, route.gain)
-      this.ringOut(this.freeAtSec, gate => fadeGate(gate, current.route.gain, 0))
-      this.current = next
+      this.freeAtSec = Math.max(fadeGate(next, 0, route.gain), fadeGate(current, current.route.gain, 0))
+      this.ringOut(this.freeAtSec)
     }
+    this.current = next
   }
 
-  ringOut (closedAtSec, closeGate) {
+  ringOut (closedAtSec) {
     const { lane, route } = this.current
-    closeGate(lane.gate)
     this.ringing.push({ lane, route, untilSec: closedAtSec + QUANTUM_SEC + (route.ringSec ?? 0) })
   }
 

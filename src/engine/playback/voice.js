@@ -1,13 +1,13 @@
 import { countFrames, silentPiece } from '@platform/pcm-pieces'
 import { createQueueSource, playedSpeed, sourceLeadSec, startsAbruptly } from '@platform/queue-source'
 import { SAMPLE_RATE_HZ } from '../constants'
-import { FADE_SEC, QUANTUM_SEC, fade } from '../graph/fade'
+import { QUANTUM_SEC, fade } from '../graph/fade'
 import { STEREO } from '../graph/workshop'
 
 // A stretcher takes in this much more than it has played, and needs as much silence to give up its last sound.
 export const LOOKAHEAD_FRAMES = 0.4 * SAMPLE_RATE_HZ
 const READY_WITH_SEC = 0.2
-const LONGEST_READ_FRAMES = 4 * SAMPLE_RATE_HZ
+const LONGEST_READ_FRAMES = 2 * SAMPLE_RATE_HZ
 const BUFFERED_SEC = 3
 
 function dropFrames (pieces, frames) {
@@ -59,7 +59,8 @@ export class Voice {
     workshop.chain(this.source.node, this.gate, destination)
     this.waitingPieces = dropFrames(this.waitingPieces, skippedFrames)
     this.enqueueWaiting()
-    if (fades) fade(workshop, this.gate, { from: 0, to: 1, atSec })
+    // The earliest time at which it can fade out.
+    this.steadyAtSec = fades ? fade(workshop, this.gate, { from: 0, to: 1, atSec }) : atSec
     this.source.start(atSec)
   }
 
@@ -101,14 +102,8 @@ export class Voice {
     return span ? { itemId: span.itemId, frame: span.frame + played - span.from } : null
   }
 
-  // The earliest time at which it can fade out.
-  get steadyAtSec () {
-    return this.startSec + FADE_SEC + QUANTUM_SEC
-  }
-
   fadeOut (atSec) {
-    fade(this.workshop, this.gate, { from: 1, to: 0, atSec })
-    const stopSec = atSec + FADE_SEC + 4 * QUANTUM_SEC
+    const stopSec = fade(this.workshop, this.gate, { from: 1, to: 0, atSec }) + 4 * QUANTUM_SEC
     this.workshop.counted(this.source.stop(stopSec), 'event')
     this.goneAtSec = stopSec + 2 * QUANTUM_SEC
   }
