@@ -117,10 +117,11 @@ test('the frozen backups of format 1 open, whichever side made them, and repacke
   for (const zip of [...zips, ...ACCEPTED.map(([, alter]) => alter(zips[0]))]) {
     const pathsBefore = Object.keys(await storedSounds(app))
     await restore(app, zip)
-    expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: [] })
-    expect(Object.keys(await storedSounds(app)).filter(name => pathsBefore.includes(name))).toEqual([])
+    // The old sounds outlast the restore, as the browser may not have put the new document on disk yet.
+    expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: expect.arrayContaining(pathsBefore) })
   }
-  await app.press('Back')
+  await app.relaunch()
+  await eventually(async () => expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: [] }))
   expect(await app.page.getByText('File missing').count()).toBe(1)
 })
 

@@ -3,6 +3,8 @@ import Storage from 'react-native-storage'
 import { rethrowWriteError } from './files'
 import { storageBackend } from './storage-backend'
 
+export { SAVES_REACH_DISK_AT_ONCE } from './storage-backend'
+
 // Keys only, never ids: with ids the library reuses live rows and hides failed writes.
 const storage = new Storage({ storageBackend, defaultExpires: null, enableCache: false })
 

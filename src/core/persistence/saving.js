@@ -6,6 +6,7 @@ import { getMediaFiles, mediaActions, removeMedia } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getPositionsMs } from '@core/positions'
 import { FAULTS } from '@platform/fault'
+import { SAVES_REACH_DISK_AT_ONCE } from '@platform/storage'
 import { persistenceActions } from './actions'
 import { hasEdits, SaveSchedule } from './save-schedule'
 import { getDocument } from './selectors'
@@ -57,7 +58,8 @@ function * replace (writer, schedule, incoming) {
   yield put(lifecycleActions.documentLoaded(document))
   schedule.tried(yield select())
   schedule.saved(yield select())
-  yield call(removeFiles, unused)
+  // Otherwise a crash could bring back the old library without its sounds, so they wait for the next launch to clear them.
+  if (SAVES_REACH_DISK_AT_ONCE) yield call(removeFiles, unused)
   yield put(persistenceActions.replaceSettled())
 }
 
