@@ -1,11 +1,9 @@
 // The system's own AAC encoder, writing an m4a file.
 import { fromByteArray } from 'react-native-quick-base64'
+import { AAC_BITS_PER_SECOND, AAC_SAMPLE_RATE_HZ } from './aac-format'
 import { fault, FAULTS } from './fault'
 import { absolutePath, makeFolder, removeFile, rethrowWriteError } from './files'
 import { nativeModule } from './native-module'
-
-const SAMPLE_RATE_HZ = 44100
-const BITS_PER_SECOND = 192000
 
 // Raw floats, so that no loop over samples runs in JavaScript.
 const toBase64 = samples => fromByteArray(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength))
@@ -22,7 +20,7 @@ export async function openAacEncoder (path) {
   }
 
   await makeFolder(path.split('/').slice(0, -1).join('/'))
-  await system.openEncoder(file, SAMPLE_RATE_HZ, BITS_PER_SECOND).catch(async error => {
+  await system.openEncoder(file, AAC_SAMPLE_RATE_HZ, AAC_BITS_PER_SECOND).catch(async error => {
     await discard()
     await rethrowWriteError(error)
   })
