@@ -3,19 +3,22 @@ import { MixTrack, TRACK_COLOURS, TRACK_RULES } from './track'
 
 // Along y, which stereo mode does not hear, and clear of the head.
 const SPOTS_Y = [0.5, -0.5, 0.25, -0.25, 0.75, -0.75, 1, -1]
+const BETWEEN_SPOTS_Y = Array.from({ length: 76 }, (_, step) => [(25 + step) / 100, -(25 + step) / 100]).flat()
 const CLEARANCE = 0.2
 
-// The first of the least used.
-function leastUsed (choices, countUses) {
-  const counts = choices.map(countUses)
-  return choices[counts.indexOf(Math.min(...counts))]
+function firstLowest (choices, scoreOf) {
+  const scores = choices.map(scoreOf)
+  return choices[scores.indexOf(Math.min(...scores))]
 }
 
 export const freeColour = neighbours =>
-  leastUsed(TRACK_COLOURS, colour => neighbours.filter(({ color }) => color === colour).length)
+  firstLowest(TRACK_COLOURS, colour => neighbours.filter(({ color }) => color === colour).length)
 
-const freeSpotY = neighbours =>
-  leastUsed(SPOTS_Y, spotY => neighbours.filter(({ x, y }) => Math.hypot(x, y - spotY) < CLEARANCE).length)
+// When the spots are all taken, the roomiest place between them.
+function freeSpotY (neighbours) {
+  const roomAt = spotY => Math.min(...neighbours.map(({ x, y }) => Math.hypot(x, y - spotY)))
+  return SPOTS_Y.find(spotY => roomAt(spotY) >= CLEARANCE) ?? firstLowest(BETWEEN_SPOTS_Y, spotY => -roomAt(spotY))
+}
 
 export const newQueueItem = file => ({ id: newId(), fileId: file.id, durationMs: file.durationMs })
 
