@@ -93,7 +93,12 @@ test('the last of 100 scenes can be reached, renamed and opened', async () => {
     expect((await sceneNames(app)).slice(-2)).toEqual(['Scene 99', 'Scene 100'])
   })
 
-  await act(app, 'Rename', 'Scene 100')
+  await app.press('Actions for Scene 100')
+  await eventually(async () => {
+    const [list, button] = await Promise.all([app.page.getByTestId('scene-list').boundingBox(), app.button('Rename Scene 100').boundingBox()])
+    expect(button.y + button.height).toBeLessThan(list.y + list.height)
+  })
+  await app.press('Rename Scene 100')
   await nameField(app).fill('Zzz')
   await app.press('Save')
   await app.control('radio', 'Zzz').tap()

@@ -10,9 +10,11 @@ import useGoBack from '@views/use-go-back'
 
 import NameDialog from './name-dialog'
 import SceneRow from './scene-row'
+import useReveal from './use-reveal'
 
 export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, onDelete, onSwitch }) {
   const leave = useGoBack()
+  const { reveal, listProps } = useReveal()
   const [openId, setOpenId] = useState(null)
   const [question, setQuestion] = useState(null)
   const openScene = scenes.find(({ id }) => id === openId)
@@ -34,6 +36,7 @@ export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, on
       isOpen={scene.id === openId}
       onSwitch={thenLeave(onSwitch)}
       onToggle={() => setOpenId(scene.id === openId ? null : scene.id)}
+      onUnfold={reveal}
       onRename={() => setQuestion('rename')}
       onDuplicate={onOpenScene(onDuplicate)}
       onDelete={() => setQuestion('delete')}
@@ -44,7 +47,7 @@ export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, on
     <Page title='Scenes' scrolls={false} footer={<Button kind='primary' icon='plus' title='New scene' onPress={() => setQuestion('create')} />}>
       {scenes.length === 0
         ? <Placeholder icon='layers-outline' title='No scenes' detail='Make one here, or add a sound and one is made for you.' />
-        : <FlatList testID='scene-list' data={scenes} renderItem={renderRow} initialNumToRender={16} indicatorStyle='white' />}
+        : <FlatList {...listProps} testID='scene-list' data={scenes} renderItem={renderRow} initialNumToRender={16} indicatorStyle='white' />}
       {question === 'create' && <NameDialog title='New scene' confirmTitle='Create' onDone={thenLeave(onCreate)} onCancel={dismiss} />}
       {question === 'rename' && (
         <NameDialog title='Rename scene' confirmTitle='Save' initialName={openScene.name} onDone={onOpenScene(onRename)} onCancel={dismiss} />

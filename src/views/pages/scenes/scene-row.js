@@ -1,4 +1,5 @@
 import dayjs from 'dayjs'
+import { useRef } from 'react'
 import { View } from 'react-native'
 
 import Button from '@components/button'
@@ -9,8 +10,9 @@ import { HAIRLINE, SPACE, themedStyles } from '@styles'
 import { formatCount } from '@views/format'
 
 // A tap switches to the scene. Its other actions unfold beneath it.
-export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onRename, onDuplicate, onDelete }) {
+export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onUnfold, onRename, onDuplicate, onDelete }) {
   const styles = useStyles()
+  const actionsRef = useRef()
   const { id, name, trackCount, updatedAt, isActive } = scene
   const detail = `${formatCount(trackCount, 'track')} · Edited ${dayjs(updatedAt).format('D MMM YYYY')}`
 
@@ -29,7 +31,7 @@ export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onRename,
         onPress={() => onSwitch(id)}
       />
       {isOpen && (
-        <View style={styles.actions}>
+        <View ref={actionsRef} onLayout={() => actionsRef.current && onUnfold(actionsRef.current)} style={styles.actions}>
           <Button title='Rename' label={`Rename ${name}`} onPress={onRename} style={styles.action} />
           <Button title='Duplicate' label={`Duplicate ${name}`} onPress={onDuplicate} style={styles.action} />
           <Button kind='danger' title='Delete' label={`Delete ${name}`} onPress={onDelete} style={styles.action} />
