@@ -23,7 +23,10 @@ export class AudioEngine extends TrackSettings {
   // `options.openOutput` lets a tool drive the engine faster than real time.
   constructor (options) {
     super()
-    this.pacer = new Pacer(options?.openOutput ?? openOutput, context => this.step(context))
+    this.pacer = new Pacer(options?.openOutput ?? openOutput, {
+      step: context => this.step(context),
+      onStopped: error => this.giveUp(error)
+    })
     this.meters = new Meters(() => this.pacer.soon())
     this.unsubscribers = [
       watchDisconnect(() => this.emitter.emit('routeChanged')),
@@ -65,7 +68,7 @@ export class AudioEngine extends TrackSettings {
     if (this.sleepDeadline?.endsAtMs <= Date.now() && !this.sleepFade) this.sleepDeadline = null
     this.withPlayer(trackId, player => {
       player.play()
-      this.pacer.start().catch(error => this.giveUp(error))
+      this.pacer.start()
     })
   }
 
@@ -129,7 +132,7 @@ export class AudioEngine extends TrackSettings {
     await this.pacer.close()
   }
 
-  // The system has refused the output, as iOS does during a call.
+  // The system has refused or stopped the output, as iOS does during a call.
   giveUp ({ message }) {
     const playingIds = this.playingIds()
     playingIds.forEach(trackId => this.pause(trackId))

@@ -19,7 +19,7 @@ export class EngineEvents {
   // () when headphones are unplugged.
   onRouteChanged (listener) { return this.subscribe('routeChanged', listener) }
 
-  // ({ message }) when the system will not let sound start. Every track is then paused.
+  // ({ message }) when the system stops the sound, or will not let it start. Every track is then paused.
   onOutputRefused (listener) { return this.subscribe('outputRefused', listener) }
 
   // (yawRad), clockwise seen from above; null when the earphones leave.

@@ -50,7 +50,12 @@ async function stepInBlocks (context, blockCount) {
 
   // The context must outlive its thread, which holds no reference to it.
   const finish = () => Promise.all([context.context.resume(), rendering])
-  return { renderBlock, finish }
+
+  // A booked stop that is never reached would hold the context for ever.
+  async function abandon () {
+    for (const stop of rendering ? stops.splice(0) : []) await Promise.all([context.context.resume(), stop])
+  }
+  return { renderBlock, finish, abandon }
 }
 
 // Renders `frameCount` frames in flat memory, and hands them to `onBlock` in order.
@@ -60,7 +65,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
   const blockCount = silentBlocks + Math.ceil(frameCount / BLOCK_FRAMES)
   // With no channels the context keeps no result, which for three hours would be 3.6 GB.
   const context = new OfflineAudioContext(0, blockCount * BLOCK_FRAMES + QUANTUM_FRAMES, sampleRate)
-  const { renderBlock, finish } = await stepInBlocks(context, blockCount)
+  const { renderBlock, finish, abandon } = await stepInBlocks(context, blockCount)
   const mix = buildMix(context)
   const readBlock = tapStereo(context, mix.output)
   const sources = []
@@ -81,7 +86,10 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
       await onBlock(...readBlock().map(samples => samples.subarray(0, frameCount - frame)))
     }
     await finish()
-  } finally {
-    sources.forEach(source => source.node.clearBuffers())
+  } catch (error) {
+    mix.output.disconnect()
+    sources.forEach(source => source.dispose())
+    await abandon()
+    throw error
   }
 }

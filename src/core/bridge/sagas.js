@@ -35,7 +35,7 @@ const listenTo = (engine, send) => [
   engine.onRouteChanged(() => send(transportActions.holdAll)),
   engine.onOutputRefused(() => {
     send(transportActions.holdAll)
-    send(() => noticeActions.showError("The sound couldn't start. Try again in a moment."))
+    send(() => noticeActions.showError('The system stopped the sound. Press play to try again.'))
   }),
   engine.onHeadYaw(yawRad => send(() => transportActions.setListenerYaw(yawRad))),
   engine.onSleepEnded(() => send(sleepTimerActions.ended))

@@ -79,7 +79,7 @@ test('an output that the system refuses holds everything, and says so', async ()
   await app.do(playAll())
   app.engine.emitter.emit('outputRefused', { message: 'In a call' })
   expect([heard(), flags()]).toEqual([[], [true, true, true]])
-  expect(app.get(getCurrentNotice).message).toMatch(/couldn't start/)
+  expect(app.get(getCurrentNotice).message).toMatch(/stopped the sound/)
 })
 
 test('unplugging holds everything', async () => {

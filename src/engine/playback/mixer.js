@@ -8,6 +8,8 @@ import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './pacer'
 
 // Tracks that start together wait for each other, but not for ever for one slow file.
 const LONGEST_START_WAIT_SEC = 1.5
+// With a fifth of a step's budget spent, the rest of the phone's queues have room for this many.
+const MOST_STARTS_PER_STEP = 32
 // For the last sound to leave the filters, the limiter and the device's buffer.
 const DRAIN_SEC = 0.2
 
@@ -73,14 +75,14 @@ export class Mixer {
     const nowSec = this.context.currentTime
     this.cuedAtSec = cued.length ? this.cuedAtSec ?? nowSec : null
     const ready = cued.filter(player => this.strips.get(player).chain && player.earliestStartSec() !== null)
-    if (!ready.length || (ready.length < cued.length && nowSec < this.cuedAtSec + LONGEST_START_WAIT_SEC)) return
-    // They need a step's whole budget.
-    if (this.workshop.editCount > EDITS_PER_STEP / 5 && nowSec < this.cuedAtSec + LONGEST_START_WAIT_SEC) return
+    const hasRoom = this.workshop.editCount <= EDITS_PER_STEP / 5
+    const isOverdue = nowSec >= this.cuedAtSec + LONGEST_START_WAIT_SEC
+    if (!ready.length || !(isOverdue || (hasRoom && ready.length === cued.length))) return
 
-    const atSec = Math.max(...ready.map(player => player.earliestStartSec()))
-    for (const player of ready) {
-      if (this.workshop.editCount < 1.8 * EDITS_PER_STEP) player.begin(this.workshop, this.strips.get(player).chain.input, atSec)
-    }
+    const starting = ready.slice(0, hasRoom ? MOST_STARTS_PER_STEP : 1)
+    starting.forEach(player => player.buildNext(this.workshop, this.strips.get(player).chain.input))
+    const atSec = Math.max(...starting.map(player => player.nextStartSec))
+    starting.forEach(player => player.begin(atSec))
     this.onStarted(atSec + LIMITER_LATENCY_FRAMES / SAMPLE_RATE_HZ)
   }
 }

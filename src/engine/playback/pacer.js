@@ -14,8 +14,8 @@ export class Pacer {
   editedAtSec = -Infinity
 
   // `step` gives { edited, intervalMs }, with no interval once there is nothing left to play.
-  constructor (openOutput, step) {
-    Object.assign(this, { openOutput, step })
+  constructor (openOutput, { step, onStopped }) {
+    Object.assign(this, { openOutput, step, onStopped })
   }
 
   get nowSec () {
@@ -24,15 +24,14 @@ export class Pacer {
 
   // Also when already awake, since the system may have stopped the context, as it does for a call.
   start () {
-    this.output ??= this.openOutput({ sampleRate: SAMPLE_RATE_HZ, onTick: () => this.tick() })
+    this.output ??= this.openOutput({ sampleRate: SAMPLE_RATE_HZ, onTick: () => this.tick(), onStopped: this.onStopped })
     // Each call asks anew: a browser leaves a request waiting for ever if no gesture came with it.
     const starting = this.starting = this.output.resume().finally(() => {
       if (this.starting === starting) this.starting = null
     }).then(() => {
       this.isAwake = !this.isClosed
       this.soon()
-    })
-    return starting
+    }, this.onStopped)
   }
 
   // Calls made together share one step.

@@ -5,7 +5,7 @@ import { carryCursor, cursorAt, itemIndexOf, positionOf, startOf, totalMs } from
 import { Voice } from './voice'
 
 // One track's transport: where it is, and which voice should be heard. Its calls only take note;
-// the graph is touched in `step` and `begin`, which the mixer runs.
+// the graph is touched in `step`, `buildNext` and `begin`, which the mixer runs.
 export class Player {
   isPlaying = false
   readers = new OpenReaders()
@@ -79,15 +79,20 @@ export class Player {
   earliestStartSec () {
     const nowSec = this.clock()
     if (!this.next?.voice.prepare() || this.voice?.steadyAtSec > nowSec + SCHEDULING_LEAD_SEC) return null
-    return quantumAfter(nowSec + SCHEDULING_LEAD_SEC + this.next.voice.leadSec)
+    return this.nextStartSec
   }
 
-  begin (workshop, input, atSec, skippedFrames = 0) {
-    const { voice } = this.next
+  get nextStartSec () { return quantumAfter(this.clock() + SCHEDULING_LEAD_SEC + this.next.voice.leadSec) }
+
+  buildNext (workshop, input, skippedFrames = 0) {
     // A fade would blunt the file's own beginning.
-    const fadesIn = this.isSounding || this.cursor.frame > 0
-    voice.start(workshop, input, { atSec, skippedFrames, fadesIn })
-    this.retireVoice(atSec)
+    this.next.voice.build(workshop, input, { skippedFrames, fadesIn: this.isSounding || this.cursor.frame > 0 })
+  }
+
+  begin (atSec) {
+    const { voice } = this.next
+    voice.start(atSec)
+    this.retireVoice(voice.startSec)
     Object.assign(this, { voice, next: null, isFollowingVoice: true })
   }
 
@@ -113,7 +118,9 @@ export class Player {
     const atSec = this.earliestStartSec()
     if (atSec === null) return
     const skippedFrames = this.voice.playedFrames(atSec) - this.voice.playedFrames(this.next.takesOverFromSec)
-    if (this.next.voice.prepare(skippedFrames)) this.begin(workshop, input, atSec, skippedFrames)
+    if (!this.next.voice.prepare(skippedFrames)) return
+    this.buildNext(workshop, input, skippedFrames)
+    this.begin(atSec)
   }
 
   keepPlaying () {

@@ -1,7 +1,7 @@
 import { countFrames, silentPiece } from '@platform/pcm-pieces'
 import { createQueueSource, playedSpeed, sourceLeadSec, startsAbruptly } from '@platform/queue-source'
 import { SAMPLE_RATE_HZ } from '../constants'
-import { QUANTUM_SEC, fade } from '../graph/fade'
+import { QUANTUM_SEC, fade, quantumAfter } from '../graph/fade'
 import { STEREO } from '../graph/workshop'
 
 // A stretcher takes in this much more than it has played, and needs as much silence to give up its last sound.
@@ -51,17 +51,22 @@ export class Voice {
     return !this.reading
   }
 
-  start (workshop, destination, { atSec, skippedFrames = 0, fadesIn }) {
-    Object.assign(this, { workshop, destination, startSec: atSec })
+  // The slow part of starting, done before the time is chosen.
+  build (workshop, destination, { skippedFrames, fadesIn }) {
+    Object.assign(this, { workshop, destination, fadesIn: fadesIn || startsAbruptly(this.speed) })
     this.source = workshop.counted(createQueueSource(workshop.context, this.speed), 'source')
-    const fades = fadesIn || startsAbruptly(this.speed)
-    this.gate = workshop.gain(fades ? 0 : 1, STEREO)
+    this.gate = workshop.gain(this.fadesIn ? 0 : 1, STEREO)
     workshop.chain(this.source.node, this.gate, destination)
     this.waitingPieces = dropFrames(this.waitingPieces, skippedFrames)
     this.enqueueWaiting()
-    // The earliest time at which it can fade out.
-    this.steadyAtSec = fades ? fade(workshop, this.gate, { from: 0, to: 1, atSec }) : atSec
+  }
+
+  // Later than asked if the audio clock has run on meanwhile: a stretcher started late would begin with a gap.
+  start (wantedSec) {
+    const atSec = this.startSec = Math.max(wantedSec, quantumAfter(this.workshop.context.currentTime + this.leadSec + QUANTUM_SEC))
     this.source.start(atSec)
+    // The earliest time at which it can fade out.
+    this.steadyAtSec = this.fadesIn ? fade(this.workshop, this.gate, { from: 0, to: 1, atSec }) : atSec
   }
 
   enqueueWaiting () {
