@@ -9,4 +9,7 @@ function useRenderer () {
   return renderer
 }
 
-module.exports = { useRenderer }
+// For what only the phone's core does.
+const describeOnPhone = process.env.AUDIO_ENGINE === 'phone' ? describe : describe.skip
+
+module.exports = { describeOnPhone, useRenderer }
