@@ -8,7 +8,8 @@ const babel = require('../babel.config')
 
 const ROOT = path.resolve(__dirname, '..')
 const OUTPUT_FOLDER = path.resolve(ROOT, process.env.BUILD_DIR ?? 'dist')
-const CACHE_FOLDER = path.join(ROOT, '.cache')
+// Inside node_modules, so that a reinstall clears it: webpack does not notice a patch to a library.
+const CACHE_FOLDER = path.join(ROOT, 'node_modules/.cache')
 const IS_MINIFIED = !process.env.FAST_BUILD
 const WORKLET = 'queue-worklet'
 
@@ -31,7 +32,7 @@ module.exports = (env, { mode }) => ({
     type: 'filesystem',
     cacheDirectory: path.join(CACHE_FOLDER, 'webpack'),
     name: `${mode}-${crypto.createHash('sha256').update(OUTPUT_FOLDER).digest('hex').slice(0, 8)}`,
-    buildDependencies: { config: [__filename, path.join(ROOT, 'patches/')] }
+    buildDependencies: { config: [__filename] }
   },
   // Webpack's own minifier miscompiles react-router, and Terser's is slow.
   optimization: {
