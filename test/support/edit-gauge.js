@@ -29,6 +29,8 @@ export function gaugeEdits (clockSec) {
 
   function noticeEvent (parameter, [, atSec]) {
     count('parameterEvents')
+    // Building a parameter sends a second event that no method shows.
+    if (!eventTimes.has(parameter)) count('parameterEvents')
     const waiting = [...(eventTimes.get(parameter) ?? []).filter(sec => sec >= clockSec()), Math.max(atSec, clockSec())]
     eventTimes.set(parameter, waiting)
     peaks.eventsOnOneParameter = Math.max(peaks.eventsOnOneParameter, waiting.length)

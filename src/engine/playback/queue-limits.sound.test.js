@@ -16,7 +16,7 @@ describeOnPhone("the core's queues", () => {
       const { most, peak } = await host.call('storm', await mountScene(host, { durationMs: 1, tracks }))
       expect(most.graphEdits).toBeGreaterThan(100)
       expect(most.graphEdits).toBeLessThan(1024)
-      expect(most.events).toBeLessThan(1024)
+      expect(most.parameterEvents).toBeLessThan(1024)
       expect(most.eventsOnOneParameter).toBeLessThan(8)
       expect(peak).toBeCloseTo(0.5, 4)
     } finally {
