@@ -7,10 +7,11 @@ import { getIsTrackSounding } from '@core/transport'
 
 import Pad from './pad'
 
-// Gives back the previous list while its contents are the same.
-const keepIfSame = lruMemoize(list => list, (a, b) => a.length === b.length && a.every((item, index) => shallowEqual(item, b[index])))
+// Makes a function that gives back the previous list while its contents are the same.
+const listKeeper = () => lruMemoize(list => list, (a, b) => a.length === b.length && a.every((item, index) => shallowEqual(item, b[index])))
+const [keepLooks, keepPlaces] = [listKeeper(), listKeeper()]
 
-const getLooks = state => keepIfSame(getActiveTracks(state).map(({ id, name, color, mode }) => ({
+const getLooks = state => keepLooks(getActiveTracks(state).map(({ id, name, color, mode }) => ({
   id,
   name,
   color,
@@ -19,10 +20,10 @@ const getLooks = state => keepIfSame(getActiveTracks(state).map(({ id, name, col
   isMissing: !getIsTrackPlayable(state, id)
 })))
 
-const getSpots = createSelector(
-  [getActiveTracks],
-  tracks => Object.fromEntries(tracks.map(({ id, x, y, distance }) => [id, { x, y, distance }]))
-)
+// Kept apart from the tracks, so that a drag of a volume or an equaliser does not repaint the pad.
+const getPlaces = createSelector([getActiveTracks], tracks => keepPlaces(tracks.map(({ id, x, y, distance }) => ({ id, x, y, distance }))))
+
+const getSpots = createSelector([getPlaces], places => Object.fromEntries(places.map(({ id, ...spot }) => [id, spot])))
 
 export default connect(
   state => ({ looks: getLooks(state), spots: getSpots(state) }),
