@@ -27,6 +27,17 @@ test('a pinch acts on the dot between the fingers, and else on the one last touc
   await expectPlace(app, 'Campfire', '0.5 metres')
 })
 
+test('a quick pinch straight after a tap is not a double tap', async () => {
+  const app = await openApp()
+  const { x, y } = await pointOn(dot(app, 'Birds'))
+  const fingers = gap => [{ x: x - gap / 2, y }, { x: x + gap / 2, y }]
+  const touches = [['touchStart', [{ x, y }]], ['touchEnd', []], ['touchStart', fingers(60)], ['touchMove', fingers(80)], ['touchEnd', []]]
+  await Promise.all(touches.map(touch => app.touch.send(...touch)))
+  await expectPlace(app, 'Birds', '1.2 metres')
+  await pressKeys(app, 'Position of Birds', ['ArrowUp'])
+  await expectPlace(app, 'Birds', '45% right, 75% in front')
+})
+
 test('the mouse drags a dot and the wheel sets its distance', async () => {
   const app = await openApp({ size: TABLET })
   const [from, to] = [await pointOn(dot(app, 'Campfire')), await padPoint(app, 0.5, 0.02)]

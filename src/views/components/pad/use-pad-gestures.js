@@ -15,6 +15,7 @@ const DOUBLE_TAP = { maxDelayMs: 350, maxDistance: 24 }
 export default function usePadGestures ({ viewRef, size, spots, move, onSelect }) {
   const grip = useSharedValue(NO_GRIP)
   const lastTouchedId = useSharedValue(null)
+  const lastTwoDowns = useSharedValue([])
 
   const { gesture, onWheel } = useMemo(() => {
     function select (trackId) {
@@ -31,6 +32,7 @@ export default function usePadGestures ({ viewRef, size, spots, move, onSelect }
         'worklet'
         const pad = { spots: spots.value, size, lastTouchedId: lastTouchedId.value }
         grip.value = changedTouches.reduce((held, touch) => fingerDown(held, touch, pad), grip.value)
+        lastTwoDowns.value = [...lastTwoDowns.value, ...changedTouches.map(({ x, y }) => ({ x, y }))].slice(-2)
         select(grip.value.trackId)
       })
       .onTouchesMove(({ changedTouches }) => {
@@ -54,7 +56,10 @@ export default function usePadGestures ({ viewRef, size, spots, move, onSelect }
       .maxDistance(DOUBLE_TAP.maxDistance)
       .onEnd((point, isFinished) => {
         'worklet'
-        const trackId = isFinished ? dotAt(point, spots.value, size, lastTouchedId.value) : null
+        // The library also takes a quick pinch for a tap, since its centre stays still.
+        const [first, second] = lastTwoDowns.value
+        const isSpread = second && Math.hypot(second.x - first.x, second.y - first.y) > DOUBLE_TAP.maxDistance
+        const trackId = isFinished && !isSpread ? dotAt(point, spots.value, size, lastTouchedId.value) : null
         if (trackId !== null) move(trackId, { ...spots.value[trackId], x: 0, y: 0 })
       })
 
@@ -66,7 +71,7 @@ export default function usePadGestures ({ viewRef, size, spots, move, onSelect }
     }
 
     return { gesture: Gesture.Simultaneous(fingers, doubleTap), onWheel }
-  }, [size, spots, move, onSelect, grip, lastTouchedId])
+  }, [size, spots, move, onSelect, grip, lastTouchedId, lastTwoDowns])
 
   useEffect(() => watchWheel(viewRef.current, onWheel), [viewRef, onWheel])
 
