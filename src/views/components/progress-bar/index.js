@@ -3,20 +3,14 @@ import { View } from 'react-native'
 
 import { themedStyles } from '@styles'
 
+import { progressAccess } from './progress-access'
+
 // Without a label it is decoration, inside a control that has its own.
 export default function ProgressBar ({ fraction, label, colour, style }) {
   const styles = useStyles()
   const percent = Math.min(100, Math.max(0, fraction * 100))
-  const access = label && {
-    accessible: true,
-    role: 'progressbar',
-    'aria-label': label,
-    'aria-valuemin': 0,
-    'aria-valuemax': 100,
-    'aria-valuenow': Math.round(percent)
-  }
   return (
-    <View {...access} style={[styles.rail, style]}>
+    <View {...progressAccess(label, percent)} style={[styles.rail, style]}>
       <View style={[styles.fill, colour && { backgroundColor: colour }, { width: `${percent}%` }]} />
     </View>
   )
