@@ -12,6 +12,8 @@ const storageFolder = () => Platform.OS === 'ios' ? `${RNFS.LibraryDirectoryPath
 
 export const absolutePath = path => `${/^temp(\/|$)/.test(path) ? RNFS.CachesDirectoryPath : storageFolder()}/${path}`
 
+export const fileUri = path => `file://${absolutePath(path).split('/').map(encodeURIComponent).join('/')}`
+
 export const fileExists = path => RNFS.exists(absolutePath(path))
 
 export const freeBytes = async () => (await RNFS.getFSInfo()).freeSpace
@@ -49,6 +51,12 @@ export async function writeBytes (path, bytes) {
   await makeParentFolder(path)
   await RNFS.writeFile(absolutePath(path), fromByteArray(bytes), 'base64')
     .catch(error => rethrowWriteError(error, bytes.length))
+}
+
+// Leaves the rest of a longer file as it is. The folder is made only if need be, as this runs every few seconds.
+export function overwriteStart (path, bytes) {
+  const write = () => RNFS.write(absolutePath(path), fromByteArray(bytes), 0, 'base64')
+  return write().catch(() => makeParentFolder(path).then(write))
 }
 
 export async function removeFile (path) {

@@ -1,4 +1,4 @@
-import { absolutePath } from './files'
+import { fileUri } from './files'
 
 // iOS takes the container from the file's ending, which is why a stored video keeps it.
-export const openMediaUri = async path => ({ uri: encodeURI(`file://${absolutePath(path)}`), release () {} })
+export const openMediaUri = async path => ({ uri: fileUri(path), release () {} })
