@@ -24,7 +24,7 @@ describe('lossless sound is read bit for bit', () => {
     ['a.wav', '-c:a pcm_u8'], ['a.wav', '-c:a pcm_s16le'], ['a.wav', '-c:a pcm_s24le'], ['a.wav', '-c:a pcm_s32le'],
     ['a.wav', '-c:a pcm_f32le'], ['a.wav', '-c:a pcm_f64le'], ['a.wav', '-c:a pcm_alaw'], ['a.wav', '-c:a pcm_mulaw'], ['a.wav', '-rf64 always'],
     ['a.aiff', '-c:a pcm_s8'], ['a.aiff', '-c:a pcm_s16be'], ['a.aiff', '-c:a pcm_s24be'], ['a.aiff', '-c:a pcm_s16le'], ['a.aiff', '-c:a pcm_f32be'],
-    ['a.flac', '-sample_fmt s16'], ['a.flac', '-sample_fmt s32 -frame_size 1000'], ['a.mp4', '-c:a flac -strict -2'],
+    ['a.flac', '-sample_fmt s16'], ['a.flac', '-sample_fmt s32 -frame_size 1000'], ['a.mp4', '-c:a flac -strict -2'], ['a.oga', '-c:a flac'],
     ['a.mov', '-c:a pcm_s16be'], ['a.mov', '-c:a pcm_s24le']
   ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -150 }))
 })

@@ -1,6 +1,6 @@
 // Files in, stereo at the engine's sample rate out. docs/formats.md says how.
 import { openFile } from '@platform/files'
-import { openStream } from './containers'
+import { openStreams, secondsOf } from './containers'
 import { decodeFrames } from './decode-packets'
 import { createReader } from './reader'
 import { refuse } from './refuse'
@@ -11,7 +11,7 @@ const TRIAL_FRAMES = 4096
 // A damaged start should not condemn a file.
 const TRIAL_PLACES = [0, 0.5]
 
-const openStoredStream = async path => openStream(await openFile(path), path)
+const openStoredStreams = async path => openStreams(await openFile(path), path)
 
 // Only decoding shows that a file will play, and how many channels it has: HE-AAC hides its second.
 async function countChannels (stream) {
@@ -25,14 +25,15 @@ async function countChannels (stream) {
 }
 
 export async function probeFile (path) {
-  const stream = await openStoredStream(path)
+  const streams = await openStoredStreams(path)
+  const [first, ...rest] = streams
   return {
-    kind: stream.kind,
-    durationMs: Math.max(1, Math.round(1000 * stream.frameCount / stream.codec.sampleRateHz)),
-    channels: await countChannels(stream)
+    kind: first.kind,
+    durationMs: Math.max(1, Math.round(1000 * secondsOf(streams))),
+    channels: Math.max(await countChannels(first), ...rest.map(({ codec }) => codec.channels))
   }
 }
 
 // `read(fromFrame, wantedFrames)` gives `{ left, right }` from exactly that frame, perhaps fewer than were wanted.
 // One read at a time, and the caller must not change the arrays.
-export const openReader = async path => createReader(await openStoredStream(path))
+export const openReader = async path => createReader(await openStoredStreams(path))

@@ -15,7 +15,7 @@ function idealTone (frequencyHz, frames, phase = 0) {
 
 const FILES = [
   ['a.wav', 44100], ['a.wav', 44056], ['a.flac', 44100], ['a.flac', 96000], ['a.mp3', 44100], ['a.mp3', 48000], ['a.mp3', 16000], ['a.aac', 44100],
-  ['a.m4a', 44100], ['a.m4a', 48000], ['a.m4a', 24000], ['a.ogg', 44100], ['a.opus', 48000], ['a.webm', 48000]
+  ['a.m4a', 44100], ['a.m4a', 48000], ['a.m4a', 24000], ['a.ogg', 44100], ['a.oga', 48000], ['a.opus', 48000], ['a.webm', 48000]
 ]
 
 describe.each(FILES)('%s at %i Hz', (name, rateHz) => {

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from '../constants'
+import { lastOf } from './packets'
 import { readSound, resampledFrameCount } from './resample'
 import { assemble, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
 
@@ -20,10 +21,16 @@ function blend (overlap, sound) {
   return widened
 }
 
-export function createReader (stream) {
-  const { sampleRateHz, channels } = stream.codec
-  const frameCount = resampledFrameCount(stream)
-  const maxFrames = Math.min(MAX_READ_FRAMES, Math.floor(MAX_SOURCE_SAMPLES / channels * SAMPLE_RATE_HZ / sampleRateHz))
+const maxReadFrames = ({ sampleRateHz, channels }) => Math.min(MAX_READ_FRAMES, Math.floor(MAX_SOURCE_SAMPLES / channels * SAMPLE_RATE_HZ / sampleRateHz))
+
+// The streams play one after another.
+export function createReader (streams) {
+  const parts = []
+  for (const stream of streams) {
+    const start = lastOf(parts)?.end ?? 0
+    parts.push({ stream, start, end: start + resampledFrameCount(stream) })
+  }
+  const frameCount = lastOf(parts).end
   let overlap = null
   let heard = { pieces: [], frames: 0 }
   let kept = null
@@ -40,10 +47,11 @@ export function createReader (stream) {
 
   async function read (fromFrame, wantedFrames) {
     if (!(Number.isInteger(fromFrame) && fromFrame >= 0 && fromFrame < frameCount)) throw new RangeError(`There is no frame ${fromFrame}`)
-    const frames = Math.min(Math.max(1, Math.round(wantedFrames)), maxFrames, frameCount - fromFrame)
+    const { stream, start, end } = parts.find(part => fromFrame < part.end)
+    const frames = Math.min(Math.max(1, Math.round(wantedFrames)), maxReadFrames(stream.codec), end - fromFrame)
     if (kept) return sliceSound(kept, fromFrame, fromFrame + frames)
 
-    const decoded = await readSound(stream, fromFrame, Math.min(frameCount, fromFrame + frames + BLEND_FRAMES))
+    const decoded = await readSound(stream, fromFrame - start, Math.min(end, fromFrame + frames + BLEND_FRAMES) - start)
     const joined = overlap?.startFrame === fromFrame ? blend(overlap, decoded) : decoded
     overlap = { ...mapSound(joined, samples => samples.slice(frames)), startFrame: fromFrame + frames }
     const sound = sliceSound(joined, 0, frames)

@@ -2,10 +2,10 @@ import { joinBytes, littleEndian, textBytes } from '../bytes'
 import { crc32 } from '../checksums'
 
 const MAX_SEGMENTS = 255
-const SEGMENT_BYTES = 255
-const FIRST_PAGE = 2
-const LAST_PAGE = 4
-const CHECKSUM_OFFSET = 22
+export const SEGMENT_BYTES = 255
+export const FIRST_PAGE = 2
+export const LAST_PAGE = 4
+export const CHECKSUM_OFFSET = 22
 
 const segmentCount = data => Math.floor(data.length / SEGMENT_BYTES) + 1
 

@@ -10,8 +10,8 @@ const MAX_MODES = 64
 const MIN_BLOCK_SIZE = 64
 const COMMENTS = joinBytes([emptyComments('\x03vorbis'), [1]])
 
-// The three headers come laced together: a count, the lengths of the first two, then all three.
-function splitHeaders (laced) {
+// Gives the identity and setup headers. Matroska laces all three together: a count, the lengths of the first two, then the three.
+export function splitVorbisHeaders (laced) {
   let offset = 1
   const nextLength = () => {
     let length = 0
@@ -19,10 +19,7 @@ function splitHeaders (laced) {
     return length
   }
   const [identityLength, commentsLength] = [nextLength(), nextLength()]
-  return {
-    identity: laced.slice(offset, offset + identityLength),
-    setup: laced.slice(offset + identityLength + commentsLength)
-  }
+  return [laced.slice(offset, offset + identityLength), laced.slice(offset + identityLength + commentsLength)]
 }
 
 // Whether each mode uses the long block. The modes end the setup header, so reading backwards avoids its codebooks.
@@ -41,8 +38,7 @@ function readModes (setup) {
   return modes ?? refuse('The Vorbis header is damaged')
 }
 
-export function vorbisCodec (lacedHeaders) {
-  const { identity, setup } = splitHeaders(lacedHeaders)
+export function vorbisCodec (identity, setup) {
   const sampleRateHz = littleEndianAt(identity, 12, 4)
   const blockSizes = [2 ** (identity[28] & 15), 2 ** (identity[28] >> 4)]
   if (!(blockSizes[0] >= MIN_BLOCK_SIZE && blockSizes[0] <= blockSizes[1])) refuse('The Vorbis header is damaged')

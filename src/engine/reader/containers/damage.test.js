@@ -3,7 +3,7 @@
 import fc from 'fast-check'
 import { readFileSync } from 'fs'
 import { useMediaFolder } from '@test/support/media'
-import { openStream } from '.'
+import { openStreams } from '.'
 
 const media = useMediaFolder()
 
@@ -27,10 +27,10 @@ function fileOf (bytes) {
 
 async function expectRefusalOrStream (bytes) {
   const file = fileOf(bytes)
-  const stream = await openStream(file, 'media/damaged').catch(error => {
+  const streams = await openStreams(file, 'media/damaged').catch(error => {
     expect(['unsupported', 'too-large']).toContain(error.code)
   })
-  for (const { startFrame, frames } of stream?.spans.slice(0, 3) ?? []) {
+  for (const { stream, startFrame, frames } of streams?.flatMap(stream => stream.spans.slice(0, 3).map(span => ({ stream, ...span }))) ?? []) {
     expect([startFrame, frames].every(Number.isSafeInteger) && startFrame >= 0 && frames > 0).toBe(true)
     for (const from of [0, Math.floor(frames / 2), frames - 1].map(frame => startFrame + frame)) {
       const packets = await stream.packets(from, Math.min(from + 9000, startFrame + frames))
@@ -38,7 +38,7 @@ async function expectRefusalOrStream (bytes) {
     }
   }
   expect(file.reads).toBeLessThanOrEqual(MAX_READS)
-  return Boolean(stream)
+  return Boolean(streams)
 }
 
 // Headers and tables are at either end, so most of the damage is aimed there.
@@ -53,7 +53,7 @@ function damageTo (length) {
 test.each([
   ['a.wav', ''], ['a.wav', '-rf64 always -c:a pcm_s24le'], ['a.aiff', '-c:a pcm_f32be'], ['a.mp3', ''], ['a.aac', ''], ['a.flac', ''],
   ['a.m4a', ''], ['a.mov', '-movflags faststart'], ['a.mp4', '-movflags empty_moov+skip_trailer -frag_duration 200000'],
-  ['a.ogg', ''], ['a.opus', '-page_duration 200000'], ['a.webm', '-live 1 -cluster_time_limit 200'], ['a.webm', '-c:a libvorbis']
+  ['a.ogg', ''], ['a.oga', '-page_duration 200000'], ['a.opus', '-page_duration 200000'], ['a.webm', '-live 1 -cluster_time_limit 200'], ['a.webm', '-c:a libvorbis']
 ])('damaged %s %s', async (name, options) => {
   const original = new Uint8Array(readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) })))
   expect(await expectRefusalOrStream(original)).toBe(true)
@@ -66,7 +66,7 @@ test.each([
 
 test("sound that looks like the header of another of FLAC's packets is not taken for one", async () => {
   const bytes = new Uint8Array(readFileSync(media.make('a.flac', { seconds: 1 })))
-  const readPackets = async () => (await openStream(fileOf(bytes), 'media/a')).packets(0, 44100)
+  const readPackets = async () => (await openStreams(fileOf(bytes), 'media/a'))[0].packets(0, 44100)
   const packets = await readPackets()
   const lengths = found => found.map(({ data }) => data.length)
   bytes.set(packets[1].data.subarray(0, 6), packets[7].offset + 100)

@@ -1,15 +1,15 @@
-// Ogg, WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
-import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel, MATROSKA, MP4, OGG, QTFF, WEBM } from 'mediabunny'
-import { textAt } from '../bytes'
+// WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
+import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny'
 import { aacCodec } from '../codecs/aac'
 import { flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
 import { mp3Codec } from '../codecs/mp3'
 import { opusCodec } from '../codecs/opus'
 import { pcmCodec } from '../codecs/pcm'
-import { vorbisCodec } from '../codecs/vorbis'
+import { splitVorbisHeaders, vorbisCodec } from '../codecs/vorbis'
 import { endOf, lastOf, spanBetween } from '../packets'
 import { refuse } from '../refuse'
-import { readDiscardSeconds, readLastGranule } from './end-padding'
+import { demuxedBatches } from './demuxed-batches'
+import { readDiscardSeconds } from './discard-padding'
 import { packetWalker } from './packet-walker'
 import { packetFinder } from './seek-points'
 
@@ -24,7 +24,7 @@ const CODECS = {
   flac: ({ description }) => flacCodec(description.subarray(8, 8 + STREAM_INFO_BYTES)),
   mp3: (config, firstPacket) => mp3Codec(firstPacket.data),
   opus: ({ description }) => opusCodec(description),
-  vorbis: ({ description }) => vorbisCodec(description)
+  vorbis: ({ description }) => vorbisCodec(...splitVorbisHeaders(description))
 }
 
 function codecFor (name, config, firstPacket) {
@@ -39,28 +39,27 @@ function codecFor (name, config, firstPacket) {
   })
 }
 
-const openInput = (file, isOgg) => new Input({
-  formats: [MP4, QTFF, WEBM, MATROSKA, OGG],
+const openInput = file => new Input({
+  formats: [MP4, QTFF, WEBM, MATROSKA],
   source: new CustomSource({
     getSize: () => file.sizeBytes,
     read: (start, end) => file.read(start, end - start),
     maxCacheSize: CACHE_BYTES,
-    // Reading ahead saves a round trip a packet. Ogg is read by the page anyway, and its seeks would read three times as much.
-    prefetchProfile: isOgg ? 'none' : 'fileSystem',
+    // Reading ahead saves a round trip a packet.
+    prefetchProfile: 'fileSystem',
     // A read ahead that fails is tried again when its bytes are needed.
     handleUnhandledError: () => {}
   })
 })
 
-async function paddedFrames ({ format, file, codec, originSeconds, finalPacket }, last) {
-  const { sampleRateHz, delayFrames = 0 } = codec
-  if (format === OGG) return endOf(last) - (await readLastGranule(file) - delayFrames - originSeconds * sampleRateHz)
+async function paddedFrames ({ format, file, codec, finalPacket }, last) {
+  const { sampleRateHz } = codec
   if (format === MP4 || format === QTFF) return finalPacket.duration ? last.frames - finalPacket.duration * sampleRateHz : 0
   return await readDiscardSeconds(file, finalPacket) * sampleRateHz
 }
 
 export async function openDemuxed (file) {
-  const input = openInput(file, textAt(await file.read(0, 4), 0) === 'OggS')
+  const input = openInput(file)
   const format = await input.getFormat()
   const track = await input.getPrimaryAudioTrack() ?? refuse('The file has no sound that can be played')
   const name = await track.getCodec() ?? refuse(`${await track.getInternalCodecId()} is not supported`)
@@ -70,14 +69,15 @@ export async function openDemuxed (file) {
   const { timestamp: originSeconds } = codec.firstPacketIsSilent ? await sink.getNextPacket(firstPacket) : firstPacket
   const packetAt = await packetFinder(file, track, sink)
   const finalPacket = await packetAt(Infinity)
-  const { frameAt, packets } = packetWalker({ sink, packetAt, codec, originSeconds, finalNumber: finalPacket.sequenceNumber })
+  const { frameAt, batchesAt } = demuxedBatches({ sink, packetAt, codec, originSeconds, finalNumber: finalPacket.sequenceNumber })
+  const packets = packetWalker(batchesAt, codec)
 
   const finalFrame = frameAt(finalPacket.timestamp)
   // A Vorbis packet's length depends on the one before.
   const last = codec.firstPacketIsSilent
     ? lastOf(await packets(finalFrame - 2 * codec.preRollFrames, Infinity))
     : { startFrame: finalFrame, frames: codec.countFrames(finalPacket.data) }
-  const paddingFrames = Math.round(await paddedFrames({ format, file, codec, originSeconds, finalPacket }, last))
+  const paddingFrames = Math.round(await paddedFrames({ format, file, codec, finalPacket }, last))
   const isPlausible = paddingFrames > 0 && paddingFrames < codec.sampleRateHz
   // Whatever is stamped before zero is the encoder's delay, or was edited out. Matroska rounds Opus's, which is known exactly.
   const earlyFrames = Math.max(0, Math.round(-originSeconds * codec.sampleRateHz))

@@ -1,4 +1,4 @@
-// A stream is what every container is opened into:
+// Every container is opened into a stream, or into several if files were joined end to end:
 //   kind      'audio' or 'video'
 //   codec     its sample rate and channels, and `decode(packets)`
 //   spans     the parts that are heard, so without the encoder's padding
@@ -13,6 +13,7 @@ import { startingAt, withPageCache } from './file-views'
 import { openFlac } from './flac'
 import { openMp4 } from './mp4'
 import { openMpegAudio } from './mpeg-audio'
+import { openOgg } from './ogg'
 import { openWav } from './wav'
 
 const SIGNATURE_BYTES = 12
@@ -28,7 +29,8 @@ const CONTAINERS = [
   [/^FORM[^]{4}AIF[FC]/, openAiff],
   [/^fLaC/, openFlac],
   [/^[^]{4}(ftyp|moov|mdat|wide|free|skip)/, openMp4],
-  [/^(OggS|\x1a\x45\xdf\xa3)/, openDemuxed],
+  [/^OggS/, openOgg],
+  [/^\x1a\x45\xdf\xa3/, openDemuxed],
   [/^(RIFF|FLV|caff|PK\x03\x04|\x30\x26\xb2\x75|\x00\x00\x01\xba|G\x40)/, refuseForeign],
   [/^/, openMpegAudio]
 ]
@@ -46,25 +48,31 @@ async function afterTags (file) {
   return offset < file.sizeBytes ? startingAt(file, offset) : file
 }
 
-function withinLimits (stream) {
+function measured (stream) {
   const { sampleRateHz, channels } = stream.codec
   if (!(sampleRateHz >= MIN_SAMPLE_RATE_HZ && sampleRateHz <= MAX_SAMPLE_RATE_HZ)) refuse('The sample rate is not supported')
   if (!(channels >= 1 && channels <= MAX_CHANNELS)) refuse(`Files of ${channels} channels are not supported`)
   const spans = stream.spans.filter(({ frames }) => frames > 0)
-  const frameCount = spans.reduce((sum, { frames }) => sum + frames, 0)
-  if (!frameCount) refuse('The file has no sound')
-  if (frameCount > MAX_DURATION_HOURS * 3600 * sampleRateHz) throw fault(FAULTS.TOO_LARGE, `The file is longer than ${MAX_DURATION_HOURS} hours`)
-  return { ...stream, spans, frameCount }
+  return { ...stream, spans, frameCount: spans.reduce((sum, { frames }) => sum + frames, 0) }
+}
+
+export const secondsOf = streams => streams.reduce((sum, { frameCount, codec }) => sum + frameCount / codec.sampleRateHz, 0)
+
+function withinLimits (opened) {
+  const streams = opened.map(measured).filter(({ frameCount }) => frameCount)
+  if (!streams.length) refuse('The file has no sound')
+  if (secondsOf(streams) > MAX_DURATION_HOURS * 3600) throw fault(FAULTS.TOO_LARGE, `The file is longer than ${MAX_DURATION_HOURS} hours`)
+  return streams
 }
 
 // Judges the file by its content. `path` says where an index may be kept.
-export async function openStream (storedFile, path) {
+export async function openStreams (storedFile, path) {
   if (storedFile.sizeBytes > MAX_FILE_BYTES) throw fault(FAULTS.TOO_LARGE, `The file is larger than ${MAX_FILE_BYTES / 2 ** 30} GB`)
   try {
     const file = await afterTags(withPageCache(storedFile))
     const signature = textAt(await file.read(0, SIGNATURE_BYTES), 0, SIGNATURE_BYTES)
     const [, open] = CONTAINERS.find(([pattern]) => pattern.test(signature))
-    return withinLimits(await open(file, path))
+    return withinLimits([await open(file, path)].flat())
   } catch (error) {
     throw isFault(error) ? error : fault(FAULTS.UNSUPPORTED, 'The file is damaged', error)
   }

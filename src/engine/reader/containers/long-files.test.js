@@ -4,7 +4,7 @@ import { copyFileSync, statSync, truncateSync, writeFileSync } from 'fs'
 import RNFS from 'react-native-fs'
 import { absolutePath, fileExists, makeFolder, openFile } from '@platform/files'
 import { useMediaFolder } from '@test/support/media'
-import { openStream } from '.'
+import { openStreams } from '.'
 import { MAX_FILE_BYTES } from '../limits'
 
 const media = useMediaFolder()
@@ -29,7 +29,7 @@ async function readMiddle () {
   const file = await openFile(PATH)
   let bytesRead = 0
   const counted = { ...file, read: (offset, length) => { bytesRead += length; return file.read(offset, length) } }
-  const stream = await openStream(counted, PATH)
+  const [stream] = await openStreams(counted, PATH)
   const middle = Math.floor(stream.frameCount / 2)
   const packets = await stream.packets(middle, middle + 20000)
   const { sampleRateHz } = stream.codec
@@ -56,8 +56,8 @@ test("a long video's packets are those of its sound alone", async () => {
   expect(packets).toEqual((await readMiddle()).packets)
 }, 120000)
 
-describe("an MP3's index", () => {
-  beforeEach(() => store('a.mp3', { laps: 10 }))
+describe.each(['a.mp3', 'a.ogg'])('the index of %s', name => {
+  beforeEach(() => store(name, { laps: 10, encoding: ['-b:a', '192k'] }))
 
   test.each([
     ['cut short', () => truncateSync(absolutePath(INDEX_PATH), 200)],
@@ -72,7 +72,7 @@ describe("an MP3's index", () => {
 
   test('is not believed of another file', async () => {
     await readMiddle()
-    store('a.mp3', { laps: 8 })
+    store(name, { laps: 8, encoding: ['-b:a', '192k'] })
     expect((await readMiddle()).seconds).toBeCloseTo(8 * LAP_SECONDS, -0.5)
   })
 
@@ -85,7 +85,7 @@ describe("an MP3's index", () => {
 
 test('a file past the limit is refused unread', async () => {
   const read = jest.fn()
-  await expect(openStream({ sizeBytes: MAX_FILE_BYTES + 1, read }, PATH)).rejects.toMatchObject({ code: 'too-large' })
+  await expect(openStreams({ sizeBytes: MAX_FILE_BYTES + 1, read }, PATH)).rejects.toMatchObject({ code: 'too-large' })
   expect(read).not.toHaveBeenCalled()
 })
 
@@ -94,12 +94,12 @@ test('a WAV past 4 GB is read to its end', async () => {
   copyFileSync(wav, absolutePath(PATH))
   // Sparse, so it takes no room.
   truncateSync(absolutePath(PATH), statSync(wav).size + 5 * 2 ** 30)
-  expect((await openStream(await openFile(PATH), PATH)).frameCount).toBe(4410 + 5 * 2 ** 28)
+  expect((await openStreams(await openFile(PATH), PATH))[0].frameCount).toBe(4410 + 5 * 2 ** 28)
 })
 
 test.each(['a.mp3', 'a.m4a', 'a.opus'])('%s deleted while open is missing, not damaged', async name => {
   store(name, { laps: 20 })
-  const stream = await openStream(await openFile(PATH), PATH)
+  const [stream] = await openStreams(await openFile(PATH), PATH)
   await RNFS.unlink(absolutePath(PATH))
   await expect(stream.packets(3000000, 3100000)).rejects.toMatchObject({ code: 'missing' })
 })

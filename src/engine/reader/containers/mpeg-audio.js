@@ -4,12 +4,13 @@ import { aacCodec, isSignedByFaac } from '../codecs/aac'
 import { mp3Codec, sideInfoBytes } from '../codecs/mp3'
 import { spanBetween } from '../packets'
 import { refuse } from '../refuse'
-import { findPacket, framingOf, isAdts, walkPackets } from './mpeg-framing'
-import { indexPackets, PACKETS_PER_ENTRY } from './mpeg-index'
+import { findPacket, framingOf, isAdts, MAX_PACKET_BYTES, walkPackets } from './mpeg-framing'
+import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
 
 // Nearly always the first suffices. The second gets past a tag whose size is wrong.
 const SEARCH_BYTES = [2 ** 14, 2 ** 21]
 const MAX_BLOCK_BYTES = 2 ** 19
+const PACKETS_PER_ENTRY = 64
 const DECODER_DELAY_FRAMES = 529
 // The packet count, the byte count, the seek table and the quality, each there if its flag is set.
 const XING_FIELD_BYTES = [4, 4, 100, 4]
@@ -17,13 +18,23 @@ const VBRI_OFFSET = 36
 
 async function findFirstPacket (file) {
   for (const length of SEARCH_BYTES) {
-    const bytes = await file.read(0, length)
-    const offset = findPacket(bytes, 0)
-    if (offset < 0) continue
-    const lengthAt = framingOf(bytes.subarray(offset))
-    return { offset, lengthAt, data: bytes.slice(offset, offset + lengthAt(bytes, offset)) }
+    const offset = findPacket(await file.read(0, length), 0)
+    if (offset >= 0) return offset
   }
   return refuse('This is not a kind of file that can be played')
+}
+
+// For each run of packets of one kind and rate: their count, then the offset of one in every so many.
+async function * walkParts (file) {
+  for (let start = await findFirstPacket(file); start !== undefined;) {
+    const offsets = []
+    let count = 0
+    const lengthAt = framingOf(await file.read(start, MAX_PACKET_BYTES))
+    start = await walkPackets(file, { start, lengthAt, blockBytes: WALK_BLOCK_BYTES }, (bytes, offset, length, fileOffset) => {
+      if (count++ % PACKETS_PER_ENTRY === 0) offsets.push(fileOffset)
+    })
+    yield [count].concat(offsets)
+  }
 }
 
 // An encoder may put a silent packet first that describes the rest. Null if this is not one.
@@ -50,12 +61,15 @@ function adtsConfig (header) {
 
 const adtsPayload = packet => packet.subarray(packet[1] & 1 ? 7 : 9)
 
-export async function openMpegAudio (file, path) {
-  const { offset: firstOffset, data: first, lengthAt } = await findFirstPacket(file)
+async function openPart (file, count, offsets) {
+  const opening = await file.read(offsets[0], MAX_PACKET_BYTES)
+  const lengthAt = framingOf(opening)
+  const first = opening.slice(0, lengthAt(opening, 0))
   const { codec, payloadOf, encoderHeader } = isAdts(first)
     ? { codec: aacCodec(adtsConfig(first)), payloadOf: adtsPayload }
     : { codec: mp3Codec(first), payloadOf: packet => packet, encoderHeader: readEncoderHeader(first) }
-  const { packetCount, offsets } = await indexPackets(file, path, firstOffset + (encoderHeader ? first.length : 0), lengthAt)
+  const headerCount = encoderHeader ? 1 : 0
+  const packetCount = count - headerCount
   const frames = codec.stepFrames
   // A file that was cut short, or had another joined on, no longer ends in the padding that its header tells of.
   const paddingFrames = Math.abs(encoderHeader?.packetCount - packetCount) <= 1 ? encoderHeader.paddingFrames : 0
@@ -68,11 +82,11 @@ export async function openMpegAudio (file, path) {
     async packets (startFrame, endFrame) {
       const firstWanted = Math.floor(startFrame / frames)
       const end = Math.min(packetCount, Math.ceil(endFrame / frames))
-      const entry = Math.floor(firstWanted / PACKETS_PER_ENTRY)
+      const entry = Math.floor((headerCount + firstWanted) / PACKETS_PER_ENTRY)
       const start = offsets[entry]
-      const blockBytes = Math.min(MAX_BLOCK_BYTES, (offsets[Math.ceil(end / PACKETS_PER_ENTRY)] ?? file.sizeBytes) - start)
+      const blockBytes = Math.min(MAX_BLOCK_BYTES, (offsets[Math.ceil((headerCount + end) / PACKETS_PER_ENTRY)] ?? file.sizeBytes) - start)
       const packets = []
-      let number = entry * PACKETS_PER_ENTRY
+      let number = entry * PACKETS_PER_ENTRY - headerCount
       await walkPackets(file, { start, blockBytes, lengthAt }, (bytes, offset, length) => {
         if (number >= firstWanted) packets.push({ data: payloadOf(bytes.subarray(offset, offset + length)), startFrame: number * frames, frames })
         return ++number >= end
@@ -80,4 +94,10 @@ export async function openMpegAudio (file, path) {
       return packets
     }
   }
+}
+
+export async function openMpegAudio (file, path) {
+  const streams = []
+  for (const part of await indexOf(file, path, walkParts)) streams.push(await openPart(file, part[0], part.subarray(1)))
+  return streams
 }

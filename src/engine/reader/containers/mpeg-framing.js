@@ -2,7 +2,7 @@
 import { mp3PacketBytes } from '../codecs/mp3'
 
 const SYNC = 0xff
-const MAX_PACKET_BYTES = 2 ** 13
+export const MAX_PACKET_BYTES = 2 ** 13
 // After junk, this many headers in a row are asked for. One turns up by chance in any cover picture.
 const HEADERS_TO_TRUST = 3
 const LOOK_AHEAD_BYTES = HEADERS_TO_TRUST * MAX_PACKET_BYTES
@@ -40,17 +40,17 @@ function startsStream (bytes, start, lengthAt) {
   return true
 }
 
-// -1 if there is none. Without `lengthAt`, any stream will do.
-export function findPacket (bytes, from, lengthAt) {
+// -1 if there is none.
+export function findPacket (bytes, from) {
   for (let offset = bytes.indexOf(SYNC, from); offset >= 0; offset = bytes.indexOf(SYNC, offset + 1)) {
     if (bytes[offset + 1] < 0xe0) continue
-    if (startsStream(bytes, offset, lengthAt ?? framingOf(bytes.subarray(offset, offset + 3)))) return offset
+    if (startsStream(bytes, offset, framingOf(bytes.subarray(offset, offset + 3)))) return offset
   }
   return -1
 }
 
 // Calls `visit(bytes, offset, length, fileOffset)` on each whole packet from `start`, until it returns true.
-// The packets found do not depend on `blockBytes`.
+// The packets found do not depend on `blockBytes`. If a stream of another kind or rate begins, it stops and gives that offset.
 export async function walkPackets (file, { start, blockBytes, lengthAt }, visit) {
   let inStep = true
   for (let base = start; base < file.sizeBytes;) {
@@ -63,8 +63,9 @@ export async function walkPackets (file, { start, blockBytes, lengthAt }, visit)
         if (offset + length > bytes.length || visit(bytes, offset, length, base + offset)) return
         offset += length
       } else {
-        const found = findPacket(bytes, offset, lengthAt)
+        const found = findPacket(bytes, offset)
         inStep = found >= 0 && found < end
+        if (inStep && !lengthAt(bytes, found)) return base + found
         offset = inStep ? found : end
       }
     }

@@ -1,0 +1,87 @@
+// Opus, Vorbis and FLAC in Ogg. mediabunny knows neither chains nor FLAC here, and reads megabytes at each seek.
+import { lastOf, spanBetween } from '../packets'
+import { refuse } from '../refuse'
+import { oggCodecOf } from './ogg-codecs'
+import { findLinks } from './ogg-links'
+import { pageChecker, readPages, splitPackets } from './ogg-pages'
+import { packetWalker } from './packet-walker'
+
+const BLOCK_BYTES = 2 ** 16
+// Sound copied out of WebM has its positions rounded to a millisecond.
+const JITTER_SECONDS = 0.002
+
+// Gives the link's pages from `start`, each with the `packets` that end on it, and whether it `followsOn` from the one before.
+async function * walkPages (file, link, start, isIntact) {
+  let [last, pieces] = [null, null]
+  for (let offset = start; offset < link.end;) {
+    const { pages, nextOffset } = await readPages(file, offset, Math.min(BLOCK_BYTES, link.end - offset), isIntact)
+    offset = nextOffset
+    for (const page of pages.filter(({ serialNumber }) => serialNumber === link.serialNumber)) {
+      const followsOn = page.number === last?.number + 1
+      const split = splitPackets(page, followsOn ? pieces : null)
+      ;[last, pieces] = [page, split.pieces]
+      yield { ...page, packets: split.packets.filter(data => data.length), followsOn }
+    }
+  }
+}
+
+async function readHeaders (pages) {
+  const headers = []
+  for await (const { packets } of pages) {
+    for (const data of packets) {
+      const oggCodec = oggCodecOf(headers[0])
+      if (oggCodec?.isSound(data)) return { isSound: oggCodec.isSound, codec: oggCodec.create(headers) }
+      headers.push(data)
+    }
+  }
+  return refuse('The file has no sound')
+}
+
+// A batch for each page, with its packets placed in the link's own count of frames, less `originGranule`.
+async function * placePackets (pages, { codec, isSound, isIntact, originGranule }) {
+  // What the last page ended with, if that page was the one before.
+  let before = null
+  for await (const page of pages) {
+    if (!page.followsOn) before = null
+    const sound = page.packets.filter(isSound)
+    if (!sound.length) continue
+    const packets = sound.map((data, index) => ({ data, frames: codec.countFrames(data, sound[index - 1] ?? before?.data) }))
+    const countedStart = packets.reduce((granule, { frames }) => granule - frames, page.granule)
+    if (!(Math.abs(countedStart - before?.granule) <= JITTER_SECONDS * codec.sampleRateHz) && !isIntact(page)) {
+      before = null
+      continue
+    }
+    // The last page's position leaves out the padding.
+    let frame = (page.isLast ? before?.granule ?? Math.max(0, countedStart) : countedStart) - originGranule
+    for (const packet of packets) {
+      packet.startFrame = frame
+      frame += packet.frames
+    }
+    yield { packets, followsOn: Boolean(before) }
+    before = { granule: page.granule, data: lastOf(sound) }
+  }
+}
+
+async function openLink (file, link, isIntact) {
+  const pagesFrom = offset => walkPages(file, link, offset, isIntact)
+  const { codec, isSound } = await readHeaders(pagesFrom(link.start))
+  const batchesFrom = (offset, originGranule) => placePackets(pagesFrom(offset), { codec, isSound, isIntact, originGranule })
+  const { value: first = refuse('The file has no sound') } = await batchesFrom(link.start, 0).next()
+  // Above zero in a recording that joined a broadcast. Below zero, the start is meant to be left out.
+  const originGranule = first.packets[0].startFrame
+  return {
+    kind: 'audio',
+    codec,
+    spans: [spanBetween(Math.max(0, -originGranule) + (codec.delayFrames ?? 0), link.lastGranule - originGranule)],
+    packets: packetWalker(frame => batchesFrom(link.offsetBefore(frame + originGranule), originGranule), codec)
+  }
+}
+
+export async function openOgg (file, path) {
+  const links = await findLinks(file, path)
+  if (!links.length) refuse('The file has no sound that can be played')
+  const isIntact = pageChecker()
+  const streams = []
+  for (const link of links.filter(({ lastGranule }) => lastGranule > 0)) streams.push(await openLink(file, link, isIntact))
+  return streams
+}

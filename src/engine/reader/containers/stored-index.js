@@ -1,0 +1,42 @@
+// Only a walk right through an MP3, ADTS or Ogg file gives its true length, and shows where files were joined end to end.
+// The result, a list of numbers for each part, is kept beside long files as doubles: the version and the file's size,
+// then each list after its length, then the sum of all those.
+import { openFile, writeBytes } from '@platform/files'
+import { fault, FAULTS } from '@platform/fault'
+import { MAX_PARTS } from '../limits'
+
+export const WALK_BLOCK_BYTES = 2 ** 20
+
+const VERSION = 2
+
+const indexPath = path => `${path}.index`
+const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0)
+
+async function load (file, path) {
+  const stored = await openFile(indexPath(path))
+  const all = new Float64Array((await stored.read(0, stored.sizeBytes)).slice().buffer)
+  const fields = all.subarray(0, -1)
+  if (fields[0] !== VERSION || fields[1] !== file.sizeBytes || sumOf(fields) !== all[fields.length]) return null
+  const parts = []
+  for (let at = 2; at < fields.length; at += 1 + fields[at]) parts.push(fields.subarray(at + 1, at + 1 + fields[at]))
+  return parts
+}
+
+function save (file, path, parts) {
+  const fields = [VERSION, file.sizeBytes].concat(parts.flatMap(part => [part.length].concat(part)))
+  return writeBytes(indexPath(path), new Uint8Array(Float64Array.from(fields.concat(sumOf(fields))).buffer))
+}
+
+// `walk` is an async generator of the parts. They come back as Float64Arrays.
+export async function indexOf (file, path, walk) {
+  const isLong = file.sizeBytes > WALK_BLOCK_BYTES
+  // It can always be rebuilt, so one that cannot be read or written must not stop the sound.
+  const stored = isLong && await load(file, path).catch(() => null)
+  if (stored) return stored
+  const parts = []
+  for await (const part of walk(file)) {
+    if (parts.push(part) > MAX_PARTS) throw fault(FAULTS.TOO_LARGE, `The file joins more than ${MAX_PARTS} recordings`)
+  }
+  if (isLong) await save(file, path, parts).catch(() => {})
+  return parts.map(part => Float64Array.from(part))
+}
