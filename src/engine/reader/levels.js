@@ -1,17 +1,14 @@
-// Questions about loudness, answered with no loop over the samples: copied to integers, all within full scale are zero.
+// Questions about loudness, answered without looking at each sample in JavaScript.
 const GROUP_SAMPLES = 8
 // 18 dB over full scale.
 const BLAST_LEVEL = 8
+// Several samples of even a short block are looked at.
+const BLAST_STRIDE_FRAMES = 23
 
-function wholePartsOf (samples) {
+// The least power of two, from 1 up, that is above every sample. Copied to integers, all within full scale are zero.
+export function fullScaleOf (samples) {
   const wholeParts = new Int8Array(Math.ceil(samples.length / GROUP_SAMPLES) * GROUP_SAMPLES)
   wholeParts.set(samples)
-  return wholeParts
-}
-
-// The least power of two, from 1 up, that is above every sample.
-export function fullScaleOf (samples) {
-  const wholeParts = wholePartsOf(samples)
   const groups = new Float64Array(wholeParts.buffer)
   let highest = 0
   for (let group = 0, { length } = groups; group < length; group++) {
@@ -21,5 +18,11 @@ export function fullScaleOf (samples) {
   return 2 ** (32 - Math.clz32(highest))
 }
 
-// A damaged packet can decode without complaint to noise far over full scale. Some of its thousands of samples pass this level.
-export const hasBlast = channels => channels.map(wholePartsOf).some(parts => parts.includes(BLAST_LEVEL) || parts.includes(-BLAST_LEVEL))
+// A damaged packet can decode without complaint to noise far over full scale.
+export const hasBlast = channels => channels.some(samples => {
+  for (let frame = 0, { length } = samples; frame < length; frame += BLAST_STRIDE_FRAMES) {
+    const sample = samples[frame]
+    if (!(sample < BLAST_LEVEL && sample > -BLAST_LEVEL)) return true
+  }
+  return false
+})

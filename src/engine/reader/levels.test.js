@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import fc from 'fast-check'
-import { fullScaleOf } from './levels'
+import { fullScaleOf, hasBlast } from './levels'
 
 test('full scale is the least power of two above every sample', () => {
   fc.assert(fc.property(fc.float32Array({ min: -100, max: 100, noNaN: true, maxLength: 40 }), samples => {
@@ -9,4 +9,14 @@ test('full scale is the least power of two above every sample', () => {
     expect(fullScale).toBeGreaterThan(peak)
     expect(fullScale).toBeLessThanOrEqual(Math.max(1, 2 * peak))
   }), { seed: 1, numRuns: 500 })
+})
+
+test('a blast is found wherever in a read its one short block falls, and loud sound is no blast', () => {
+  const SHORT_BLOCK_FRAMES = 128
+  fc.assert(fc.property(fc.nat(4000), fc.double({ min: 0.05, max: 3, noNaN: true }), (start, radiansPerFrame) => {
+    const samples = Float32Array.from({ length: 4096 + SHORT_BLOCK_FRAMES }, (_, frame) => 4 * Math.sin(radiansPerFrame * frame))
+    expect(hasBlast([samples])).toBe(false)
+    const spoilt = samples.map((sample, frame) => frame >= start && frame < start + SHORT_BLOCK_FRAMES ? 100 * Math.sin(frame ** 2) : sample)
+    expect(hasBlast([samples, spoilt])).toBe(true)
+  }), { seed: 1, numRuns: 100 })
 })
