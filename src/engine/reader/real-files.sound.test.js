@@ -116,6 +116,13 @@ describe('Ogg', () => {
     expect(worstErrorDb(late, whole, { from: RATE_HZ, to: late.frameCount - 256, shift: whole.frameCount - late.frameCount })).toBeLessThan(-35)
   })
 
+  test.each(['a.ogg', 'a.opus'])('%s cut without encoding starts where it was cut', async name => {
+    const original = media.make(name)
+    const clip = await reader.read(media.remux(name, original, { before: ['-ss', '2.3'] }))
+    expect(Math.abs(clip.frameCount - 2.7 * RATE_HZ)).toBeLessThan(0.01 * RATE_HZ)
+    expect(worstErrorDb(clip, await reader.read(original), { from: RATE_HZ, to: 2 * RATE_HZ, shift: FRAMES - clip.frameCount })).toBeLessThan(-35)
+  })
+
   test("a damaged position in a page's header does not change the length", async () => {
     const original = media.make('a.opus')
     const sound = await reader.read(media.alter(original, bytes => bytes.fill(0x11, pageOffsets(bytes)[4] + 9, pageOffsets(bytes)[4] + 10)))
