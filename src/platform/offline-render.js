@@ -45,8 +45,9 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
     const context = new globalThis.OfflineAudioContext(2, runUpFrames + frames, sampleRate)
     const mix = buildMix(context)
     mix.output.connect(context.destination)
-    for (const [index, nextSegment] of sources.entries()) {
-      const node = await nextSegment(context)
+    // Together, so that their decoding is spread over the browser's threads.
+    const nodes = await Promise.all(sources.map(nextSegment => nextSegment(context)))
+    for (const [index, node] of nodes.entries()) {
       node.connect(mix.buildChain(index))
       node.start()
     }
