@@ -10,13 +10,19 @@ function useReader () {
   let host
   beforeAll(async () => { host = await openHost({ entry: require.resolve('../../src/engine/reader/reader.hosted.js') }) })
   afterAll(() => host.close())
-  return {
-    probe: async file => host.call('probeFile', await host.mount(file)),
-    async read (file, options) {
-      const { frameCount, left, right } = await host.call('readFrames', await host.mount(file), options)
-      return { frameCount, left: floatsOf(Buffer.from(left, 'base64')), right: floatsOf(Buffer.from(right, 'base64')) }
-    }
+
+  async function read (file, options) {
+    const { frameCount, left, right } = await host.call('readFrames', await host.mount(file), options)
+    return { frameCount, left: floatsOf(Buffer.from(left, 'base64')), right: floatsOf(Buffer.from(right, 'base64')) }
   }
+
+  async function expectSameSound (file, original) {
+    const [sound, expected] = [await read(file), await read(original)]
+    expect(sound.frameCount).toBe(expected.frameCount)
+    expect(worstErrorDb(sound, expected)).toBeLessThan(-120)
+  }
+
+  return { probe: async file => host.call('probeFile', await host.mount(file)), read, expectSameSound }
 }
 
 // The largest difference in either channel over those frames, in dBFS. `shift` is added to a frame to find it in `expected`.

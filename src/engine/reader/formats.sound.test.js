@@ -9,6 +9,7 @@ const SECONDS = 4.2
 const FRAMES = 185220
 // FFmpeg resamples a file's very ends differently.
 const EDGE_FRAMES = 256
+const UNTOLD_PADDING_FRAMES = 2304
 
 const make = (name, options = '', more) => media.make(name, { seconds: SECONDS, options: options.split(' ').filter(Boolean), ...more })
 
@@ -36,7 +37,8 @@ describe("lossy sound is FFmpeg's, with the encoder's padding gone", () => {
   ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -100 }))
 
   test.each([
-    ['a.opus', ''], ['a.opus', '-frame_duration 60'], ['a.opus', '-frame_duration 2.5'], ['a.webm', ''], ['a.webm', '-live 1'], ['a.mp4', '-c:a libopus -strict -2']
+    ['a.opus', ''], ['a.opus', '-frame_duration 60'], ['a.opus', '-frame_duration 2.5'], ['a.opus', '-mapping_family 255'],
+    ['a.webm', ''], ['a.webm', '-live 1'], ['a.mp4', '-c:a libopus -strict -2']
   ])('Opus in %s %s', (name, options) => expectToMatchFfmpeg(make(name, options, { rateHz: 48000 }), { boundDb: -65, edgeFrames: EDGE_FRAMES }))
 })
 
@@ -44,7 +46,7 @@ describe('where the file does not tell of its padding, all of it plays', () => {
   test.each([
     ['a.mp3', '-write_xing 0 -q:a 5'], ['a.wav', '-c:a libmp3lame'], ['a.aac', ''], ['a.webm', '-c:a libvorbis'],
     ['a.mp4', '-movflags empty_moov -frag_duration 500000']
-  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -100, slackFrames: 2304 }))
+  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -100, slackFrames: UNTOLD_PADDING_FRAMES }))
 })
 
 describe.each([8000, 22050, 32000, 48000, 96000])('at %i Hz', rateHz => {
@@ -68,12 +70,12 @@ describe('channels', () => {
 
   test.each([
     ...['a.wav', 'a.aiff', 'a.flac', 'a.m4a', 'a.ogg', 'a.opus'].flatMap(name => [[name, '5.1', 6], [name, '7.1', 8]]),
-    ['a.wav', '2.1', 3], ['a.wav', '4.0', 4], ['a.flac', 'quad', 4], ['a.opus', 'quad', 4]
+    ['a.wav', '2.1', 3], ['a.wav', '4.0', 4], ['a.flac', 'quad', 4], ['a.opus', 'quad', 4], ['a.aac', '5.1(side)', 6], ['a.aac', '2.1', 3]
   ])('%s in %s folds to stereo as in FFmpeg', async (name, layout, count) => {
     const channels = Array.from({ length: count }, (_, channel) => `0.1*sin(2*PI*${40 + 20 * channel}*t)`)
     const file = make(name, '', { channels, layout, rateHz: 48000 })
     expect((await reader.probe(file)).channels).toBe(count)
-    await expectToMatchFfmpeg(file, { boundDb: -65, edgeFrames: EDGE_FRAMES })
+    await expectToMatchFfmpeg(file, { boundDb: -65, edgeFrames: EDGE_FRAMES, slackFrames: name === 'a.aac' ? UNTOLD_PADDING_FRAMES : 0 })
   })
 })
 

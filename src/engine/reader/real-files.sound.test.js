@@ -22,11 +22,7 @@ const id3 = length => Buffer.concat([Buffer.from('ID3\x03\0\0'), Buffer.from([21
 const ID3_V1 = Buffer.from('TAG'.padEnd(128))
 const APE = Buffer.concat([Buffer.from('APETAGEX'), artwork(200000), Buffer.from('APETAGEX'.padEnd(32, '\0'))])
 
-async function expectSameSound (file, original) {
-  const [sound, expected] = [await reader.read(file), await reader.read(original)]
-  expect(sound.frameCount).toBe(expected.frameCount)
-  expect(worstErrorDb(sound, expected)).toBeLessThan(-120)
-}
+const { expectSameSound } = reader
 
 describe.each(['a.mp3', 'a.aac', 'a.flac', 'a.wav', 'a.aiff', 'a.ogg'])('tags on %s', name => {
   test.each([
@@ -37,6 +33,13 @@ describe.each(['a.mp3', 'a.aac', 'a.flac', 'a.wav', 'a.aiff', 'a.ogg'])('tags on
     const original = media.make(name)
     await expectSameSound(media.alter(original, bytes => Buffer.concat(arrange(bytes))), original)
   })
+})
+
+test.each(['a.flac', 'a.ogg', 'a.mp3'])('%s plays behind a tag that understates its size, and behind an HTTP header', async name => {
+  const original = media.make(name)
+  for (const stray of [[id3(20), Buffer.alloc(900)], [Buffer.from('HTTP/1.0 200 OK\r\n\r\n')]]) {
+    await expectSameSound(media.alter(original, bytes => Buffer.concat([...stray, bytes])), original)
+  }
 })
 
 describe('wrong lengths in headers', () => {
@@ -68,67 +71,6 @@ describe('wrong lengths in headers', () => {
     // What the second file's header packet and delay, and the first file's padding, leave between them.
     const shift = -(Math.ceil((FRAMES + 1105) / 1152) + 1) * 1152
     expect(worstErrorDb(sound, decodeWithFfmpeg(mono, { isMono: true }), { from: 2000 - shift, to: FRAMES - shift, shift })).toBeLessThan(-100)
-  })
-})
-
-describe('files joined end to end play one after the other', () => {
-  const make = (name, rateHz, options = []) => media.make(name, { rateHz, seconds: 2, options })
-  const join = files => media.write('joined', Buffer.concat(files.map(file => readFileSync(file))))
-
-  test.each([
-    ['Vorbis, all with one serial number', [['a.ogg', 44100], ['a.ogg', 44100, ['-q:a', '8']], ['a.ogg', 44100]]],
-    ['Vorbis, Opus and FLAC', [['a.ogg', 22050, ['-ac', '1']], ['a.opus', 48000, ['-serial_offset', '7']], ['a.oga', 44100, ['-serial_offset', '8']]]],
-    ['MP3 of changing rates', [['a.mp3', 44100, ['-ac', '1']], ['a.mp3', 48000], ['a.mp3', 22050], ['a.mp3', 44100]]],
-    ['ADTS of changing rates', [['a.aac', 44100], ['a.aac', 48000]]]
-  ])('%s', async (_, recipes) => {
-    const files = recipes.map(recipe => make(...recipe))
-    const joined = join(files)
-    const sound = await reader.read(joined)
-    let from = 0
-    for (const file of files) {
-      const part = await reader.read(file)
-      expect(worstErrorDb(sound, part, { from, to: from + part.frameCount, shift: -from })).toBeLessThan(-85)
-      from += part.frameCount
-    }
-    expect(sound.frameCount).toBe(from)
-    expect(await reader.probe(joined)).toEqual({ kind: 'audio', durationMs: Math.round(1000 * from / RATE_HZ), channels: 2 })
-  })
-})
-
-describe('Ogg', () => {
-  const pageOffsets = bytes => [...bytes.toString('latin1').matchAll(/OggS/g)].map(({ index }) => index)
-
-  test.each(['a.ogg', 'a.opus', 'a.oga'])('%s with a picture in its comments', name =>
-    expectSameSound(media.make(name, { options: ['-metadata', `METADATA_BLOCK_PICTURE=${'A'.repeat(120000)}`] }), media.make(name)))
-
-  test('the sound of a Theora film plays', () =>
-    expectSameSound(media.makeVideo('a.ogv', { options: ['-c:v', 'libtheora', '-c:a', 'libvorbis'] }), media.make('a.ogg')))
-
-  test.each(['a.ogg', 'a.opus'])('%s recorded from the middle of a broadcast starts there', async name => {
-    const original = media.make(name, { rateHz: 44100, options: ['-page_duration', '1000000'] })
-    const recording = media.alter(original, bytes => {
-      const offsets = pageOffsets(bytes)
-      return Buffer.concat([bytes.subarray(0, offsets[2]), bytes.subarray(offsets[4])])
-    })
-    const [late, whole] = [await reader.read(recording), await reader.read(original)]
-    expect(Math.abs(late.frameCount - decodeWithFfmpeg(recording).left.length)).toBeLessThan(0.03 * RATE_HZ)
-    // Opus's start may fall between two of our frames, which these sweeps show as -38 dB at most.
-    expect(worstErrorDb(late, whole, { from: RATE_HZ, to: late.frameCount - 256, shift: whole.frameCount - late.frameCount })).toBeLessThan(-35)
-  })
-
-  test.each(['a.ogg', 'a.opus'])('%s cut without encoding starts where it was cut', async name => {
-    const original = media.make(name)
-    const clip = await reader.read(media.remux(name, original, { before: ['-ss', '2.3'] }))
-    expect(Math.abs(clip.frameCount - 2.7 * RATE_HZ)).toBeLessThan(0.01 * RATE_HZ)
-    expect(worstErrorDb(clip, await reader.read(original), { from: RATE_HZ, to: 2 * RATE_HZ, shift: FRAMES - clip.frameCount })).toBeLessThan(-35)
-  })
-
-  test("a damaged position in a page's header does not change the length", async () => {
-    const original = media.make('a.opus')
-    const sound = await reader.read(media.alter(original, bytes => bytes.fill(0x11, pageOffsets(bytes)[4] + 9, pageOffsets(bytes)[4] + 10)))
-    const expected = await reader.read(original)
-    expect(sound.frameCount).toBe(expected.frameCount)
-    expect(worstErrorDb(sound, expected, { from: 4 * RATE_HZ })).toBeLessThan(-60)
   })
 })
 

@@ -1,5 +1,5 @@
 import { decodeBytes } from '@platform/decoder'
-import { bigEndianAt, joinBytes, textBytes } from '../bytes'
+import { bigEndianAt, joinBytes, textAt, textBytes } from '../bytes'
 import { crc8 } from '../checksums'
 import { dataOf } from '../packets'
 import { box, sampleEntry, wrapInMp4 } from './mp4-wrapper'
@@ -12,7 +12,7 @@ const BLOCK_FIELD_BYTES = { 6: 1, 7: 2 }
 const RATE_FIELD_BYTES = { 12: 1, 13: 2, 14: 2 }
 
 // Null unless a packet starts at `offset`. `number` counts frames in a stream of varying blocks, else packets.
-export function parseFlacHeader (bytes, offset) {
+function parseFlacHeader (bytes, offset) {
   if (bytes[offset] !== 0xff || (bytes[offset + 1] & 0xfe) !== 0xf8) return null
   // The number is coded like UTF-8.
   const leadingOnes = Math.clz32(~bytes[offset + 4] << 24)
@@ -29,6 +29,17 @@ export function parseFlacHeader (bytes, offset) {
   const channelCode = bytes[offset + 3] >> 4
   return { number, frames, channels: channelCode < 8 ? channelCode + 1 : 2, blocksVary: Boolean(bytes[offset + 1] & 1) }
 }
+
+export function findFlacHeaders (bytes) {
+  const headers = []
+  for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
+    const header = (bytes[index + 1] & 0xfe) === 0xf8 && parseFlacHeader(bytes, index)
+    if (header) headers.push({ ...header, index })
+  }
+  return headers
+}
+
+export const startsFlacFile = (bytes, offset) => textAt(bytes, offset) === 'fLaC' && bigEndianAt(bytes, offset + 4, 4) % 2 ** 31 === STREAM_INFO_BYTES
 
 export function flacCodec (streamInfo) {
   const sampleRateHz = bigEndianAt(streamInfo, 10, 3) >> 4

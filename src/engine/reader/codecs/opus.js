@@ -5,7 +5,9 @@ import { emptyComments, oggWrapper } from './ogg-wrapper'
 const RATE_HZ = 48000
 const CHANNELS_OFFSET = 9
 const PRE_SKIP_OFFSET = 10
+const FAMILY_OFFSET = 18
 const CHANNEL_MAP_OFFSET = 21
+const FAMILIES = { speakers: 1, unlabelled: 255 }
 const SILENT_CHANNEL = 255
 // The 80 ms that the standard suggests leaves an error of -20 dB; this leaves under -110.
 const PRE_ROLL_FRAMES = 0.4 * RATE_HZ
@@ -30,8 +32,10 @@ function asFiveChannels (header) {
 
 // `header` is the stream's OpusHead.
 export function opusCodec (header) {
-  const withoutPreSkip = Uint8Array.from(header).fill(0, PRE_SKIP_OFFSET, PRE_SKIP_OFFSET + 2)
-  const wrap = oggWrapper([asFiveChannels(withoutPreSkip), emptyComments('OpusTags')])
+  const plainHeader = Uint8Array.from(header).fill(0, PRE_SKIP_OFFSET, PRE_SKIP_OFFSET + 2)
+  // The phone refuses channels that name no speakers.
+  if (header[FAMILY_OFFSET] === FAMILIES.unlabelled) plainHeader[FAMILY_OFFSET] = FAMILIES.speakers
+  const wrap = oggWrapper([asFiveChannels(plainHeader), emptyComments('OpusTags')])
   return {
     sampleRateHz: RATE_HZ,
     channels: header[CHANNELS_OFFSET],

@@ -50,18 +50,27 @@ function damageTo (length) {
   return fc.record({ blots: fc.array(fc.tuple(place, junk), { minLength: 1, maxLength: 4, size: 'max' }), cutAt: fc.option(place, { freq: 2, nil: length }) })
 }
 
-test.each([
-  ['a.wav', ''], ['a.wav', '-rf64 always -c:a pcm_s24le'], ['a.aiff', '-c:a pcm_f32be'], ['a.mp3', ''], ['a.aac', ''], ['a.flac', ''],
-  ['a.m4a', ''], ['a.mov', '-movflags faststart'], ['a.mp4', '-movflags empty_moov+skip_trailer -frag_duration 200000'],
-  ['a.ogg', ''], ['a.oga', '-page_duration 200000'], ['a.opus', '-page_duration 200000'], ['a.webm', '-live 1 -cluster_time_limit 200'], ['a.webm', '-c:a libvorbis']
-])('damaged %s %s', async (name, options) => {
-  const original = new Uint8Array(readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) })))
+async function expectDamageToBeHarmless (original) {
   expect(await expectRefusalOrStream(original)).toBe(true)
   await fc.assert(fc.asyncProperty(damageTo(original.length), async ({ blots, cutAt }) => {
     const bytes = original.slice()
     for (const [offset, junk] of blots) bytes.set(junk.slice(0, bytes.length - offset), offset)
     await expectRefusalOrStream(bytes.subarray(0, cutAt))
   }), { seed: SEED, numRuns: RUNS })
+}
+
+test.each([
+  ['a.wav', ''], ['a.wav', '-rf64 always -c:a pcm_s24le'], ['a.aiff', '-c:a pcm_f32be'], ['a.mp3', ''], ['a.aac', ''], ['a.flac', ''],
+  ['a.m4a', ''], ['a.mov', '-movflags faststart'], ['a.mp4', '-movflags empty_moov+skip_trailer -frag_duration 200000'],
+  ['a.ogg', ''], ['a.oga', '-page_duration 200000'], ['a.opus', '-page_duration 200000'], ['a.webm', '-live 1 -cluster_time_limit 200'], ['a.webm', '-c:a libvorbis']
+])('damaged %s %s', async (name, options) => {
+  const original = new Uint8Array(readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) })))
+  await expectDamageToBeHarmless(original)
+}, 120000)
+
+test.each(['a.flac', 'a.ogg', 'a.aac'])('damaged %s with another joined on', async name => {
+  const parts = [[], ['-ar', '48000', '-ac', '3']].map(options => readFileSync(media.make(name, { seconds: 0.4, options })))
+  await expectDamageToBeHarmless(new Uint8Array(Buffer.concat(parts)))
 }, 120000)
 
 test("sound that looks like the header of another of FLAC's packets is not taken for one", async () => {

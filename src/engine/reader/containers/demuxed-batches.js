@@ -1,13 +1,8 @@
 // mediabunny's packets, as the packet walker takes them.
-import { isFault } from '../refuse'
+import { nullIfDamaged } from '../refuse'
 
 const SKIP_SECONDS = 0.25
 const MAX_SKIPS = 16
-
-function nullIfDamaged (error) {
-  if (isFault(error)) throw error
-  return null
-}
 
 // Frame 0 is at `originSeconds` on the container's clock. `finalNumber` is its last packet's.
 export function demuxedBatches ({ sink, packetAt, codec, originSeconds, finalNumber }) {

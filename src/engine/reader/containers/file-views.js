@@ -1,9 +1,9 @@
 const PAGE_BYTES = 2 ** 14
 const KEPT_PAGES = 8
 
-export const startingAt = (file, start) => ({
-  sizeBytes: Math.max(0, file.sizeBytes - start),
-  read: (offset, length) => file.read(start + offset, length)
+export const partOf = (file, start, end = file.sizeBytes) => ({
+  sizeBytes: Math.max(0, end - start),
+  read: (offset, length) => file.read(start + offset, Math.max(0, Math.min(length, end - start - offset)))
 })
 
 // For headers and tables, which are read a few bytes at a time: each read of the file itself is a round trip.

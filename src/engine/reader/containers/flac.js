@@ -1,9 +1,11 @@
 // FLAC packets carry their position but not their length, so they are found by searching.
 import { bigEndianAt, findText } from '../bytes'
 import { crc16 } from '../checksums'
-import { flacCodec, parseFlacHeader, STREAM_INFO_BYTES } from '../codecs/flac'
+import { findFlacHeaders, flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
 import { endOf, lastOf, overlapping, spanBetween } from '../packets'
-import { refuse } from '../refuse'
+import { nullIfDamaged, openEach, refuse } from '../refuse'
+import { partOf } from './file-views'
+import { findFlacParts } from './flac-joins'
 
 const STREAM_INFO_OFFSET = 8
 const MAX_METADATA_BLOCKS = 1000
@@ -11,6 +13,7 @@ const LONGEST_PACKET_BYTES = 2 ** 21
 const MAX_TRAILING_BYTES = 2 ** 25
 const MAX_READ_BYTES = 2 ** 23
 const MAX_SEARCH_STEPS = 64
+const ORDER_PROBES = [0.23, 0.51, 0.79]
 const TRAILING_TAGS = ['TAG', 'APETAGEX', 'ID3', 'LYRICSBEGIN']
 
 async function skipMetadata (file) {
@@ -23,14 +26,7 @@ async function skipMetadata (file) {
   return refuse('The FLAC file has no sound')
 }
 
-function findHeaders (bytes, channels) {
-  const headers = []
-  for (let index = bytes.indexOf(0xff); index >= 0; index = bytes.indexOf(0xff, index + 1)) {
-    const header = (bytes[index + 1] & 0xfe) === 0xf8 && parseFlacHeader(bytes, index)
-    if (header?.channels === channels) headers.push({ ...header, index })
-  }
-  return headers
-}
+const findHeaders = (bytes, channels) => findFlacHeaders(bytes).filter(header => header.channels === channels)
 
 // Packets are numbered by frame if their sizes vary. Early encoders did so without saying.
 function framesPerNumber ([first, second]) {
@@ -71,10 +67,8 @@ async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
   return refuse('The FLAC file has no sound')
 }
 
-export async function openFlac (file) {
-  const streamInfo = await file.read(STREAM_INFO_OFFSET, STREAM_INFO_BYTES)
+async function openPart (file, streamInfo, audioOffset) {
   const codec = flacCodec(streamInfo)
-  const audioOffset = await skipMetadata(file)
   const blockFrames = bigEndianAt(streamInfo, 2, 2)
   const packetBytes = Math.ceil(blockFrames * codec.channels * (codec.sampleBits + 1) / 8) + 64
   const layout = {
@@ -118,5 +112,22 @@ export async function openFlac (file) {
     }
   }
 
-  return { kind: 'audio', codec, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets }
+  // A quick look, which spares nearly every file a walk from end to end.
+  async function isOneRecording () {
+    if (end.startFrame !== layout.statedFrames) return false
+    const probes = await Promise.all(ORDER_PROBES.map(share => scan(Math.floor(audioOffset + share * (end.offset - audioOffset)), layout.probeBytes)))
+    const frames = probes.flatMap(packets => packets.slice(0, 1)).map(({ startFrame }) => startFrame)
+    return frames.every((frame, index) => !index || frame > frames[index - 1])
+  }
+
+  return { kind: 'audio', codec, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets, isOneRecording }
+}
+
+export async function openFlac (file, path) {
+  async function open ({ headerOffset, start, end }) {
+    const part = partOf(file, start, end)
+    return openPart(part, await file.read(headerOffset + STREAM_INFO_OFFSET, STREAM_INFO_BYTES), start === headerOffset ? await skipMetadata(part) : 0)
+  }
+  const whole = await open({ headerOffset: 0, start: 0, end: file.sizeBytes }).catch(nullIfDamaged)
+  return await whole?.isOneRecording() ? whole : openEach(await findFlacParts(file, path), open)
 }

@@ -4,19 +4,22 @@
 //   spans     the parts that are heard, so without the encoder's padding
 //   packets   `(startFrame, endFrame)` gives those that cover the frames
 import { fault, FAULTS } from '@platform/fault'
-import { textAt } from '../bytes'
+import { findText, textAt } from '../bytes'
+import { startsFlacFile } from '../codecs/flac'
 import { MAX_CHANNELS, MAX_DURATION_HOURS, MAX_FILE_BYTES, MAX_SAMPLE_RATE_HZ, MIN_SAMPLE_RATE_HZ } from '../limits'
 import { isFault, refuse } from '../refuse'
 import { openAiff } from './aiff'
 import { openDemuxed } from './demuxed'
-import { startingAt, withPageCache } from './file-views'
+import { partOf, withPageCache } from './file-views'
 import { openFlac } from './flac'
 import { openMp4 } from './mp4'
 import { openMpegAudio } from './mpeg-audio'
 import { openOgg } from './ogg'
 import { openWav } from './wav'
 
-const SIGNATURE_BYTES = 12
+// Up to the second packet of an MPEG transport stream.
+const SIGNATURE_BYTES = 189
+const STRAY_BYTES = 2 ** 14
 const ID3_HEADER_BYTES = 10
 const MAX_ID3_TAGS = 16
 
@@ -31,10 +34,18 @@ const CONTAINERS = [
   [/^[^]{4}(ftyp|moov|mdat|wide|free|skip)/, openMp4],
   [/^OggS/, openOgg],
   [/^\x1a\x45\xdf\xa3/, openDemuxed],
-  [/^(RIFF|FLV|caff|PK\x03\x04|\x30\x26\xb2\x75|\x00\x00\x01\xba|G\x40)/, refuseForeign],
-  [/^/, openMpegAudio]
+  [/^(RIFF|FLV|caff|PK\x03\x04|\x30\x26\xb2\x75|\x00\x00\x01\xba|G\x40[^]{186}G)/, refuseForeign],
+  [/^/, openUnsigned]
 ]
 /* eslint-enable no-control-regex */
+
+// MP3 and ADTS have no signature. Nor has a file whose tag understates its size, or a stream saved with its HTTP header.
+async function openUnsigned (file, path) {
+  const bytes = await file.read(0, STRAY_BYTES)
+  const flacOffset = findText(bytes, 'fLaC')
+  if (findText(bytes, 'OggS\0\x02') >= 0) return openOgg(file, path)
+  return flacOffset >= 0 && startsFlacFile(bytes, flacOffset) ? openFlac(partOf(file, flacOffset), path) : openMpegAudio(file, path)
+}
 
 // Taggers put ID3 in front of anything.
 async function afterTags (file) {
@@ -45,7 +56,7 @@ async function afterTags (file) {
     const hasFooter = header[5] & 0x10
     offset += header.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0) + ID3_HEADER_BYTES * (hasFooter ? 2 : 1)
   }
-  return offset < file.sizeBytes ? startingAt(file, offset) : file
+  return offset < file.sizeBytes ? partOf(file, offset) : file
 }
 
 function measured (stream) {

@@ -1,9 +1,10 @@
 // MP3 and ADTS files.
-import { bigEndian, bigEndianAt, textAt } from '../bytes'
+import { bigEndianAt, textAt } from '../bytes'
 import { aacCodec, isSignedByFaac } from '../codecs/aac'
+import { adtsConfig, adtsPayload } from '../codecs/adts'
 import { mp3Codec, sideInfoBytes } from '../codecs/mp3'
 import { spanBetween } from '../packets'
-import { refuse } from '../refuse'
+import { openEach, refuse } from '../refuse'
 import { findPacket, framingOf, isAdts, MAX_PACKET_BYTES, walkPackets } from './mpeg-framing'
 import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
 
@@ -24,7 +25,7 @@ async function findFirstPacket (file) {
   return refuse('This is not a kind of file that can be played')
 }
 
-// For each run of packets of one kind and rate: their count, then the offset of one in every so many.
+// For each run of packets of one kind: their count, then the offset of one in every so many.
 async function * walkParts (file) {
   for (let start = await findFirstPacket(file); start !== undefined;) {
     const offsets = []
@@ -52,14 +53,6 @@ function readEncoderHeader (data) {
     paddingFrames: Math.max(0, (gaps & 0xfff) - DECODER_DELAY_FRAMES)
   }
 }
-
-function adtsConfig (header) {
-  const objectType = (header[2] >> 6) + 1
-  const channelConfig = (bigEndianAt(header, 2, 2) >> 6) & 7
-  return Uint8Array.from(bigEndian((objectType << 11) | ((header[2] >> 2) & 15) << 7 | (channelConfig << 3), 2))
-}
-
-const adtsPayload = packet => packet.subarray(packet[1] & 1 ? 7 : 9)
 
 async function openPart (file, count, offsets) {
   const opening = await file.read(offsets[0], MAX_PACKET_BYTES)
@@ -96,8 +89,5 @@ async function openPart (file, count, offsets) {
   }
 }
 
-export async function openMpegAudio (file, path) {
-  const streams = []
-  for (const part of await indexOf(file, path, walkParts)) streams.push(await openPart(file, part[0], part.subarray(1)))
-  return streams
-}
+export const openMpegAudio = async (file, path) =>
+  openEach(await indexOf(file, path, walkParts), part => openPart(file, part[0], part.subarray(1)))

@@ -9,9 +9,10 @@ const LOOK_AHEAD_BYTES = HEADERS_TO_TRUST * MAX_PACKET_BYTES
 
 export const isAdts = header => (header[1] & 0xf6) === 0xf0
 
-function adtsFraming ([, , profileAndRate]) {
+// The third byte has the profile and the rate, and with the fourth the channels.
+function adtsFraming ([, , third, fourth]) {
   return (bytes, offset) => {
-    if (bytes[offset] !== SYNC || (bytes[offset + 1] & 0xf6) !== 0xf0 || (bytes[offset + 2] ^ profileAndRate) & 0xfc) return 0
+    if (bytes[offset] !== SYNC || (bytes[offset + 1] & 0xf6) !== 0xf0 || (bytes[offset + 2] ^ third) & 0xfd || (bytes[offset + 3] ^ fourth) & 0xc0) return 0
     const length = ((bytes[offset + 3] & 3) << 11) | (bytes[offset + 4] << 3) | (bytes[offset + 5] >> 5)
     return length > 9 ? length : 0
   }
@@ -44,13 +45,13 @@ function startsStream (bytes, start, lengthAt) {
 export function findPacket (bytes, from) {
   for (let offset = bytes.indexOf(SYNC, from); offset >= 0; offset = bytes.indexOf(SYNC, offset + 1)) {
     if (bytes[offset + 1] < 0xe0) continue
-    if (startsStream(bytes, offset, framingOf(bytes.subarray(offset, offset + 3)))) return offset
+    if (startsStream(bytes, offset, framingOf(bytes.subarray(offset, offset + 4)))) return offset
   }
   return -1
 }
 
 // Calls `visit(bytes, offset, length, fileOffset)` on each whole packet from `start`, until it returns true.
-// The packets found do not depend on `blockBytes`. If a stream of another kind or rate begins, it stops and gives that offset.
+// The packets found do not depend on `blockBytes`. If a stream of another kind begins, it stops and gives that offset.
 export async function walkPackets (file, { start, blockBytes, lengthAt }, visit) {
   let inStep = true
   for (let base = start; base < file.sizeBytes;) {

@@ -1,4 +1,5 @@
 // Ogg files joined end to end, as a recording of a radio station is, make a chain. Each link has its own headers.
+import { lastOf } from '../packets'
 import { oggCodecOf } from './ogg-codecs'
 import { pageChecker, readPages, splitPackets } from './ogg-pages'
 import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
@@ -7,7 +8,10 @@ const ENTRY_SPACING_BYTES = 2 ** 15
 // Over 20 s from one page to the next.
 const DOUBTFUL_STEP_FRAMES = 2 ** 20
 
-const asNumbers = ({ start, end, serialNumber, granule, entries }) => [start, end, serialNumber, granule].concat(entries)
+const linkAt = ({ offset, serialNumber }, headerOffset) =>
+  ({ headerOffset, start: offset, end: offset, serialNumber, granule: 0, entries: [] })
+
+const asNumbers = ({ headerOffset, start, end, serialNumber, entries }) => [headerOffset, start, end, serialNumber].concat(entries)
 
 async function * walkLinks (file) {
   const isIntact = pageChecker()
@@ -17,23 +21,27 @@ async function * walkLinks (file) {
     const { pages, nextOffset } = await readPages(file, offset, WALK_BLOCK_BYTES, isIntact)
     offset = nextOffset
     for (const page of pages) {
-      const { serialNumber, granule } = page
       // All the streams of a link begin together, and only the first sound is played.
       isOpening &&= page.isFirst
       if (page.isFirst && !isOpening && isIntact(page) && oggCodecOf(splitPackets(page, null).packets[0])) {
         if (link) yield asNumbers(link)
         isOpening = true
-        link = { start: page.offset, end: page.offset, serialNumber, granule: 0, entries: [], entryOffset: page.offset }
+        link = linkAt(page, page.offset)
       }
-      if (serialNumber !== link?.serialNumber || granule === -1) continue
-      const stepFrames = granule - link.granule
-      if ((page.isLast || stepFrames < 0 || stepFrames > DOUBTFUL_STEP_FRAMES) && !isIntact(page)) continue
-      link.granule = granule
+      if (page.serialNumber !== link?.serialNumber) continue
+      // The last page's position is cut short by the padding, if it is right at all.
+      if (page.granule > 0 && !page.isLast) {
+        const stepFrames = page.granule - link.granule
+        if ((stepFrames < 0 || stepFrames > DOUBTFUL_STEP_FRAMES) && !isIntact(page)) continue
+        // A recorder has begun to count afresh, unless it was the page before that was wrong.
+        if (stepFrames < 0 && isIntact(link.lastPage)) {
+          yield asNumbers(link)
+          link = linkAt(page, link.headerOffset)
+        }
+        Object.assign(link, { granule: page.granule, lastPage: page })
+        if (page.offset >= (lastOf(link.entries) ?? link.start) + ENTRY_SPACING_BYTES) link.entries.push(page.granule, page.offset)
+      }
       link.end = page.offset + page.bytes.length
-      // The last page's position is cut short by the padding, so its packets cannot be placed from it.
-      if (granule <= 0 || page.isLast || page.offset < link.entryOffset + ENTRY_SPACING_BYTES) continue
-      link.entries.push(granule, page.offset)
-      link.entryOffset = page.offset
     }
   }
   if (link) yield asNumbers(link)
@@ -52,7 +60,7 @@ function lookUp (entries, granule) {
 
 export async function findLinks (file, path) {
   return (await indexOf(file, path, walkLinks)).map(numbers => {
-    const [start, end, serialNumber, lastGranule] = numbers
-    return { start, end, serialNumber, lastGranule, offsetBefore: granule => lookUp(numbers.subarray(4), granule) ?? start }
+    const [headerOffset, start, end, serialNumber] = numbers
+    return { headerOffset, start, end, serialNumber, offsetBefore: granule => lookUp(numbers.subarray(4), granule) ?? start }
   })
 }

@@ -1,6 +1,6 @@
 // Opus, Vorbis and FLAC in Ogg. mediabunny knows neither chains nor FLAC here, and reads megabytes at each seek.
-import { lastOf, spanBetween } from '../packets'
-import { refuse } from '../refuse'
+import { endOf, lastOf, spanBetween } from '../packets'
+import { openEach, refuse } from '../refuse'
 import { oggCodecOf } from './ogg-codecs'
 import { findLinks } from './ogg-links'
 import { pageChecker, readPages, splitPackets } from './ogg-pages'
@@ -9,6 +9,7 @@ import { packetWalker } from './packet-walker'
 const BLOCK_BYTES = 2 ** 16
 // Sound copied out of WebM has its positions rounded to a millisecond.
 const JITTER_SECONDS = 0.002
+const MAX_PADDING_SECONDS = 0.25
 
 // Gives the link's pages from `start`, each with the `packets` that end on it, and whether it `followsOn` from the one before.
 async function * walkPages (file, link, start, isIntact) {
@@ -57,22 +58,32 @@ async function * placePackets (pages, { codec, isSound, isIntact, originGranule 
       packet.startFrame = frame
       frame += packet.frames
     }
-    yield { packets, followsOn: Boolean(before) }
+    yield { packets, followsOn: Boolean(before), granule: page.granule }
     before = { granule: page.granule, data: lastOf(sound) }
   }
 }
 
+// The last page's position is believed only as far as it trims that page's padding.
+async function findEndFrame (batches, originGranule, { sampleRateHz }) {
+  let last = null
+  for await (const batch of batches) last = batch
+  if (!last) return 0
+  const [countedFrame, statedFrame] = [endOf(lastOf(last.packets)), last.granule - originGranule]
+  return statedFrame < countedFrame && statedFrame > Math.max(0, countedFrame - MAX_PADDING_SECONDS * sampleRateHz) ? statedFrame : countedFrame
+}
+
 async function openLink (file, link, isIntact) {
   const pagesFrom = offset => walkPages(file, link, offset, isIntact)
-  const { codec, isSound } = await readHeaders(pagesFrom(link.start))
+  const { codec, isSound } = await readHeaders(pagesFrom(link.headerOffset))
   const batchesFrom = (offset, originGranule) => placePackets(pagesFrom(offset), { codec, isSound, isIntact, originGranule })
   const { value: first = refuse('The file has no sound') } = await batchesFrom(link.start, 0).next()
   // Above zero in a recording that joined a broadcast. Below zero, the start is meant to be left out.
   const originGranule = first.packets[0].startFrame
+  const endFrame = await findEndFrame(batchesFrom(link.offsetBefore(Infinity), originGranule), originGranule, codec)
   return {
     kind: 'audio',
     codec,
-    spans: [spanBetween(Math.max(0, -originGranule) + (codec.delayFrames ?? 0), link.lastGranule - originGranule)],
+    spans: [spanBetween(Math.max(0, -originGranule) + (codec.delayFrames ?? 0), endFrame)],
     packets: packetWalker(frame => batchesFrom(link.offsetBefore(frame + originGranule), originGranule), codec)
   }
 }
@@ -81,7 +92,5 @@ export async function openOgg (file, path) {
   const links = await findLinks(file, path)
   if (!links.length) refuse('The file has no sound that can be played')
   const isIntact = pageChecker()
-  const streams = []
-  for (const link of links.filter(({ lastGranule }) => lastGranule > 0)) streams.push(await openLink(file, link, isIntact))
-  return streams
+  return openEach(links, link => openLink(file, link, isIntact))
 }

@@ -1,4 +1,4 @@
-// Only a walk right through an MP3, ADTS or Ogg file gives its true length, and shows where files were joined end to end.
+// Only a walk right through a file shows where others were joined on to it, and gives an MP3's true length.
 // The result, a list of numbers for each part, is kept beside long files as doubles: the version and the file's size,
 // then each list after its length, then the sum of all those.
 import { openFile, writeBytes } from '@platform/files'

@@ -2,7 +2,7 @@ import { bigEndianAt, littleEndianAt, textAt } from '../bytes'
 import { pcmCodec, WAV_TAGS } from '../codecs/pcm'
 import { refuse } from '../refuse'
 import { listChunks, samplesStream } from './chunks'
-import { startingAt } from './file-views'
+import { partOf } from './file-views'
 import { openMpegAudio } from './mpeg-audio'
 
 const EXTENSIBLE_TAG = 0xfffe
@@ -19,7 +19,7 @@ export async function openWav (file, path) {
   const isExtensible = numberAt(format, 0, 2) === EXTENSIBLE_TAG
   const tag = numberAt(format, isExtensible ? 24 : 0, 2)
   const data = chunks.get('data')
-  if (tag === MP3_TAG) return openMpegAudio(startingAt(file, data.start), path)
+  if (tag === MP3_TAG) return openMpegAudio(partOf(file, data.start), path)
   if (ADPCM_TAGS.includes(tag)) refuse('ADPCM is not supported')
   // RF64 keeps sizes past 4 GB apart.
   if (chunks.has('ds64')) data.sizeBytes = numberAt(await file.read(chunks.get('ds64').start + 8, 8), 0, 8)
