@@ -21,20 +21,8 @@ export function yOfDb (db, height) {
   return height * (1 - db / EDGE_DB) / 2
 }
 
-// An SVG path through heights that are evenly spread across `width`.
-export function pathThrough (ys, width) {
-  'worklet'
-  const step = width / (ys.length - 1)
-  return `M${ys.map((y, index) => `${(index * step).toFixed(2)} ${y.toFixed(2)}`).join('L')}`
-}
-
+// An SVG path through levels that are evenly spread across `width`.
 export function curvePath (curveDb, width, height) {
-  'worklet'
-  return pathThrough(curveDb.map(db => yOfDb(db, height)), width)
-}
-
-// Closes a path against a level line, for a fill.
-export function areaTo (path, y, width) {
-  'worklet'
-  return `${path}L${width} ${y}L0 ${y}Z`
+  const step = width / (curveDb.length - 1)
+  return `M${curveDb.map((db, index) => `${(index * step).toFixed(2)} ${yOfDb(db, height).toFixed(2)}`).join('L')}`
 }

@@ -4,16 +4,16 @@ import Svg, { Path } from 'react-native-svg'
 
 import { withAlpha } from '@styles'
 
-import { areaTo, curveOf, curvePath } from './geometry'
+import { curveOf, curvePath } from './geometry'
 
-export { CURVE_FREQUENCIES_HZ, EDGE_DB, areaTo, curveOf, curvePath, frequencyAt, pathThrough, shareOfAxis, yOfDb } from './geometry'
+export { CURVE_FREQUENCIES_HZ, EDGE_DB, curveOf, curvePath, frequencyAt, shareOfAxis, yOfDb } from './geometry'
 
 // A setting's curve at the size of an icon. It is SVG because a browser allows only a few WebGL canvases.
 function EqualiserCurve ({ bands, colour, width = 26, height = 16 }) {
   const path = curvePath(curveOf(bands).filter((_, index) => index % 4 === 0), width, height)
   return (
     <Svg aria-hidden width={width} height={height}>
-      <Path d={areaTo(path, height / 2, width)} fill={withAlpha(colour, 0.28)} />
+      <Path d={`${path}V${height / 2}H0Z`} fill={withAlpha(colour, 0.28)} />
       <Path d={path} fill='none' stroke={colour} strokeWidth={1.5} strokeLinejoin='round' />
     </Svg>
   )

@@ -1,48 +1,43 @@
-import { Canvas, DashPathEffect, LinearGradient, Path } from '@shopify/react-native-skia'
+import { Canvas, Group, LinearGradient, Points, Vertices } from '@shopify/react-native-skia'
 import { memo } from 'react'
+import { PixelRatio } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 
-import { areaTo, curvePath, pathThrough, shareOfAxis, yOfDb } from '@components/equaliser-curve'
-import { BAND_FREQUENCIES_HZ, BAND_LIMIT_DB } from '@core/equaliser'
+import { yOfDb } from '@components/equaliser-curve'
 import { useTheme, withAlpha } from '@styles'
 
+import { fringeAbove, pointsAcross, stripTo } from './mesh'
 import { PLOT_HEIGHT as HEIGHT } from './plot'
 
-export const GRID_DB = [12, 6, 0, -6, -12]
+const ONE_PIXEL = 1 / PixelRatio.get()
+// Where the spectrum's shade has faded to nothing, some way below the plot.
+const CLEAR_Y = 1.36 * HEIGHT
 
-const GRID_HZ = [10, 100, 1000].flatMap(decade => [3, 4, 5, 6, 7, 8, 9, 10, 20].map(step => step * decade)).slice(0, -1)
-const ENDS = { start: { x: 0, y: 0 }, end: { x: 0, y: HEIGHT } }
+const downTo = y => ({ start: { x: 0, y: 0 }, end: { x: 0, y } })
 
-const levels = (levelsDb, width) => levelsDb.map(db => `M0 ${yOfDb(db, HEIGHT)}H${width}`).join('')
-const uprights = (frequenciesHz, width, top) => frequenciesHz.map(hz => `M${shareOfAxis(hz) * width} ${top}V${HEIGHT - top}`).join('')
-
-const Stroke = props => <Path style='stroke' strokeWidth={1} strokeJoin='round' {...props} />
-
-// `curveDb` and `spectrum` are shared values. While bypassed, the curve that is heard is flat and the kept one is dashed.
-function Drawing ({ width, colour, curveDb, bypassedCurveDb, spectrum }) {
+// What moves: `curveDb` and `spectrum` are shared values. They are drawn as triangles and straight lines, which a GPU
+// takes as they are. A path would be parsed and masked afresh on every frame.
+function Drawing ({ width, colour, curveDb, spectrum }) {
   const theme = useTheme()
-  const curve = useDerivedValue(() => curvePath(curveDb.value, width, HEIGHT))
-  const curveArea = useDerivedValue(() => areaTo(curve.value, HEIGHT / 2, width))
-  const spectrumArea = useDerivedValue(() => areaTo(pathThrough(spectrum.value.map(share => HEIGHT * (1 - share)), width), HEIGHT, width))
+  const curve = useDerivedValue(() => pointsAcross(curveDb.value.map(db => yOfDb(db, HEIGHT)), width))
+  const curveArea = useDerivedValue(() => stripTo(curve.value, HEIGHT / 2))
+  const edge = useDerivedValue(() => pointsAcross(spectrum.value.map(share => HEIGHT * (1 - share)), width))
+  const spectrumArea = useDerivedValue(() => stripTo(edge.value, HEIGHT))
+  // Triangles have no anti-aliasing, so the whole fade is squeezed into a pixel along the spectrum's edge.
+  const fringe = useDerivedValue(() => fringeAbove(edge.value, ONE_PIXEL))
+  const fringeShades = useDerivedValue(() => stripTo(edge.value, CLEAR_Y))
 
   return (
     <Canvas colorSpace='srgb' style={{ width, height: HEIGHT }}>
-      <Stroke path={uprights(GRID_HZ, width, 0)} color={withAlpha(theme.hairline, 0.4)} />
-      <Stroke path={levels(GRID_DB, width)} color={theme.hairline} />
-      <Path path={spectrumArea}>
-        <LinearGradient {...ENDS} colors={[withAlpha(theme.text, 0.3), withAlpha(theme.text, 0.08)]} />
-      </Path>
-      <Stroke path={levels([0], width)} color={theme.rail} />
-      <Stroke path={uprights(BAND_FREQUENCIES_HZ, width, yOfDb(BAND_LIMIT_DB, HEIGHT))} color={withAlpha(theme.text, 0.18)} strokeWidth={3} strokeCap='round' />
-      {bypassedCurveDb && (
-        <Stroke path={curvePath(bypassedCurveDb, width, HEIGHT)} color={theme.outline} strokeWidth={1.5}>
-          <DashPathEffect intervals={[4, 4]} />
-        </Stroke>
-      )}
-      <Path path={curveArea}>
-        <LinearGradient {...ENDS} colors={[0.42, 0.1, 0.42].map(alpha => withAlpha(colour, alpha))} />
-      </Path>
-      <Stroke path={curve} color={colour} strokeWidth={2.5} />
+      <Group>
+        <LinearGradient {...downTo(CLEAR_Y)} colors={[0.3, 0].map(alpha => withAlpha(theme.text, alpha))} />
+        <Vertices mode='triangleStrip' vertices={spectrumArea} />
+        <Vertices mode='triangleStrip' vertices={fringe} textures={fringeShades} />
+      </Group>
+      <Vertices mode='triangleStrip' vertices={curveArea}>
+        <LinearGradient {...downTo(HEIGHT)} colors={[0.42, 0.1, 0.42].map(alpha => withAlpha(colour, alpha))} />
+      </Vertices>
+      <Points mode='polygon' points={curve} color={colour} style='stroke' strokeWidth={2.5} strokeCap='square' />
     </Canvas>
   )
 }

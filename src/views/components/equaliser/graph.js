@@ -9,7 +9,8 @@ import { RADIUS, SPACE, themedStyles, useScreen, useTheme } from '@styles'
 
 import BandSlider from './band-slider'
 import { formatDb } from './band-words'
-import Drawing, { GRID_DB } from './drawing'
+import Drawing from './drawing'
+import Grid, { GRID_DB } from './grid'
 import { GLIDE, PLOT_HEIGHT, layOutPlot } from './plot'
 import useBandChanges from './use-band-changes'
 import useSpectrum from './use-spectrum'
@@ -60,7 +61,8 @@ export default function Graph ({ trackId, bands, colour, isBypassed, isLive, onC
     >
       <Scale layout={layout} />
       <View aria-hidden style={[styles.well, { left: layout.left, top: layout.top }]}>
-        <Drawing width={layout.plotWidth} colour={colour} curveDb={curveDb} bypassedCurveDb={isBypassed && ownCurveDb} spectrum={spectrum} />
+        <Grid width={layout.plotWidth} bypassedCurveDb={isBypassed && ownCurveDb} />
+        <Drawing width={layout.plotWidth} colour={colour} curveDb={curveDb} spectrum={spectrum} />
       </View>
       {bands.map((db, band) => (
         <BandSlider
