@@ -4,22 +4,22 @@ import { takeFocus } from '@platform/access'
 import { watchBackButton } from '@platform/back-button'
 import useGoBack from '@views/use-go-back'
 
-// Lets a page or sheet tell the scene underneath that it is wholly covered.
+// Lets a page or sheet tell the scene underneath what lies over it: 'page', 'sheet' or null.
 export const CoverContext = createContext(() => {})
 
 // What pages and sheets share: they cover the scene, take the focus at their title, and close on "back".
-export function useOverlay ({ coversScene, onClose }) {
+export function useOverlay ({ kind, onClose }) {
   const leave = useGoBack()
   const close = onClose ?? leave
-  const setSceneCovered = useContext(CoverContext)
+  const setCover = useContext(CoverContext)
   const titleRef = useRef()
 
   useLayoutEffect(() => takeFocus(titleRef.current), [])
   useEffect(() => watchBackButton(close), [close])
   useLayoutEffect(() => {
-    setSceneCovered(coversScene)
-    return () => setSceneCovered(false)
-  }, [coversScene, setSceneCovered])
+    setCover(kind)
+    return () => setCover(null)
+  }, [kind, setCover])
 
   return { close, titleProps: { ref: titleRef, role: 'heading', tabIndex: -1 } }
 }

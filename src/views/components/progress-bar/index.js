@@ -11,7 +11,7 @@ export default function ProgressBar ({ fraction, label, colour, style }) {
   const percent = Math.min(100, Math.max(0, fraction * 100))
   return (
     <View {...progressAccess(label, percent)} style={[styles.rail, style]}>
-      <View style={[styles.fill, colour && { backgroundColor: colour }, { width: `${percent}%` }]} />
+      <View style={[styles.fill, colour && { backgroundColor: colour }, { transform: [{ scaleX: percent / 100 }] }]} />
     </View>
   )
 }
@@ -24,5 +24,6 @@ ProgressBar.propTypes = {
 
 const useStyles = themedStyles(theme => ({
   rail: { height: 3, borderRadius: 2, overflow: 'hidden', backgroundColor: theme.rail },
-  fill: { height: '100%', backgroundColor: theme.accent }
+  // Scaled rather than sized, so that progress needs no layout.
+  fill: { height: '100%', transformOrigin: 'left', backgroundColor: theme.accent }
 }))

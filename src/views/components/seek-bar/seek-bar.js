@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import ProgressBar from '@components/progress-bar'
@@ -9,6 +9,10 @@ import { formatDuration, speakDuration } from '@views/format'
 const KEY_STEP_MS = 5000
 const KEY_STEPS_IN_A_SHORT_TRACK = 10
 
+const Time = memo(function Time ({ text, tone }) {
+  return <Text aria-hidden variant='time' tone={tone}>{text}</Text>
+})
+
 // While a finger is down the bar and the time follow it, and the sound moves when it lifts.
 export default function SeekBar ({ label, colour, positionMs, durationMs, isDisabled, onSeek, style }) {
   const [heldMs, setHeldMs] = useState(null)
@@ -16,9 +20,7 @@ export default function SeekBar ({ label, colour, positionMs, durationMs, isDisa
   const total = formatDuration(durationMs)
   return (
     <View style={[styles.bar, style]}>
-      <Text aria-hidden variant='time' tone={heldMs === null ? 'muted' : 'text'}>
-        {formatDuration(shownMs).padStart(total.length, '\u00A0')}
-      </Text>
+      <Time text={formatDuration(shownMs).padStart(total.length, '\u00A0')} tone={heldMs === null ? 'muted' : 'text'} />
       <SlideArea
         label={label}
         value={positionMs}
@@ -34,7 +36,7 @@ export default function SeekBar ({ label, colour, positionMs, durationMs, isDisa
       >
         <ProgressBar fraction={shownMs / Math.max(1, durationMs)} colour={colour} style={heldMs !== null && styles.held} />
       </SlideArea>
-      <Text aria-hidden variant='time' tone='muted'>{total}</Text>
+      <Time text={total} tone='muted' />
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
@@ -11,6 +11,15 @@ const RAIL_INSET = 8
 const DETENT_REACH = 3
 const DRAG_SLOP = 4
 const SCROLL_SLOP = 10
+
+// Apart from the drawing, because a detector configures its handlers afresh whenever it is rendered.
+const TouchLayer = memo(function TouchLayer ({ gesture, widthRef }) {
+  return (
+    <GestureDetector gesture={gesture} touchAction='pan-y'>
+      <View collapsable={false} onLayout={event => { widthRef.current = event.nativeEvent.layout.width }} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  )
+})
 
 // The input side of a horizontal slider: a tap or a sideways drag anywhere on it, keys and a screen reader.
 // An upward drag is left to the list around it. A finger near the value `detent` lands on it.
@@ -52,16 +61,10 @@ export default function SlideArea ({
   const onStep = steps => change(value + steps * keyStep, { isFinal: true })
 
   return (
-    <GestureDetector gesture={gesture} touchAction='pan-y'>
-      <View
-        {...adjustableProps({ label, value, min, max, valueText, isDisabled, onStep })}
-        collapsable={false}
-        onLayout={event => { width.current = event.nativeEvent.layout.width }}
-        style={[styles.area, isDisabled && styles.disabled, style]}
-      >
-        <View aria-hidden style={styles.drawing}>{children}</View>
-      </View>
-    </GestureDetector>
+    <View {...adjustableProps({ label, value, min, max, valueText, isDisabled, onStep })} style={[styles.area, isDisabled && styles.disabled, style]}>
+      <View aria-hidden style={styles.drawing}>{children}</View>
+      <TouchLayer gesture={gesture} widthRef={width} />
+    </View>
   )
 }
 

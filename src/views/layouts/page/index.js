@@ -13,7 +13,7 @@ export default function Page ({ title, actions, toolbar, footer, scrolls = true,
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { isWide, sideWidth } = useScreen()
-  const { close, titleProps } = useOverlay({ coversScene: !isWide, onClose })
+  const { close, titleProps } = useOverlay({ kind: 'page', onClose })
   const frame = isWide ? [styles.column, { width: sideWidth + insets.right }] : { left: 0, paddingLeft: insets.left }
 
   return (

@@ -18,7 +18,7 @@ export default function Sheet ({ title, footer, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { isWide } = useScreen()
-  const { close, titleProps } = useOverlay({ coversScene: true, onClose })
+  const { close, titleProps } = useOverlay({ kind: 'sheet', onClose })
 
   const shown = useSharedValue(0)
   useEffect(() => { shown.set(withTiming(1, ENTRANCE)) }, [shown])

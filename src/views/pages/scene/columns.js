@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import HeldStore from '@components/held-store'
 import ImportStatus from '@components/import-status'
 import MasterBar from '@components/master-bar'
 import Pad from '@components/pad'
@@ -12,7 +13,7 @@ import { coveredProps } from '@platform/access'
 import { HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
 
 // The tablet's layout: the pad on the left and the list on the right.
-export default function Columns ({ isListCovered, onOpen }) {
+export default function Columns ({ isListHidden, onOpen }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const { sideWidth } = useScreen()
@@ -26,10 +27,10 @@ export default function Columns ({ isListCovered, onOpen }) {
         <View onLayout={fitPad} style={styles.well}>{padSize > 0 && <Pad size={padSize} />}</View>
         <MasterBar onOpen={onOpen} style={styles.master} />
       </View>
-      <View {...coveredProps(isListCovered)} style={[styles.side, { width: sideWidth }]}>
+      <View {...coveredProps(isListHidden)} style={[styles.side, { width: sideWidth }]}>
         <View style={styles.sideHeader}><SectionLabel style={styles.sideTitle}>Tracks</SectionLabel></View>
         <ImportStatus />
-        <TrackList onOpen={onOpen} />
+        <HeldStore isHeld={isListHidden}><TrackList onOpen={onOpen} /></HeldStore>
       </View>
     </View>
   )

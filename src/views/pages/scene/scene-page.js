@@ -15,16 +15,18 @@ import useOpen from './use-open'
 export default function ScenePage () {
   const { top, left, right } = useSafeAreaInsets()
   const { isWide } = useScreen()
-  const [isCovered, setCovered] = useState(false)
+  const [cover, setCover] = useState(null)
   const overlay = useOutlet()
   const open = useOpen()
+  const isCovered = isWide ? cover === 'sheet' : cover !== null
+  const layoutProps = { isListHidden: cover === 'page', onOpen: open }
 
   return (
     <>
       <View {...coveredProps(isCovered)} style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-        {isWide ? <Columns isListCovered={overlay !== null} onOpen={open} /> : <Stacked onOpen={open} />}
+        {isWide ? <Columns {...layoutProps} /> : <Stacked {...layoutProps} />}
       </View>
-      <CoverContext value={setCovered}>{overlay}</CoverContext>
+      <CoverContext value={setCover}>{overlay}</CoverContext>
     </>
   )
 }

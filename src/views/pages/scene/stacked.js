@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
+import HeldStore from '@components/held-store'
 import IconButton from '@components/icon-button'
 import ImportStatus from '@components/import-status'
 import MasterBar from '@components/master-bar'
@@ -14,7 +15,7 @@ const PAD_SHARE_OF_HEIGHT = 0.42
 const MIN_HEIGHT_FOR_BOTH = 380
 
 // The phone's layout: the pad above the list.
-export default function Stacked ({ onOpen }) {
+export default function Stacked ({ isListHidden, onOpen }) {
   const styles = useStyles()
   const { width, height, textScale } = useScreen()
   const [isPadShown, setPadShown] = useState(height >= MIN_HEIGHT_FOR_BOTH * textScale)
@@ -37,7 +38,7 @@ export default function Stacked ({ onOpen }) {
         />
       </MasterBar>
       <ImportStatus />
-      <TrackList onOpen={onOpen} />
+      <HeldStore isHeld={isListHidden}><TrackList onOpen={onOpen} /></HeldStore>
     </>
   )
 }

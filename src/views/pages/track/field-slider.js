@@ -1,7 +1,7 @@
-import { memo } from 'react'
+import { connect } from 'react-redux'
 
 import SliderRow from '@components/slider-row'
-import { TRACK_RANGES } from '@core/tracks'
+import { getMixTrack, TRACK_RANGES } from '@core/tracks'
 import { formatAxis, formatDistance, formatPercent, formatSpeed, speakDistance, speakX, speakY } from '@views/format'
 
 const FIELDS = {
@@ -27,4 +27,5 @@ function FieldSlider ({ field, value, onEdit }) {
   )
 }
 
-export default memo(FieldSlider)
+// Each reads its own number, so that a drag redraws one slider and not the page.
+export default connect((state, { trackId, field }) => ({ value: getMixTrack(state, trackId)?.[field] }), {})(FieldSlider)

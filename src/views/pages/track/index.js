@@ -1,5 +1,5 @@
 import { useCallback } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 import { Navigate, useParams } from 'react-router-native'
 
 import { getHasMissingFile, getHasVideo, getIsTrackMono, getQueueItems, getTrackDurationMs } from '@core/queue'
@@ -7,13 +7,16 @@ import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
 
 import TrackPage from './track-page'
 
+// Not the volume, the bands or the place: the controls that drag those read them for themselves.
+const pageFields = ({ id, name, mode, speed, repeat, swapLR, hidePicture }) => ({ id, name, mode, speed, repeat, swapLR, hidePicture })
+
 export default function BoundTrackPage () {
   const { trackId } = useParams()
   const dispatch = useDispatch()
   const useTrackValue = selector => useSelector(state => selector(state, trackId))
   const isInScene = useSelector(state => getActiveTrackIds(state).includes(trackId))
   const props = {
-    track: useTrackValue(getMixTrack),
+    track: useSelector(state => pageFields(getMixTrack(state, trackId) ?? {}), shallowEqual),
     items: useTrackValue(getQueueItems),
     durationMs: useTrackValue(getTrackDurationMs),
     isMono: useTrackValue(getIsTrackMono),

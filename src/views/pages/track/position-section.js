@@ -11,15 +11,15 @@ const MODE_EFFECTS = {
   spatial: 'Mixed to mono, and heard from its place round your head. Use headphones.'
 }
 
-export default function PositionSection ({ track, onEdit }) {
+export default function PositionSection ({ trackId, mode, onEdit }) {
   return (
     <>
       <SectionLabel>Position</SectionLabel>
       <Inset>
-        <Segmented label='Mode' options={MODES} value={track.mode} onChange={mode => onEdit({ mode })} />
-        <Text variant='caption' tone='muted'>{MODE_EFFECTS[track.mode]}</Text>
+        <Segmented label='Mode' options={MODES} value={mode} onChange={mode => onEdit({ mode })} />
+        <Text variant='caption' tone='muted'>{MODE_EFFECTS[mode]}</Text>
       </Inset>
-      {['x', 'y', 'distance'].map(field => <FieldSlider key={field} field={field} value={track[field]} onEdit={onEdit} />)}
+      {['x', 'y', 'distance'].map(field => <FieldSlider key={field} trackId={trackId} field={field} onEdit={onEdit} />)}
     </>
   )
 }

@@ -18,7 +18,7 @@ import PositionSection from './position-section'
 import TrackActions from './track-actions'
 
 export default function TrackPage ({ track, items, durationMs, isMono, hasVideo, hasMissingFile, onEdit, onDuplicate, onDelete }) {
-  const { id, name, volume, speed, repeat, swapLR, hidePicture } = track
+  const { id, name, mode, speed, repeat, swapLR, hidePicture } = track
   const transport = (
     <View style={styles.transport}>
       <PlayButton trackId={id} />
@@ -37,14 +37,14 @@ export default function TrackPage ({ track, items, durationMs, isMono, hasVideo,
       )}
       <Inset style={styles.name}><NameField name={name} onEdit={onEdit} /></Inset>
       <View style={styles.levels}>
-        <FieldSlider field='volume' value={volume} onEdit={onEdit} />
-        <FieldSlider field='speed' value={speed} onEdit={onEdit} />
+        <FieldSlider trackId={id} field='volume' onEdit={onEdit} />
+        <FieldSlider trackId={id} field='speed' onEdit={onEdit} />
         <Text variant='caption' tone='muted' style={styles.note}>
           Lasts {formatDuration(durationMs / speed)} at this speed. The pitch stays the same.
         </Text>
       </View>
       <Equaliser trackId={id} />
-      <PositionSection track={track} onEdit={onEdit} />
+      <PositionSection trackId={id} mode={mode} onEdit={onEdit} />
       <PlaybackSection repeat={repeat} swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
       <SectionLabel>Track</SectionLabel>
       <TrackActions trackId={id} name={name} itemCount={items.length} durationMs={durationMs} onDuplicate={onDuplicate} onDelete={onDelete} />
