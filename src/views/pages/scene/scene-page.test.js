@@ -72,6 +72,26 @@ test("a tick redraws only the playing tracks' progress bars, and a volume only i
   expect(app.tracks[2].volume).toBe(1.05)
 })
 
+test('under a page no row redraws, and the rows have caught up when it closes', async () => {
+  const app = await showPlaying(2)
+  await press('Open a')
+  await adjust('Volume', 'increment')
+  await act(() => app.play(1000))
+  expect(renderedIds(TrackRow)).toEqual([])
+  expect(renderedIds(SeekBar)).toEqual([app.trackIds[0]])
+
+  await press('Back')
+  expect(screen.getByRole('adjustable', { name: 'Volume of a' })).toHaveAccessibilityValue({ text: '105%' })
+  expect(screen.getByRole('adjustable', { name: 'Progress of b' })).toHaveAccessibilityValue({ text: /^1 second of/ })
+})
+
+test('the rows keep moving behind a sheet, where they can be seen', async () => {
+  const app = await showPlaying(2)
+  await press('Add sounds')
+  await act(() => app.play(1000))
+  expect(renderedIds(SeekBar)).toEqual(app.trackIds)
+})
+
 test('a screen reader can move a dot every way, seek, and switch mode', async () => {
   const app = await showPlaying(1)
   for (const action of ['Centre', 'decrement', 'Move forwards', 'Move forwards', 'Move farther']) await adjust('Position of a', action)
