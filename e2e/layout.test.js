@@ -1,7 +1,12 @@
 /* eslint-env jest */
-import { eventually, PHONE, pointOn, SMALL_PHONE, TABLET, useApp } from './support'
+import fs from 'fs'
+import path from 'path'
+
+import { eventually, fileNamed, PHONE, pointOn, SMALL_PHONE, TABLET, useApp } from './support'
+import { addToQueue } from './support/queue'
 
 const LONG_NAME = 'Rain on the conservatory roof, with distant thunder (eight hours, no adverts)'
+const RAIN_PATH = path.join(__dirname, '../assets/samples/rain.m4a')
 
 const openApp = useApp()
 
@@ -33,6 +38,10 @@ test.each([
   await app.openTrack('Brook')
   await app.control('textbox', 'Name').fill(LONG_NAME)
   await expectUsable('track')
+  await app.press('Open queue')
+  await addToQueue(app, [fileNamed(`${LONG_NAME}.m4a`, fs.readFileSync(RAIN_PATH))], 2)
+  await expectUsable('queue')
+  await app.press('Back')
   await app.press('Back')
   await expectUsable('scene')
 
@@ -42,6 +51,28 @@ test.each([
     await expectUsable(name)
     await app.press(/^(Back|Close)$/)
   }
+
+  await app.press(/^Switch scene/)
+  await app.press(/^Actions for /)
+  await app.button(/^Rename /).waitFor()
+  await expectUsable('scene-actions')
+  await app.press(/^Rename /)
+  await app.control('textbox', 'Scene name').fill(LONG_NAME.slice(0, 40))
+  await expectUsable('scene-name')
+  await app.press('Save')
+  await app.control('textbox', 'Scene name').waitFor({ state: 'detached' })
+  await expectUsable('scenes-long-name')
+})
+
+test('a focused slider has a ring, and a focused text field only its own box', async () => {
+  const app = await openApp()
+  const ringWidth = control => control.evaluate(view => window.getComputedStyle(view).outlineWidth)
+  await app.openTrack('Brook')
+  await app.slider('Volume').press('Shift+Tab')
+  await expect(app.control('textbox', 'Name').evaluate(view => view.matches(':focus-visible'))).resolves.toBe(true)
+  expect(await ringWidth(app.control('textbox', 'Name'))).toBe('0px')
+  await app.page.keyboard.press('Tab')
+  expect(await ringWidth(app.slider('Volume'))).toBe('2px')
 })
 
 test('on a phone the pad collapses, and scrolling the list over a slider leaves it alone', async () => {

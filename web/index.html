@@ -13,7 +13,8 @@
       #root { display: flex; }
       #status { margin: auto; padding: 24px; font: 1rem system-ui, sans-serif; color: #A3A1A2; text-align: center; }
       * { scrollbar-width: thin; scrollbar-color: #8885 transparent; -webkit-tap-highlight-color: transparent; }
-      :focus-visible { outline: 2px solid #FFF; outline-offset: -2px; }
+      /* With no specificity, so that a view that shows its own focus can turn this off. */
+      :where(:focus-visible) { outline: 2px solid #FFF; outline-offset: -2px; }
       [tabindex="-1"]:focus-visible { outline: none; }
     </style>
   </head>
