@@ -8,6 +8,7 @@ import Dots from './dots'
 import { toCircle } from './geometry'
 import Handle from './handle'
 import Labels from './labels'
+import Rays from './rays'
 import useLiveSpots from './use-live-spots'
 import usePadGestures from './use-pad-gestures'
 
@@ -28,6 +29,7 @@ export default function Pad ({ size, looks, spots: storedSpots, onMove }) {
     <GestureDetector gesture={gesture}>
       <View ref={viewRef} testID='pad' role='group' aria-label='Pad' collapsable={false} style={{ width: size, height: size }}>
         <Backdrop size={size} />
+        <Rays size={size} looks={looks} circles={circles} />
         <Dots size={size} looks={looks} circles={circles} selectedId={selectedId} />
         <Labels size={size} looks={looks} circles={circles} selectedId={selectedId} selectedDistance={storedSpots[selectedId]?.distance} />
         {looks.map(({ id, name }) => (
