@@ -70,7 +70,7 @@ describe('channels', () => {
 
   test.each([
     ...['a.wav', 'a.aiff', 'a.flac', 'a.m4a', 'a.ogg', 'a.opus'].flatMap(name => [[name, '5.1', 6], [name, '7.1', 8]]),
-    ['a.wav', '2.1', 3], ['a.wav', '4.0', 4], ['a.flac', 'quad', 4], ['a.opus', 'quad', 4], ['a.aac', '5.1(side)', 6], ['a.aac', '2.1', 3]
+    ['a.wav', '2.1', 3], ['a.wav', '4.0', 4], ['a.flac', 'quad', 4], ['a.opus', 'quad', 4], ['a.aac', '5.1(side)', 6], ['a.aac', '2.1', 3], ['a.m4a', '2.1', 3], ['a.m4a', '3.0', 3]
   ])('%s in %s folds to stereo as in FFmpeg', async (name, layout, count) => {
     const channels = Array.from({ length: count }, (_, channel) => `0.1*sin(2*PI*${40 + 20 * channel}*t)`)
     const file = make(name, '', { channels, layout, rateHz: 48000 })

@@ -13,7 +13,8 @@ const HIGHEST_DOUBLED_RATE_HZ = 24000
 // HE-AAC has no treble until its band replication header has come round, about twice a second.
 const DOUBLED_PRE_ROLL_PACKETS = 24
 const CHANNELS_OF_ELEMENT = [1, 2]
-const FRONT_CENTRE_AND_BACK = 0x107
+// Where the speakers are not the usual ones for their number: 4.0, and 2.1.
+const MASKS = { frontCentreAndBack: 0x107, frontAndBass: 0xb }
 const FAAC_NAME_OFFSET = 4
 
 function parseConfig (config) {
@@ -23,7 +24,9 @@ function parseConfig (config) {
   return {
     objectType: field(0, 5),
     coreRateHz: isExplicit ? field(9, 24) : RATES_HZ[field(5, 4)],
-    channelConfig: field(isExplicit ? 33 : 9, 4)
+    channelConfig: field(isExplicit ? 33 : 9, 4),
+    // In the layout that follows a `channelConfig` of 0.
+    bassChannels: field(38, 2)
   }
 }
 
@@ -56,7 +59,7 @@ function findingHiddenStereo (decodeAsDeclared, decodeAsStereo) {
 
 // `config` is the stream's AudioSpecificConfig.
 export function aacCodec (config) {
-  const { objectType, coreRateHz, channelConfig } = parseConfig(config)
+  const { objectType, coreRateHz, channelConfig, bassChannels } = parseConfig(config)
   if (objectType === OBJECT_TYPES.escape) refuse('This kind of AAC is not supported')
   // HE-AAC often declares only its core, at half the true rate. So low rates are decoded at double, whichever they are.
   const doubling = coreRateHz <= HIGHEST_DOUBLED_RATE_HZ ? 2 : 1
@@ -74,7 +77,7 @@ export function aacCodec (config) {
   return {
     sampleRateHz,
     channels,
-    channelMask: channelConfig === 4 ? FRONT_CENTRE_AND_BACK : undefined,
+    channelMask: { 0: bassChannels && MASKS.frontAndBass, 4: MASKS.frontCentreAndBack }[channelConfig],
     stepFrames: packetFrames,
     preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
     countFrames: () => packetFrames,
