@@ -12,3 +12,5 @@ export const createDelay = (context, frames, options) => new DelayNode(context, 
 
 // The library works out a gain for every sample, even a constant one. A delay of nothing costs far less.
 export const createJunction = (context, options) => createDelay(context, 0, options)
+
+export const createShortIir = (context, { feedforward, feedback }) => context.createIIRFilter(feedforward, feedback)

@@ -3,11 +3,13 @@ import { closedGate } from './plain-route'
 import { LEFT_ONLY, MONO, MONO_TO_LEFT } from './workshop'
 
 const DIRECTION_COUNT = table.rightEar.length
+// By then every filter in the table has died away by over 120 dB.
+const FILTER_RING_FRAMES = 512
 const RING_SEC = 0.015
 
 function buildEars (workshop, direction) {
   const gate = closedGate(workshop, MONO)
-  const ear = response => workshop.chain(gate, workshop.delay(response.delayFrames, MONO), workshop.iir(response))
+  const ear = response => workshop.chain(gate, workshop.delay(response.delayFrames, MONO), workshop.shortIir(response, FILTER_RING_FRAMES))
   const mirrored = (DIRECTION_COUNT - direction) % DIRECTION_COUNT
   return { gate, outlets: { leftEar: ear(table.rightEar[mirrored]), rightEar: ear(table.rightEar[direction]) } }
 }

@@ -1,4 +1,4 @@
-import { AnalyserNode, BiquadFilterNode, ConstantSourceNode, GainNode, WaveShaperNode, createDelay, createJunction } from '@platform/audio-nodes'
+import { AnalyserNode, BiquadFilterNode, ConstantSourceNode, GainNode, WaveShaperNode, createDelay, createJunction, createShortIir } from '@platform/audio-nodes'
 
 // The phone's nodes work in their input's buffer unless told a channel count, which corrupts any fan-out.
 const layout = (channelCount, channelInterpretation) => ({ channelCount, channelInterpretation, channelCountMode: 'explicit' })
@@ -31,6 +31,7 @@ export class Workshop {
   junction (channels) { return this.counted(createJunction(this.context, channels)) }
   delay (frames, channels) { return this.counted(createDelay(this.context, frames, channels)) }
   iir ({ feedforward, feedback }) { return this.counted(this.context.createIIRFilter(feedforward, feedback)) }
+  shortIir (filter, ringFrames) { return this.counted(createShortIir(this.context, filter, ringFrames)) }
   analyser (options) { return this.counted(new AnalyserNode(this.context, options)) }
 
   // The phone ignores a curve that is given to the constructor.
