@@ -83,6 +83,7 @@ module.exports = (env, { mode }) => ({
   },
   plugins: [
     new HtmlWebpackPlugin({ template: 'web/index.html', chunks: ['main'] }),
-    new webpack.DefinePlugin({ __DEV__: mode !== 'production' })
+    // Left alone, zip.js's `import.meta.url` would become the path of the folder that it was built in.
+    new webpack.DefinePlugin({ __DEV__: mode !== 'production', 'import.meta.url': 'self.location.href' })
   ]
 })

@@ -6,6 +6,7 @@ import { queueActions } from '@core/queue'
 import { getActiveSceneId, getScene, sceneActions } from '@core/scenes'
 import { getSettings, settingsActions } from '@core/settings'
 import { getMixTrack, getSceneTracks, mixTrackActions, newTrack } from '@core/tracks'
+import { runTask } from '@core/transfer'
 import { getIsSounding, transportActions } from '@core/transport'
 import { FAULTS } from '@platform/fault'
 import { pickFiles, releaseFiles } from '@platform/picker'
@@ -37,16 +38,9 @@ function * addToQueue (trackId, file) {
 }
 
 function * storeWithProgress (source) {
-  const fractions = channel(buffers.sliding(1))
-  yield takeEvery(fractions, function * (fraction) {
-    yield put(importActions.progressed({ fraction }))
-  })
-  try {
-    // In whole percents, since each is a redraw.
-    return yield call(storeFile, yield getContext('engine'), source, fraction => fractions.put(Math.floor(fraction * 100) / 100))
-  } finally {
-    fractions.close()
-  }
+  const engine = yield getContext('engine')
+  const progressed = fraction => importActions.progressed({ fraction })
+  return yield call(runTask, ({ onProgress }) => storeFile(engine, source, onProgress), { progressed })
 }
 
 function * importFiles ({ sources, sceneId, trackId, name }) {

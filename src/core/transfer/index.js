@@ -1,3 +1,3 @@
-// What export and backup share: a long task that ends in a file for the listener.
+// What import, export and backup share: a long task, which for the last two ends in a file for the listener.
 export { clearOutbox, fileNameOf, offerFile, outboxPath, requireSpace } from './outbox'
 export { runTask } from './run-task'
