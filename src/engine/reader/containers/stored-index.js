@@ -5,7 +5,8 @@ import { openFile, writeBytes } from '@platform/files'
 import { fault, FAULTS } from '@platform/fault'
 import { MAX_PARTS } from '../limits'
 
-export const WALK_BLOCK_BYTES = 2 ** 20
+// At twice this, the blocks that await collection come to 100 MB.
+export const WALK_BLOCK_BYTES = 2 ** 19
 
 const VERSION = 2
 
