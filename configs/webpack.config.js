@@ -21,7 +21,7 @@ module.exports = (env, { mode }) => ({
   entry: {
     main: './web/index.js',
     // An AudioWorklet can load no further chunks, and has no document to work out a public path from.
-    [WORKLET]: { import: './src/platform/queue-worklet.js', filename: '[name].js', chunkLoading: false, publicPath: '' }
+    [WORKLET]: { import: './src/platform/audio/queue-worklet.js', filename: '[name].js', chunkLoading: false, publicPath: '' }
   },
   output: { path: OUTPUT_FOLDER, filename: '[name].[contenthash:8].js', publicPath: '', clean: true },
   devtool: false,

@@ -20,12 +20,12 @@ const chooseBackup = (app, zip) => app.pickFiles('Restore', [fileNamed('backup.z
 const storedSounds = async app =>
   Object.fromEntries(Object.entries(await storedFiles(app)).filter(([name]) => name.startsWith('media/') && !name.endsWith('.index')))
 
-// The saved document, with each file's hash in place of its path, which a restore changes. Strays are listed apart.
+// The saved document, with each file's hash in place of its path, which a restore changes. Orphans are listed apart.
 async function libraryOf (app) {
   const { saveId, mediaFiles, ...rest } = JSON.parse(await app.page.evaluate("localStorage['document-1']")).rawData
   const hashes = await storedSounds(app)
-  const strays = Object.keys(hashes).filter(name => !mediaFiles.some(({ localPath }) => localPath === name))
-  return { ...rest, strays, mediaFiles: mediaFiles.map(({ localPath, ...file }) => ({ ...file, hash: hashes[localPath] ?? null })) }
+  const orphans = Object.keys(hashes).filter(name => !mediaFiles.some(({ localPath }) => localPath === name))
+  return { ...rest, orphans, mediaFiles: mediaFiles.map(({ localPath, ...file }) => ({ ...file, hash: hashes[localPath] ?? null })) }
 }
 
 async function restore (app, zip) {
@@ -118,10 +118,10 @@ test('the frozen backups of format 1 open, whichever side made them, and repacke
     const pathsBefore = Object.keys(await storedSounds(app))
     await restore(app, zip)
     // The old sounds outlast the restore, as the browser may not have put the new document on disk yet.
-    expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: expect.arrayContaining(pathsBefore) })
+    expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, orphans: expect.arrayContaining(pathsBefore) })
   }
   await app.relaunch()
-  await eventually(async () => expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, strays: [] }))
+  await eventually(async () => expect(await libraryOf(app)).toMatchObject({ ...expectedOfFrozen, orphans: [] }))
   expect(await app.page.getByText('File missing').count()).toBe(1)
 })
 
@@ -166,7 +166,7 @@ test.each([
     await app.button('Restore').waitFor()
   }],
   ['force-quit', app => app.relaunch({ forceQuit: true })]
-])('a restore that is %s half way leaves the old data whole, and no stray file', async (how, stop) => {
+])('a restore that is %s half way leaves the old data whole, and no orphan file', async (how, stop) => {
   const app = await openSettings()
   const zip = fs.readFileSync(await downloadBy(app, 'Back up'))
   const before = await libraryOf(app)

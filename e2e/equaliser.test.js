@@ -4,7 +4,7 @@ import fs from 'fs'
 import { peakDb } from '@test/support/measure'
 import { signal, useWavs } from '@test/support/signals'
 
-import { CENTRES_HZ, centreErrorDb, levelDb } from '../scripts/plot-eq/response'
+import { CENTRES_HZ, centreErrorDb, levelDb } from '../test/support/equaliser-response'
 import { PHONE, SMALL_PHONE, TABLET, eventually, fileNamed, pointOn, replaceDemo, useApp, waitUntilHeard } from './support'
 
 const LABELS = ['Bass, 60 hertz', 'Warmth, 230 hertz', 'Middle, 910 hertz', 'Clarity, 3.6 kilohertz', 'Treble, 14 kilohertz']

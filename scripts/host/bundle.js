@@ -10,7 +10,7 @@ const build = options => esbuild.build({ bundle: true, absWorkingDir: ROOT, logL
 
 function bundleForBrowser (entry, folder) {
   return build({
-    entryPoints: { entry, 'queue-worklet': 'src/platform/queue-worklet.js' },
+    entryPoints: { entry, 'queue-worklet': 'src/platform/audio/queue-worklet.js' },
     outdir: folder,
     format: 'esm',
     splitting: true,

@@ -6,7 +6,7 @@ const { GLOBALS, MISSING_METHODS } = require('./hermes')
 const ROOT = path.resolve(__dirname, '../..')
 // The browser's own, and uilib-native, which is installed but not linked.
 const BARRED_PACKAGES = /^(uilib-native|react-native-web|react-dom|canvaskit-wasm|@soundtouchjs\/.*|@zip\.js\/.*|@mediabunny\/aac-encoder)$/
-const NOT_FOR_PHONES = /^(web|test|e2e|scripts)\/|\.(test|hosted)\.js$/
+const NOT_FOR_PHONES = /^(web|test|e2e|scripts)\/|\.(test|driver)\.js$/
 
 const packageOf = file => file.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1]
 const hasPhoneTwin = file => fs.existsSync(path.join(ROOT, file.replace(/\.js$/, '.native.js')))

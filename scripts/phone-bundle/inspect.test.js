@@ -10,7 +10,7 @@ test.each([
   ['src/a.js', 'export const Title = () => <>{document.title}</>', 'uses document'],
   ['node_modules/parser/index.js', 'const decoder = new TextDecoder()', 'uses TextDecoder'],
   ['node_modules/react-native-web/dist/index.js', '', 'is not for phones'],
-  ['src/platform/files.js', '', 'is not for phones'],
+  ['src/platform/storage/files.js', '', 'is not for phones'],
   ['test/doubles/react-native-fs.js', '', 'is not for phones']
 ])('refuses %s: %s', (file, code, fault) => {
   expect(inspect(file, code)).toEqual([expect.stringContaining(`${file} ${fault}`)])
@@ -18,7 +18,7 @@ test.each([
 
 test.each([
   ['src/a.js', 'export const count = document => document.scenes.at(-1) ?? new Map()'],
-  ['src/platform/files.native.js', ''],
+  ['src/platform/storage/files.native.js', ''],
   ['node_modules/parser/index.js', 'const decoder = typeof TextDecoder === "undefined" ? null : new TextDecoder()'],
   ['node_modules/parser/index.js', 'export const fromStream = () => new ReadableStream()']
 ])('accepts %s: %s', (file, code) => {

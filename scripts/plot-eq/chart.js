@@ -1,4 +1,4 @@
-const { CENTRES_HZ, SWEEP_HZ, neighboursDb } = require('./response')
+const { CENTRES_HZ, SWEEP_HZ, neighboursDb } = require('../../test/support/equaliser-response')
 
 const PANEL = { width: 380, height: 190 }
 const MARGIN = { left: 44, top: 34, right: 16, bottom: 30 }

@@ -8,7 +8,7 @@ const aliases = require('../../configs/aliases')
 const { openRenderer } = require('../render/renderer')
 const { encodeWav } = require('../render/wav')
 const { drawChart } = require('./chart')
-const { EXTREME_SETTINGS, centreErrorDb, clickSlot, measureResponses, strayDb } = require('./response')
+const { EXTREME_SETTINGS, centreErrorDb, clickSlot, measureResponses, overshootDb } = require('../../test/support/equaliser-response')
 
 const PLOT_FILE = path.resolve(__dirname, '../../docs/images/equaliser-response.svg')
 const EXAMPLES = [
@@ -45,7 +45,7 @@ async function main () {
   fs.mkdirSync(path.dirname(PLOT_FILE), { recursive: true })
   fs.writeFileSync(PLOT_FILE, drawChart(EXAMPLES.map((example, index) => ({ ...example, responseAt: responses[index] })), engine))
   console.log(`Worst error at a centre: ${worstDb(centreErrorDb)} dB`)
-  console.log(`Worst stray outside the neighbouring sliders: ${worstDb(strayDb)} dB`)
+  console.log(`Worst stray outside the neighbouring sliders: ${worstDb(overshootDb)} dB`)
   console.log(`Time to work out the filters, without a JIT: ${solverTimeMs().toFixed(2)} ms`)
   console.log(`Wrote ${path.relative(process.cwd(), PLOT_FILE)}`)
 }

@@ -1,6 +1,6 @@
 // Bundled and run without a JIT, as on a phone. Prints the median time to work out the filters for one setting.
 import { designEqualiser } from '../../src/engine/equaliser'
-import { EXTREME_SETTINGS } from './response'
+import { EXTREME_SETTINGS } from '../../test/support/equaliser-response'
 
 const timesMs = Array.from({ length: 1001 }, (_, run) => {
   const startMs = performance.now()

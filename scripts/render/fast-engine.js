@@ -1,6 +1,6 @@
 import { AudioEngine } from '@engine'
 import { QUANTUM_FRAMES, SAMPLE_RATE_HZ } from '@engine/constants'
-import { loadWorklets } from '@platform/audio-output'
+import { loadWorklets } from '@platform/audio/output'
 
 // Gives a function that resolves once every queue source has read the messages sent to it.
 function followWorkletMessages () {

@@ -11,7 +11,7 @@ export async function createFastEngine () {
     const channels = [0, 1].map(() => new Float32Array(Math.ceil(frames / QUANTUM_FRAMES) * QUANTUM_FRAMES))
     for (let at = 0; at < channels[0].length;) {
       await engine.settled()
-      const { output, isAwake, intervalMs } = engine.pacer
+      const { output, isAwake, intervalMs } = engine.scheduler
       // A tick is seen only when the rig stops, so it stops a few times for each.
       const stepQuanta = isAwake ? Math.ceil(intervalMs * SAMPLE_RATE_HZ / 1000 / QUANTUM_FRAMES / 4) : Infinity
       const stepFrames = Math.min(channels[0].length - at, stepQuanta * QUANTUM_FRAMES)

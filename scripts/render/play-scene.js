@@ -1,6 +1,6 @@
 import { syncTrack } from '@engine'
 import { QUANTUM_FRAMES, SAMPLE_RATE_HZ } from '@engine/constants'
-import { joinPieces } from '@platform/pcm-pieces'
+import { joinPieces } from '@platform/audio/pcm-pieces'
 import { createFastEngine } from './fast-engine'
 
 const LONGEST_START_SEC = 2
@@ -40,7 +40,7 @@ export async function playScene (scene) {
     const tracks = await probeTracks(engine, scene.tracks)
     engine.onStarted(atSec => { startFrame ??= Math.round(atSec * SAMPLE_RATE_HZ) })
     for (const name of ['onPosition', 'onItemChanged', 'onEnded', 'onError', 'onSleepEnded']) {
-      engine[name](detail => events.push({ name, detail, frame: Math.round(engine.pacer.nowSec * SAMPLE_RATE_HZ) }))
+      engine[name](detail => events.push({ name, detail, frame: Math.round(engine.scheduler.nowSec * SAMPLE_RATE_HZ) }))
     }
     engine.setMasterGain(scene.masterVolume)
     tracks.forEach(track => applyTrack(engine, track, undefined, track))

@@ -20,7 +20,7 @@ async function mountScene (host, data, folder = '') {
 async function openRenderer (options) {
   let streams = {}
   const host = await openHost({
-    entry: path.join(__dirname, 'render.hosted.js'),
+    entry: path.join(__dirname, 'render.driver.js'),
     onMessage: ({ stream, bytes }) => { (streams[stream] ??= []).push(Buffer.from(bytes, 'base64')) },
     ...options
   })

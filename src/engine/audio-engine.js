@@ -1,16 +1,16 @@
-import { openOutput } from '@platform/audio-output'
-import { FAULTS } from '@platform/fault'
-import { watchDisconnect, watchYaw } from '@platform/headphones'
+import { openOutput } from '@platform/audio/output'
+import { FAULTS } from '@platform/system/fault'
+import { watchDisconnect, watchYaw } from '@platform/system/headphones'
 import { POSITION_INTERVAL_MS } from './constants'
 import { exportToFile } from './export/export-to-file'
 import { Meters } from './playback/meters'
 import { Mixer } from './playback/mixer'
-import { Pacer } from './playback/pacer'
+import { Scheduler } from './playback/scheduler'
 import { Player } from './playback/player'
 import { probeFile } from './reader'
 import { TrackSettings } from './track-settings'
 
-// Every call takes note and returns; the pacer brings the graph into line as the audio clock allows.
+// Every call takes note and returns; the scheduler brings the graph into line as the audio clock allows.
 export class AudioEngine extends TrackSettings {
   players = new Map()
   itemIndexes = new WeakMap()
@@ -23,11 +23,11 @@ export class AudioEngine extends TrackSettings {
   // `options.openOutput` lets a tool drive the engine faster than real time.
   constructor (options) {
     super()
-    this.pacer = new Pacer(options?.openOutput ?? openOutput, {
+    this.scheduler = new Scheduler(options?.openOutput ?? openOutput, {
       step: context => this.step(context),
       onStopped: error => this.giveUp(error)
     })
-    this.meters = new Meters(() => this.pacer.soon())
+    this.meters = new Meters(() => this.scheduler.soon())
     this.unsubscribers = [
       watchDisconnect(() => this.emitter.emit('routeChanged')),
       watchYaw(yawRad => this.emitter.emit('headYaw', yawRad))
@@ -42,8 +42,8 @@ export class AudioEngine extends TrackSettings {
     super.load(trackId, files)
     if (this.players.has(trackId)) return this.report([trackId])
     this.players.set(trackId, new Player(this.settings.get(trackId), {
-      clock: () => this.pacer.nowSec,
-      onRead: () => this.pacer.soon(),
+      clock: () => this.scheduler.nowSec,
+      onRead: () => this.scheduler.soon(),
       onFailure: (path, error) => this.reportFailure(trackId, path, error),
       onEnded: () => Promise.resolve().then(() => {
         this.report([trackId])
@@ -68,7 +68,7 @@ export class AudioEngine extends TrackSettings {
     if (this.sleepDeadline?.endsAtMs <= Date.now() && !this.sleepFade) this.sleepDeadline = null
     this.withPlayer(trackId, player => {
       player.play()
-      this.pacer.start()
+      this.scheduler.start()
     })
   }
 
@@ -88,18 +88,18 @@ export class AudioEngine extends TrackSettings {
 
   setMasterGain (gain) {
     this.masterGain = gain
-    this.pacer.soon()
+    this.scheduler.soon()
   }
 
   setListenerYaw (yawRad) {
     this.yawRad = yawRad
-    this.pacer.soon()
+    this.scheduler.soon()
   }
 
   setSleepFade (deadline) {
     this.sleepDeadline = deadline
     this.sleepFade = null
-    this.pacer.soon()
+    this.scheduler.soon()
   }
 
   async exportMix (scene, durationMs, outPath) {
@@ -118,8 +118,8 @@ export class AudioEngine extends TrackSettings {
   // Resolves when nothing is being read or waiting to run. A tool that renders faster than real time waits for this.
   async settled () {
     for (;;) {
-      await new Promise(resolve => resolve(this.pacer.stopping))
-      const work = [this.pacer.starting, this.pacer.pendingTick, ...[...this.players.values()].flatMap(player => player.reads)].filter(Boolean)
+      await new Promise(resolve => resolve(this.scheduler.stopping))
+      const work = [this.scheduler.starting, this.scheduler.pendingTick, ...[...this.players.values()].flatMap(player => player.reads)].filter(Boolean)
       if (!work.length) return
       await Promise.all(work)
     }
@@ -129,7 +129,7 @@ export class AudioEngine extends TrackSettings {
     this.cancelExport()
     this.unsubscribers.forEach(unsubscribe => unsubscribe())
     for (const trackId of [...this.players.keys()]) this.unload(trackId)
-    await this.pacer.close()
+    await this.scheduler.close()
   }
 
   // The system has refused or stopped the output, as iOS does during a call.
@@ -142,7 +142,7 @@ export class AudioEngine extends TrackSettings {
   withPlayer (trackId, act) {
     if (!this.players.has(trackId)) return
     act(this.players.get(trackId))
-    this.pacer.soon()
+    this.scheduler.soon()
   }
 
   playingIds () {

@@ -1,4 +1,3 @@
-export { QUANTUM_FRAMES } from '@platform/quantum'
+export { QUANTUM_FRAMES, SAMPLE_RATE_HZ } from '@platform/audio/constants'
 
-export const SAMPLE_RATE_HZ = 44100
 export const POSITION_INTERVAL_MS = 250

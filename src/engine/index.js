@@ -1,3 +1,3 @@
-export { playedSpeed } from '@platform/queue-source'
+export { playedSpeed } from '@platform/audio/queue-source'
 export { AudioEngine } from './audio-engine'
 export { syncTrack } from './sync-track'

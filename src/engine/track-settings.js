@@ -1,7 +1,10 @@
 import { EngineEvents } from './engine-events'
 import { cleanBands } from './equaliser'
+import { SOUND_DEFAULTS } from './track-fields'
 
-const DEFAULTS = { gain: 1, speed: 1, eq: cleanBands([]), repeat: false, swapLR: false, mode: 'stereo', pan: 0, azimuthRad: 0 }
+// The engine knows a track's volume as a gain, and its place as a pan and an angle.
+const { volume, x, y, ...SHARED_DEFAULTS } = SOUND_DEFAULTS
+const DEFAULTS = { ...SHARED_DEFAULTS, gain: volume, pan: x, azimuthRad: Math.atan2(x, y) }
 
 // The calls that say how each track should sound. They only remember: playback and export read the result.
 export class TrackSettings extends EngineEvents {

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
-import { BASE_TEXT_SCALE } from '@platform/text'
+import { BASE_TEXT_SCALE } from '@platform/ui/text'
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const RADIUS = { control: 6, sheet: 14, round: 999 }

@@ -1,4 +1,4 @@
-import { BASE_TEXT_SCALE, withFallbackFonts } from '@platform/text'
+import { BASE_TEXT_SCALE, withFallbackFonts } from '@platform/ui/text'
 
 // Android finds a font by its file name and iOS by its PostScript name, so the two are kept the same.
 // A weight is chosen by family: with `fontWeight`, Android would look for a file that is not there.

@@ -40,7 +40,7 @@ export function describeBackground (os, launch) {
       await app.after(transportActions.playAll())
       app.system.setInBackground(true)
       expect(app.system.device).toMatchObject({ isKeptAlive: os === 'android', isSendingYaw: os === 'ios' })
-      await app.after(transportActions.holdAll())
+      await app.after(transportActions.pauseAll())
 
       const onAction = jest.fn()
       const systemCallCount = rig.systemCalls.length

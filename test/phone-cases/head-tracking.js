@@ -35,7 +35,7 @@ export function describeHeadTracking (os, launch) {
       await face(app, -125)
       expect(yawDeg(app)).toBe(-45)
 
-      await app.after(transportActions.holdAll())
+      await app.after(transportActions.pauseAll())
       await app.after(transportActions.playAll())
       await face(app, -125, -135)
       expect(yawDeg(app)).toBe(10)

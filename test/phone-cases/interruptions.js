@@ -108,7 +108,7 @@ export function describeInterruptions (os, launch) {
     })
 
     test('does not start a paused mix by ending', async () => {
-      const app = await launchIntoCall(transportActions.holdAll())
+      const app = await launchIntoCall(transportActions.pauseAll())
       await app.after(() => app.system.endCall())
       expectPlaying(app, [])
     })

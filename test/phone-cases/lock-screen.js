@@ -68,7 +68,7 @@ export function describeLockScreen (os, launch) {
       expectPlaying(app, ['A', 'B', 'C'])
       expect(warn).toHaveBeenCalledTimes(1)
 
-      await app.after(transportActions.holdAll())
+      await app.after(transportActions.pauseAll())
       expect(app.system.lockScreen).toMatchObject({ isPlaying: false, controls: CONTROLS })
     })
 

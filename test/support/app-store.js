@@ -15,7 +15,7 @@ import { sceneActions } from '@core/scenes'
 import { createAppStore } from '@core/store'
 import { getActiveTrackIds, getActiveTracks } from '@core/tracks'
 import { POSITION_INTERVAL_MS } from '@engine/constants'
-import { StandInEngine, standInSound } from '@engine/stand-in-engine'
+import { StandInEngine, standInSound } from '@test/doubles/stand-in-engine'
 
 const backgroundListeners = new Set()
 let running = null

@@ -1,4 +1,4 @@
-import { GainNode } from '@platform/audio-nodes'
+import { GainNode } from '@platform/audio/nodes'
 
 const PARAMETER_EVENTS = ['setValueAtTime', 'linearRampToValueAtTime', 'exponentialRampToValueAtTime', 'setTargetAtTime', 'setValueCurveAtTime']
 

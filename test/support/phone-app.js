@@ -6,11 +6,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { device } from 'react-native-fs'
 import { getIsReady } from '@core/lifecycle'
 import { DOCUMENT_VERSION, parseDocument } from '@core/persistence'
-import { openShelf } from '@core/persistence/shelf'
+import { openDocumentStore } from '@core/persistence/document-store'
 import { getPositionMs } from '@core/positions'
 import { createAppStore } from '@core/store'
 import { getSoundingIds } from '@core/transport'
-import { absolutePath, makeFolder } from '@platform/files'
+import { absolutePath, makeFolder } from '@platform/storage/files'
 import { PhoneSystem } from './phone-system'
 
 export const TONES_HZ = { A: 300, B: 900, C: 2700 }
@@ -38,7 +38,7 @@ async function launchApp (os, createDriver, { settings = {}, tracks = {}, prepar
   const driver = createDriver()
   await makeFolder('media')
   for (const id of IDS) fs.writeFileSync(absolutePath(pathOf(id)), driver.fileFor(id))
-  await (await openShelf()).writer.saveDocument(sceneDocument(settings, tracks))
+  await (await openDocumentStore()).writer.saveDocument(sceneDocument(settings, tracks))
 
   const store = createAppStore({ engine: driver.engine })
   let wallMs = Date.now()
@@ -53,7 +53,7 @@ async function launchApp (os, createDriver, { settings = {}, tracks = {}, prepar
     positionsMs: () => byId(id => getPositionMs(store.getState(), id)),
 
     async savedPositionsMs () {
-      const { document } = await openShelf()
+      const { document } = await openDocumentStore()
       return byId(id => document.tracks.find(track => track.id === id).positionMs)
     },
 

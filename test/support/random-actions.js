@@ -38,7 +38,7 @@ export function randomAction (state, { files, mostTracks }, { between, next, one
     [2, () => transportActions.skipAll(oneOf([-10000, 30000]))],
     [7, () => transportActions.toggleOne(track.id)],
     [4, transportActions.playAll],
-    [1, transportActions.holdAll],
+    [1, transportActions.pauseAll],
     [1, () => oneOf([transportActions.interrupt, transportActions.endInterruption])()],
     [3, () => transportActions.setListenerYaw(between(-3, 3))],
     [2, () => sceneActions.setMasterVolume(sceneId, between(0, 1))],

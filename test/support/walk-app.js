@@ -5,7 +5,7 @@ import { AppRegistry, DeviceEventEmitter, Dimensions, Platform } from 'react-nat
 import { createRoutesFromChildren } from 'react-router-native'
 import AppRoutes from '@views/routes'
 
-jest.mock('@engine/audio-engine', () => ({ AudioEngine: require('@engine/stand-in-engine').StandInEngine }))
+jest.mock('@engine/audio-engine', () => ({ AudioEngine: require('@test/doubles/stand-in-engine').StandInEngine }))
 
 const SIZES = { phone: { width: 390, height: 844, fontScale: 1 }, 'tablet with large text': { width: 1180, height: 820, fontScale: 2 } }
 

@@ -1,4 +1,4 @@
-import { FAULTS } from '@platform/fault'
+import { FAULTS } from '@platform/system/fault'
 
 const REASONS = {
   damaged: () => 'the file is damaged, or is not a backup',

@@ -1,5 +1,5 @@
 // A backup's layout and limits: see docs/backup.md.
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 
 const MIB = 2 ** 20
 const GIB = 2 ** 30

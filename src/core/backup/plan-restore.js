@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import { mediaPathFor } from '@core/media'
 import { parseDocument } from '@core/persistence'
 import { newId } from '@core/utils'
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 import { checkLimits, MANIFEST_NAME, totalBytes } from './format'
 
 // Sound hardly shrinks, so a zip that swells more than this is a bomb. A small one may well be a silent WAV, repacked.

@@ -4,9 +4,9 @@ import { mediaActions, removeMedia } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getDocument, replaceDocument } from '@core/persistence'
 import { clearOutbox, offerFile, outboxPath, requireSpace, runTask } from '@core/transfer'
-import { FAULTS } from '@platform/fault'
-import { pickFiles, releaseFiles } from '@platform/picker'
-import { openZip } from '@platform/zip'
+import { FAULTS } from '@platform/system/fault'
+import { pickFiles, releaseFiles } from '@platform/system/picker'
+import { openZip } from '@platform/storage/zip'
 import { backupActions } from './actions'
 import { failureText } from './failure-text'
 import { checkLimits, totalBytes } from './format'
@@ -32,7 +32,7 @@ function * backUp () {
   yield spawn(offerFile, path, 'application/zip')
 }
 
-// Storing the document is the one step that changes anything. Until then the new files are strays, which a launch clears.
+// Storing the document is the one step that changes anything. Until then the new files are orphans, which a launch clears.
 function * unpackAndSwap (zip, { document, files, missingPaths }) {
   try {
     yield put(backupActions.stepped('unpacking'))

@@ -1,8 +1,8 @@
 import { requireSpace } from '@core/transfer'
 import { nowIso } from '@core/utils'
-import { FAULTS } from '@platform/fault'
-import { openFile } from '@platform/files'
-import { writeZip } from '@platform/zip'
+import { FAULTS } from '@platform/system/fault'
+import { openFile } from '@platform/storage/files'
+import { writeZip } from '@platform/storage/zip'
 import { checkLimits, MANIFEST_NAME, totalBytes } from './format'
 
 // The disk is asked, not the store: a file may have gone, or been cut short, since it was last played.

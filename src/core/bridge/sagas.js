@@ -32,9 +32,9 @@ const listenTo = (engine, send) => [
     send(() => transportActions.pauseOne(trackId))
   }),
   engine.onError(({ path }) => send(() => mediaActions.markMissing([path]))),
-  engine.onRouteChanged(() => send(transportActions.holdAll)),
+  engine.onRouteChanged(() => send(transportActions.pauseAll)),
   engine.onOutputRefused(() => {
-    send(transportActions.holdAll)
+    send(transportActions.pauseAll)
     send(() => noticeActions.showError('The system stopped the sound. Press play to try again.'))
   }),
   engine.onHeadYaw(yawRad => send(() => transportActions.setListenerYaw(yawRad))),

@@ -1,17 +1,20 @@
 import { createSelector, weakMapMemoize } from 'reselect'
 import { getMediaFiles } from '@core/media'
 import { getMasterVolume } from '@core/scenes'
-import { FLAT_EQ, getActiveTracks } from '@core/tracks'
+import { getActiveTracks } from '@core/tracks'
+import { FLAT_BANDS } from '@engine/equaliser'
+import { mapSoundFields } from '@engine/track-fields'
 
 const filesOf = weakMapMemoize((queue, mediaFiles) =>
   queue.map(({ id, fileId, durationMs }) => ({ id, path: mediaFiles.get(fileId).localPath, durationMs })))
 
 // The same object for as long as the track is unchanged, so that a drag is compared with one track only.
-const forEngine = weakMapMemoize((track, mediaFiles) => {
-  const { id, volume, speed, eq, eqBypassed, repeat, swapLR, mode, x, y, distance, queue } = track
-  const files = filesOf(queue, mediaFiles)
-  return { id, files, volume, speed, eq: eqBypassed ? FLAT_EQ : eq, repeat, swapLR, mode, x, y, distance }
-})
+const forEngine = weakMapMemoize((track, mediaFiles) => ({
+  ...mapSoundFields((_, name) => track[name]),
+  id: track.id,
+  files: filesOf(track.queue, mediaFiles),
+  eq: track.eqBypassed ? FLAT_BANDS : track.eq
+}))
 
 // The active scene as `syncTrack` and `exportMix` take it.
 export const getActiveMix = createSelector(

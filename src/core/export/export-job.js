@@ -1,5 +1,5 @@
 import { Record } from 'immutable'
-import { AAC_BITS_PER_SECOND } from '@platform/aac-format'
+import { AAC_BITS_PER_SECOND } from '@platform/audio/constants'
 
 export const EXPORT_MINUTES_RANGE = { min: 1, max: 180, step: 1 }
 const MINUTE_MS = 60000

@@ -1,9 +1,9 @@
 import { mediaPathFor, removeMedia } from '@core/media'
 import { newId, nowIso } from '@core/utils'
 import { MAX_FILE_BYTES } from '@engine/reader/limits'
-import { fault, FAULTS } from '@platform/fault'
-import { freeBytes, openFile } from '@platform/files'
-import { copyIntoStorage } from '@platform/import'
+import { fault, FAULTS } from '@platform/system/fault'
+import { freeBytes, openFile } from '@platform/storage/files'
+import { copyIntoStorage } from '@platform/storage/import'
 
 const GIB = 2 ** 30
 

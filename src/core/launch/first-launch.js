@@ -4,7 +4,7 @@ import { removeMedia } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { getSettings, settingsActions } from '@core/settings'
-import { copySamplesForPicker, sampleSource } from '@platform/samples'
+import { copySamplesForPicker, sampleSource } from '@platform/storage/samples'
 
 const DEMO_NAME = 'Forest camp'
 const DEMO_TRACKS = [

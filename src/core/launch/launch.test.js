@@ -55,10 +55,10 @@ test('with no room for the demo the app still starts, and the demo comes when th
   expect((await launchApp()).tracks).toHaveLength(3)
 })
 
-test('a launch clears stray and temporary files, and keeps the indexes of files in use', async () => {
+test('a launch clears orphan and temporary files, and keeps the indexes of files in use', async () => {
   await launchApp()
   const kept = [...storedMedia(), `${storedMedia()[0]}.index`].sort()
-  for (const path of [`${storedMedia()[0]}.index`, 'media/stray', 'media/stray.index']) fs.writeFileSync(onDisk(path), 'x')
+  for (const path of [`${storedMedia()[0]}.index`, 'media/orphan', 'media/orphan.index']) fs.writeFileSync(onDisk(path), 'x')
   fs.mkdirSync(`${RNFS.CachesDirectoryPath}/temp/export`, { recursive: true })
   await launchApp()
   expect(storedMedia()).toEqual(kept)

@@ -1,8 +1,8 @@
 import { call, fork, put } from 'redux-saga/effects'
 import { lifecycleActions } from '@core/lifecycle'
 import { keepSaved, loadStoredData } from '@core/persistence'
-import { removeFile } from '@platform/files'
-import { claimStorage } from '@platform/storage-claim'
+import { removeFile } from '@platform/storage/files'
+import { claimStorage } from '@platform/storage/claim'
 import { seedFirstLaunch } from './first-launch'
 
 function * launch () {

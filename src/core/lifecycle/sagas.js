@@ -1,6 +1,6 @@
 import { buffers, eventChannel } from 'redux-saga'
 import { fork, put, take } from 'redux-saga/effects'
-import { watchBackground } from '@platform/app-state'
+import { watchBackground } from '@platform/system/app-state'
 import { lifecycleActions } from './actions'
 
 function * followAppState () {

@@ -6,7 +6,7 @@ import { Settings, SETTINGS_RULES } from '@core/settings'
 import { SLEEP_MINUTES_RANGE, SLEEP_RULES, SleepTimer } from '@core/sleep-timer'
 import { MixTrack, TRACK_RULES } from '@core/tracks'
 import { nowIso, numberIn, withDefaults } from '@core/utils'
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 
 export const DOCUMENT_VERSION = 1
 

@@ -74,7 +74,7 @@ async function run (job, step, mishap) {
 }
 
 describe.each(Object.keys(MISHAPS))('at every step, %s', mishapName => {
-  test.each(Object.keys(JOBS))('%s: the old or the new data is whole, and no stray is left', async jobName => {
+  test.each(Object.keys(JOBS))('%s: the old or the new data is whole, and no orphan is left', async jobName => {
     const clean = await run(JOBS[jobName])
     expect(clean.after).not.toEqual(clean.before)
 

@@ -1,9 +1,9 @@
 import { call, put, select } from 'redux-saga/effects'
 import { lifecycleActions } from '@core/lifecycle'
-import { listMedia, mediaActions, removeStrays } from '@core/media'
+import { listMedia, mediaActions, removeOrphans } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { blankDocument } from './document-schema'
-import { openShelf } from './shelf'
+import { openDocumentStore } from './document-store'
 
 const WARNINGS = {
   newer: 'Your scenes were saved by a newer version of the app. They are kept: update the app to open them.',
@@ -12,24 +12,24 @@ const WARNINGS = {
 }
 
 // Whatever is stored may be whole, so nothing is written over it.
-function unreachableShelf (error) {
+function unreachableStore (error) {
   const refuse = () => Promise.reject(error)
   return { document: null, writer: { saveDocument: refuse, savePositions: refuse }, passedOver: 'unreachable', isOnlyDocument: false }
 }
 
-function * checkMedia (mediaFiles, mayRemoveStrays) {
+function * checkMedia (mediaFiles, mayRemoveOrphans) {
   const wantedPaths = mediaFiles.map(({ localPath }) => localPath)
   // If the folder cannot be listed, the engine finds out about each file as it plays.
   const storedPaths = yield listMedia().catch(() => null)
   if (!storedPaths) return
   const stored = new Set(storedPaths)
   yield put(mediaActions.markMissing(wantedPaths.filter(path => !stored.has(path))))
-  if (mayRemoveStrays) yield call(removeStrays, storedPaths, wantedPaths)
+  if (mayRemoveOrphans) yield call(removeOrphans, storedPaths, wantedPaths)
 }
 
 // Fills the store. Returns what `keepSaved` needs.
 export function * loadStoredData () {
-  const { document: stored, writer, passedOver, isOnlyDocument } = yield openShelf().catch(unreachableShelf)
+  const { document: stored, writer, passedOver, isOnlyDocument } = yield openDocumentStore().catch(unreachableStore)
   const document = stored ?? blankDocument({ seededDemo: Boolean(passedOver), seededSamples: Boolean(passedOver) })
   yield put(lifecycleActions.documentLoaded(document))
   // Damage is mentioned until the listener has started afresh; an update is worth a reminder every time.

@@ -11,7 +11,7 @@ import { parseDocument } from '.'
 import { persistenceActions } from './actions'
 
 const { edit } = mixTrackActions
-const { holdAll, pauseOne, playAll, seek } = transportActions
+const { pauseAll, pauseOne, playAll, seek } = transportActions
 
 usePretendPhone()
 
@@ -28,7 +28,7 @@ beforeEach(async () => {
 test('a track paused at 2:13 comes back paused at 2:13, with everything else', async () => {
   await app.do(edit(a, { x: 0.25, eq: [1, 0, 0, 0, -1] }), settingsActions.change({ theme: 't4' }), seek(a, 130000), playAll())
   await app.play(3000)
-  await app.do(holdAll())
+  await app.do(pauseAll())
   const { document } = app
   app = await launchApp()
   expect(app.document).toEqual(document)
@@ -75,12 +75,12 @@ test('leaving in the middle of a drag saves it, and in the background nothing wa
   expect(writtenKeys()).toHaveLength(2)
   await app.do(playAll(), transportActions.skipAll(30000))
   await app.play(100)
-  await app.do(holdAll())
+  await app.do(pauseAll())
   expect((await afterForceQuit())[0]).toMatchObject({ x: 0.2, positionMs: 30100 })
 })
 
 test('while all is paused there are no saves, no changes and no timers, also after a launch', async () => {
-  await app.do(playAll(), holdAll())
+  await app.do(playAll(), pauseAll())
   await app.wait()
   setItem.mockClear()
   app = await launchApp()

@@ -5,7 +5,7 @@ import { launchApp, usePretendPhone } from '@test/support/app-store'
 import { getSleepTimer, sleepTimerActions } from '.'
 
 const { cancel, start } = sleepTimerActions
-const { endInterruption, holdAll, interrupt, playAll } = transportActions
+const { endInterruption, pauseAll, interrupt, playAll } = transportActions
 
 usePretendPhone()
 
@@ -67,7 +67,7 @@ test('it runs out while all is paused', async () => {
 })
 
 test('play after a deadline that passed unseen plays at full level', async () => {
-  await app.do(playAll(), start(1, 10), holdAll())
+  await app.do(playAll(), start(1, 10), pauseAll())
   await app.play(60500)
   await app.do(playAll())
   await app.play(5000)

@@ -4,11 +4,11 @@ import { all, call, fork, put, select, take } from 'redux-saga/effects'
 import { getIsReady } from '@core/lifecycle'
 import { noticeActions } from '@core/notices'
 import { getIsSounding, transportActions } from '@core/transport'
-import { configureSession, watchInterruptions } from '@platform/audio-session'
-import { readHeadTracking, watchHeadTracking } from '@platform/capabilities'
-import { trackYaw } from '@platform/headphones'
-import { keepAlive } from '@platform/keep-alive'
-import { showOnLockScreen, watchLockScreen } from '@platform/lock-screen'
+import { configureSession, watchInterruptions } from '@platform/system/audio-session'
+import { readHeadTracking, watchHeadTracking } from '@platform/system/capabilities'
+import { trackYaw } from '@platform/system/headphones'
+import { keepAlive } from '@platform/system/keep-alive'
+import { showOnLockScreen, watchLockScreen } from '@platform/system/lock-screen'
 import { systemActions } from './actions'
 import { follow, listen } from './effects'
 import { getLockScreen, getMissingFeaturesNote, getSession, getShouldTrackYaw, getWantsHeadTracking, getWork } from './selectors'
@@ -18,7 +18,7 @@ const SKIP_FORWARD_MS = 30000
 
 const COMMAND_ACTIONS = {
   play: transportActions.playAll(),
-  pause: transportActions.holdAll(),
+  pause: transportActions.pauseAll(),
   back: transportActions.skipAll(-SKIP_BACK_MS),
   forward: transportActions.skipAll(SKIP_FORWARD_MS),
   dismiss: systemActions.dismissControls()
@@ -27,7 +27,7 @@ const COMMAND_ACTIONS = {
 const INTERRUPTION_ACTIONS = {
   began: transportActions.interrupt(),
   resume: transportActions.endInterruption(),
-  'stay-paused': transportActions.holdAll()
+  'stay-paused': transportActions.pauseAll()
 }
 
 function * obeyCommand (command) {

@@ -4,8 +4,8 @@ import { getActiveSceneName } from '@core/scenes'
 import { getSettings } from '@core/settings'
 import { getActiveTrackIds } from '@core/tracks'
 import { getIsInterrupted, getIsSounding } from '@core/transport'
-import { getMixingSideEffect } from '@platform/audio-session'
-import { listMissingFeatures } from '@platform/capabilities'
+import { getMixingSideEffect } from '@platform/system/audio-session'
+import { listMissingFeatures } from '@platform/system/capabilities'
 
 const HEAD_TRACKING = {
   ready: { isAvailable: true, reason: 'Spatial tracks stay in place as you turn your head.' },

@@ -1,5 +1,5 @@
-import { StandInEngine, standInSound } from '@engine/stand-in-engine'
-import { watchDisconnect, watchYaw } from '@platform/headphones'
+import { StandInEngine, standInSound } from '@test/doubles/stand-in-engine'
+import { watchDisconnect, watchYaw } from '@platform/system/headphones'
 import { describePhoneCases } from '@test/phone-cases'
 import { LENGTH_MS } from '@test/support/phone-app'
 

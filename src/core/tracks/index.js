@@ -5,4 +5,4 @@ export { mixTrackSagas } from './sagas'
 export {
   getActiveTrackIds, getActiveTracks, getMixTrack, getMixTracksById, getSceneSummaries, getSceneTracks
 } from './selectors'
-export { FLAT_EQ, MixTrack, TRACK_COLOURS, TRACK_NAME_MAX_LENGTH, TRACK_RANGES, TRACK_RULES } from './track'
+export { MixTrack, TRACK_COLOURS, TRACK_NAME_MAX_LENGTH, TRACK_RANGES, TRACK_RULES } from './track'

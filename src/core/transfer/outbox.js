@@ -3,9 +3,9 @@
 import { call, put, select, take } from 'redux-saga/effects'
 import { getIsInBackground, lifecycleActions } from '@core/lifecycle'
 import { noticeActions } from '@core/notices'
-import { fault, FAULTS } from '@platform/fault'
-import { freeBytes, removeFile } from '@platform/files'
-import { shareFile } from '@platform/share'
+import { fault, FAULTS } from '@platform/system/fault'
+import { freeBytes, removeFile } from '@platform/storage/files'
+import { shareFile } from '@platform/system/share'
 
 // What some file system refuses, and half an emoji.
 // eslint-disable-next-line no-control-regex

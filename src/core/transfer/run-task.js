@@ -1,7 +1,7 @@
 import { buffers, channel } from 'redux-saga'
 import { call, cancel, put, takeEvery } from 'redux-saga/effects'
 import { clamp } from '@core/utils'
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 
 // Runs `work({ signal, onProgress })` to its end, even once `cancelOn` has come, so that nothing is still being written
 // when the caller tidies up. A cancelled task throws CANCELLED however it ended.

@@ -1,6 +1,6 @@
 export const transportActions = {
   PLAY_ALL: 'transport/PLAY_ALL',
-  HOLD_ALL: 'transport/HOLD_ALL',
+  PAUSE_ALL: 'transport/PAUSE_ALL',
   TOGGLE_ALL: 'transport/TOGGLE_ALL',
   PLAY_ONE: 'transport/PLAY_ONE',
   PAUSE_ONE: 'transport/PAUSE_ONE',
@@ -17,7 +17,7 @@ export const transportActions = {
   playAll: () => ({ type: transportActions.PLAY_ALL }),
 
   // Master pause, which leaves the tracks in the mix. It also stops a call's end from resuming them.
-  holdAll: () => ({ type: transportActions.HOLD_ALL }),
+  pauseAll: () => ({ type: transportActions.PAUSE_ALL }),
 
   toggleAll: () => ({ type: transportActions.TOGGLE_ALL }),
 

@@ -20,7 +20,7 @@ export function transportReducer (state = Transport(), { type, payload }) {
     case transportActions.KEEP_ONLY:
       return changeIds(state, ids => ids.intersect(payload.trackIds))
 
-    case transportActions.HOLD_ALL:
+    case transportActions.PAUSE_ALL:
     case sleepTimerActions.ENDED:
     case lifecycleActions.DOCUMENT_LOADED:
       return changeIds(state, () => Set())

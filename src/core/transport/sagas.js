@@ -33,7 +33,7 @@ function * leaveMix ({ payload: { trackId } }) {
 }
 
 function * toggleAll () {
-  yield put((yield select(getIsSounding)) ? transportActions.holdAll() : transportActions.playAll())
+  yield put((yield select(getIsSounding)) ? transportActions.pauseAll() : transportActions.playAll())
 }
 
 function * toggleOne ({ payload: { trackId } }) {

@@ -8,7 +8,7 @@ import { mixTrackActions } from '@core/tracks'
 import { launchApp, launchWithTracks, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
 import { getIsSounding, getPictureItem, getSoundingIds, transportActions } from '.'
 
-const { endInterruption, holdAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne } = transportActions
+const { endInterruption, pauseAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne } = transportActions
 
 usePretendPhone()
 
@@ -50,7 +50,7 @@ test('a track that ends stops while the others go on, and only its own button st
   await app.do(playAll())
   await app.play(6000)
   expect([heard(), positions()]).toEqual([[a, b], [6000, 6000, 5000]])
-  await app.do(holdAll(), playAll())
+  await app.do(pauseAll(), playAll())
   expect(heard()).toEqual([a, b])
   await app.do(playOne(c))
   expect([heard(), positions()]).toEqual([[a, b, c], [6000, 6000, 0]])
@@ -59,7 +59,7 @@ test('a track that ends stops while the others go on, and only its own button st
 test('a pause keeps the exact position', async () => {
   await app.do(playAll())
   await app.play(1100)
-  await app.do(holdAll())
+  await app.do(pauseAll())
   expect(positions()).toEqual([1100, 1100, 1100])
 })
 
@@ -97,7 +97,7 @@ test('the end of a call resumes just what was sounding', async () => {
 })
 
 test.each([
-  ['all was paused before it', () => app.do(holdAll(), interrupt())],
+  ['all was paused before it', () => app.do(pauseAll(), interrupt())],
   ['the headphones came out', () => app.do(interrupt()).then(() => app.engine.unplugHeadphones())],
   ['the scene was changed', () => app.do(interrupt(), sceneActions.create('Other'))]
 ])('the end of a call starts nothing if %s', async (_, during) => {
@@ -158,6 +158,6 @@ test('the picture shows only while a video item sounds and is not hidden', async
   expect(picture()).toBe('film.mp4')
   await app.do(mixTrackActions.edit(c, { hidePicture: true }))
   expect(picture()).toBeUndefined()
-  await app.do(mixTrackActions.edit(c, { hidePicture: false }), holdAll())
+  await app.do(mixTrackActions.edit(c, { hidePicture: false }), pauseAll())
   expect(picture()).toBeUndefined()
 })

@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import fc from 'fast-check'
-import { EXTREME_SETTINGS, SWEEP_HZ, centreErrorDb, strayDb } from '../../../scripts/plot-eq/response'
+import { EXTREME_SETTINGS, SWEEP_HZ, centreErrorDb, overshootDb } from '../../../test/support/equaliser-response'
 import { EQ_FILTERS, cleanBands, designEqualiser, responseDb } from '.'
 
 const slider = fc.integer({ min: -24, max: 24 }).map(halves => halves / 2)
@@ -33,7 +33,7 @@ test('the filters pass through every slider, and keep near the sliders in betwee
   holds(setting, bandsDb => {
     const response = specifiedResponse(bandsDb)
     expect(centreErrorDb(bandsDb, response)).toBeLessThan(0.02)
-    expect(strayDb(bandsDb, response)).toBeLessThan(0.6)
+    expect(overshootDb(bandsDb, response)).toBeLessThan(0.6)
   }, EXTREME_SETTINGS)
 })
 

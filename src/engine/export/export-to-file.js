@@ -1,5 +1,5 @@
-import { openAacEncoder } from '@platform/aac-encoder'
-import { FAULTS, fault } from '@platform/fault'
+import { openAacEncoder } from '@platform/audio/aac-encoder'
+import { FAULTS, fault } from '@platform/system/fault'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { renderMix } from './render-mix'
 

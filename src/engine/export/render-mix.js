@@ -1,11 +1,11 @@
-import { renderOffline } from '@platform/offline-render'
-import { countFrames, silentPiece } from '@platform/pcm-pieces'
-import { playedSpeed } from '@platform/queue-source'
+import { renderOffline } from '@platform/audio/offline-render'
+import { countFrames, silentPiece } from '@platform/audio/pcm-pieces'
+import { playedSpeed } from '@platform/audio/queue-source'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { LIMITER_LATENCY_FRAMES } from '../graph/limiter'
 import { Master } from '../graph/master'
 import { TrackChain } from '../graph/track-chain'
-import { Workshop } from '../graph/workshop'
+import { NodeFactory } from '../graph/node-factory'
 import { OpenReaders } from '../playback/open-readers'
 import { QueueStream } from '../playback/queue-stream'
 import { startOf } from '../playback/timeline'
@@ -40,11 +40,11 @@ export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCou
   const tracks = [...table.settings].map(([trackId, settings]) => offlineTrack(settings, (...failure) => onFailure(trackId, ...failure)))
 
   function buildMix (context) {
-    const workshop = new Workshop(context)
-    const master = new Master(workshop)
+    const factory = new NodeFactory(context)
+    const master = new Master(factory)
     master.follow({ gain: masterVolume }, FROM_SILENCE)
     function buildChain (index) {
-      const chain = new TrackChain(workshop, master.buses)
+      const chain = new TrackChain(factory, master.buses)
       chain.follow(tracks[index].settings, FROM_SILENCE)
       return chain.input
     }

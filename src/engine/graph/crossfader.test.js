@@ -1,9 +1,9 @@
 /* eslint-env jest */
 import fc from 'fast-check'
 import { Crossfader } from './crossfader'
-import { Workshop } from './workshop'
+import { NodeFactory } from './node-factory'
 
-jest.mock('@platform/audio-nodes', () => ({ ConstantSourceNode: class {} }))
+jest.mock('@platform/audio/nodes', () => ({ ConstantSourceNode: class {} }))
 
 // A gain that keeps Web Audio's rules: a late curve starts now, and nothing may fall within a curve.
 // The clock runs on during each call, as it does when the audio thread overtakes a busy page.
@@ -21,12 +21,12 @@ function strictGate (context, nextStallSec) {
 
 const steps = fc.array(fc.record({ lane: fc.nat(2), gain: fc.constantFrom(0.5, 1, 2), silent: fc.boolean(), waitMs: fc.nat(60) }), { minLength: 1, maxLength: 40 })
 
-test('however late its events come, no fades overlap and only the last route is left open', () => fc.assert(fc.property(
+test('however late its events come, no fades overlap and only the last stage is left open', () => fc.assert(fc.property(
   steps, fc.infiniteStream(fc.constantFrom(0, 0, 0.004, 0.1)),
   (changes, stalls) => {
     const context = { currentTime: 0 }
     const gates = []
-    const routeOf = ({ lane, gain }) => ({
+    const stageOf = ({ lane, gain }) => ({
       kind: lane,
       gain,
       build () {
@@ -34,13 +34,13 @@ test('however late its events come, no fades overlap and only the last route is 
         return { gate: gates.at(-1), outlets: {} }
       }
     })
-    const crossfader = new Crossfader(new Workshop(context), { connect () {}, disconnect () {} }, {})
+    const crossfader = new Crossfader(new NodeFactory(context), { connect () {}, disconnect () {} }, {})
     for (const change of changes) {
-      crossfader.follow(routeOf(change), change)
+      crossfader.follow(stageOf(change), change)
       context.currentTime += change.waitMs / 1000
     }
     const last = changes.at(-1)
-    while (crossfader.follow(routeOf(last), { silent: false })) context.currentTime += 0.008
+    while (crossfader.follow(stageOf(last), { silent: false })) context.currentTime += 0.008
     expect(gates.filter(({ level }) => Math.abs(level) > 1e-6).map(({ lane, level }) => [lane, level])).toEqual([[last.lane, last.gain]])
   }
 ), { seed: 3, numRuns: 300 }))

@@ -16,8 +16,8 @@ const SHAPE = Float32Array.from({ length: CURVE_POINTS }, (_, point) => {
 export const quantumAfter = sec => Math.ceil(sec / QUANTUM_SEC) * QUANTUM_SEC
 
 // Gives the time from which the gain is free again: an overlapping fade throws, and a late one is moved to the present.
-export function fade (workshop, node, { from, to, atSec, lengthSec = FADE_SEC }) {
+export function fade (factory, node, { from, to, atSec, lengthSec = FADE_SEC }) {
   const curve = SHAPE.map(share => from * (1 - share) + to * share)
-  workshop.counted(node.gain.setValueCurveAtTime(curve, atSec, lengthSec), 'event')
-  return Math.max(atSec, workshop.context.currentTime) + lengthSec + QUANTUM_SEC / 2
+  factory.counted(node.gain.setValueCurveAtTime(curve, atSec, lengthSec), 'event')
+  return Math.max(atSec, factory.context.currentTime) + lengthSec + QUANTUM_SEC / 2
 }

@@ -1,29 +1,29 @@
-import { buildEarBuses } from './binaural-route'
+import { buildEarBuses } from './binaural-stage'
 import { Crossfader } from './crossfader'
 import { buildLimiter } from './limiter'
-import { plainRoute } from './plain-route'
-import { sleepRoute } from './sleep-route'
-import { STEREO } from './workshop'
+import { plainStage } from './plain-stage'
+import { sleepStage } from './sleep-stage'
+import { STEREO } from './node-factory'
 
 const SLEEP_CHANGE_FADE_SEC = 0.6
 
 // buses > master volume > limiter > sleep fade > output
 export class Master {
-  constructor (workshop) {
-    const [sum, loud, output] = [STEREO, STEREO, STEREO].map(channels => workshop.keptAwake(workshop.junction(channels)))
-    const limiter = buildLimiter(workshop, loud)
-    this.buses = { stereo: sum, ...buildEarBuses(workshop, sum) }
-    this.volume = new Crossfader(workshop, sum, { stereo: loud })
-    this.sleep = new Crossfader(workshop, limiter.output, { stereo: output }, SLEEP_CHANGE_FADE_SEC)
-    this.limiterCut = limiter.cut
+  constructor (factory) {
+    const [sum, loud, output] = [STEREO, STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
+    const limiter = buildLimiter(factory, loud)
+    this.buses = { stereo: sum, ...buildEarBuses(factory, sum) }
+    this.volume = new Crossfader(factory, sum, { stereo: loud })
+    this.sleep = new Crossfader(factory, limiter.output, { stereo: output }, SLEEP_CHANGE_FADE_SEC)
+    this.gainReduction = limiter.reduction
     this.output = output
   }
 
   // Says whether it needs calling again soon.
   follow ({ gain, sleepFade }, conditions) {
     return [
-      this.volume.follow(plainRoute(gain), conditions),
-      this.sleep.follow(sleepFade ? sleepRoute(sleepFade) : plainRoute(1), conditions)
+      this.volume.follow(plainStage(gain), conditions),
+      this.sleep.follow(sleepFade ? sleepStage(sleepFade) : plainStage(1), conditions)
     ].includes(true)
   }
 }

@@ -1,16 +1,16 @@
-import { balanceRoute } from './balance-route'
-import { binauralRoute } from './binaural-route'
+import { balanceStage } from './balance-stage'
+import { binauralStage } from './binaural-stage'
 import { Crossfader } from './crossfader'
-import { EQUALISER_FADE_SEC, equaliserRoute } from './equaliser-route'
-import { STEREO } from './workshop'
+import { EQUALISER_FADE_SEC, equaliserStage } from './equaliser-stage'
+import { STEREO } from './node-factory'
 
 // input > swap or mono > equaliser > volume > balance or two ears > the master's buses
 export class TrackChain {
-  constructor (workshop, buses) {
-    const [input, shaped] = [STEREO, STEREO].map(channels => workshop.keptAwake(workshop.junction(channels)))
+  constructor (factory, buses) {
+    const [input, shaped] = [STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
     this.input = input
-    this.shaping = new Crossfader(workshop, input, { stereo: shaped }, EQUALISER_FADE_SEC)
-    this.placing = new Crossfader(workshop, shaped, buses)
+    this.shaping = new Crossfader(factory, input, { stereo: shaped }, EQUALISER_FADE_SEC)
+    this.placing = new Crossfader(factory, shaped, buses)
   }
 
   // Says whether it needs calling again soon.
@@ -20,10 +20,10 @@ export class TrackChain {
 
     const shape = String([mode, swapLR, eq])
     // Solving the filters is the costly part, and most changes leave them alone.
-    if (shape !== this.shape) Object.assign(this, { shape, shapeRoute: equaliserRoute(settings) })
+    if (shape !== this.shape) Object.assign(this, { shape, shapeStage: equaliserStage(settings) })
     const isChanging = [
-      this.shaping.follow(this.shapeRoute, conditions),
-      this.placing.follow(mode === 'spatial' ? binauralRoute(azimuthRad - yawRad, gain) : balanceRoute(pan, gain), conditions)
+      this.shaping.follow(this.shapeStage, conditions),
+      this.placing.follow(mode === 'spatial' ? binauralStage(azimuthRad - yawRad, gain) : balanceStage(pan, gain), conditions)
     ].includes(true)
     this.settledOn = isChanging ? null : { settings, yawRad }
     return isChanging

@@ -1,9 +1,9 @@
-import { MONO } from '../graph/workshop'
+import { MONO } from '../graph/node-factory'
 
 export const METER_INTERVAL_MS = 40
 const SPECTRUM = { fftSize: 4096, smoothingTimeConstant: 0.7 }
 const LIMITER = { fftSize: 2048 }
-const LIMITING_ABOVE_CUT = 0.03 // a quarter of a decibel
+const LIMITING_ABOVE_REDUCTION = 0.03 // a quarter of a decibel
 
 // Read-only views of the playing sound. A meter is part of the graph only while someone watches it.
 export class Meters {
@@ -30,15 +30,15 @@ export class Meters {
 
   // listener(isLimiting), on each change.
   watchLimiter (listener) {
-    const cuts = new Float32Array(LIMITER.fftSize)
+    const reductions = new Float32Array(LIMITER.fftSize)
     let wasLimiting = false
     return this.watch({
       options: LIMITER,
-      findSource: ({ limiterCut }) => limiterCut,
+      findSource: ({ gainReduction }) => gainReduction,
       read (analyser) {
-        analyser?.getFloatTimeDomainData(cuts)
-        // A cut is held for 512 frames, so that a few samples show them all.
-        const isLimiting = Boolean(analyser) && [0, 512, 1024, 1536].some(frame => cuts[frame] > LIMITING_ABOVE_CUT)
+        analyser?.getFloatTimeDomainData(reductions)
+        // A reduction is held for 512 frames, so that a few samples show them all.
+        const isLimiting = Boolean(analyser) && [0, 512, 1024, 1536].some(frame => reductions[frame] > LIMITING_ABOVE_REDUCTION)
         if (isLimiting !== wasLimiting) listener(isLimiting)
         wasLimiting = isLimiting
       }
@@ -56,13 +56,13 @@ export class Meters {
   }
 
   // Says whether any meter is live.
-  step (workshop, destination, sources) {
-    const nowSec = workshop.context.currentTime
+  step (factory, destination, sources) {
+    const nowSec = factory.context.currentTime
     const isDue = nowSec >= this.readAtSec
     if (isDue) this.readAtSec = nowSec + 0.75 * METER_INTERVAL_MS / 1000
     for (const watch of this.watches) {
       const source = watch.isClosed ? undefined : watch.findSource(sources)
-      if (source !== watch.source) this.retap(workshop, destination, watch, source)
+      if (source !== watch.source) this.retap(factory, destination, watch, source)
       if (watch.isClosed) this.watches.delete(watch)
       else if (isDue || !source) watch.read(watch.tap?.analyser)
     }
@@ -70,19 +70,19 @@ export class Meters {
   }
 
   // The phone runs only what reaches the destination, so an analyser leads there through a closed gate.
-  retap (workshop, destination, watch, source) {
+  retap (factory, destination, watch, source) {
     if (watch.source) {
-      workshop.cut(watch.source, watch.tap.analyser)
-      workshop.cut(watch.tap.sink, destination)
-      workshop.giveBack(watch.options, watch.tap)
+      factory.disconnect(watch.source, watch.tap.analyser)
+      factory.disconnect(watch.tap.sink, destination)
+      factory.giveBack(watch.options, watch.tap)
     }
     watch.source = source
-    watch.tap = source && workshop.borrow(watch.options, () => {
-      const analyser = workshop.analyser(watch.options)
-      return { analyser, sink: workshop.chain(analyser, workshop.gain(0, MONO)) }
+    watch.tap = source && factory.borrow(watch.options, () => {
+      const analyser = factory.analyser(watch.options)
+      return { analyser, sink: factory.chain(analyser, factory.gain(0, MONO)) }
     })
     if (!source) return
-    workshop.chain(source, watch.tap.analyser)
-    workshop.chain(watch.tap.sink, destination)
+    factory.chain(source, watch.tap.analyser)
+    factory.chain(watch.tap.sink, destination)
   }
 }

@@ -2,9 +2,9 @@ import { POSITION_INTERVAL_MS, SAMPLE_RATE_HZ } from '../constants'
 import { LIMITER_LATENCY_FRAMES } from '../graph/limiter'
 import { Master } from '../graph/master'
 import { TrackChain } from '../graph/track-chain'
-import { Workshop } from '../graph/workshop'
+import { NodeFactory } from '../graph/node-factory'
 import { METER_INTERVAL_MS } from './meters'
-import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './pacer'
+import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './scheduler'
 
 // Tracks that start together wait for each other, but not for ever for one slow file.
 const LONGEST_START_WAIT_SEC = 1.5
@@ -21,17 +21,17 @@ export class Mixer {
 
   constructor (context, meters, onStarted) {
     Object.assign(this, { context, meters, onStarted })
-    this.workshop = new Workshop(context)
-    this.master = new Master(this.workshop)
-    this.workshop.chain(this.master.output, context.destination)
+    this.factory = new NodeFactory(context)
+    this.master = new Master(this.factory)
+    this.factory.chain(this.master.output, context.destination)
   }
 
   get hasBudget () {
-    return this.workshop.editCount < EDITS_PER_STEP
+    return this.factory.editCount < EDITS_PER_STEP
   }
 
   step ({ players, masterGain, sleepFade, yawRad }) {
-    const { workshop, context } = this
+    const { factory, context } = this
     const playing = [...players.values()].filter(player => player.isPlaying)
     const silent = context.currentTime >= this.quietAtSec
     // While the sound is stopping the master stays as it is: a sleep fade must not open again on the last moments.
@@ -42,20 +42,20 @@ export class Mixer {
     this.startCued(playing.filter(player => player.isCued))
     if ([...this.strips.keys()].some(player => player.isSounding)) this.quietAtSec = context.currentTime + DRAIN_SEC + POSITION_INTERVAL_MS / 1000
 
-    const isMetering = this.meters.step(workshop, context.destination, {
-      limiterCut: playing.length ? this.master.limiterCut : undefined,
+    const isMetering = this.meters.step(factory, context.destination, {
+      gainReduction: playing.length ? this.master.gainReduction : undefined,
       trackInput: trackId => players.get(trackId)?.isPlaying ? this.strips.get(players.get(trackId))?.chain?.input : undefined
     })
-    const edited = workshop.editCount > 0
-    workshop.editCount = 0
+    const edited = factory.editCount > 0
+    factory.editCount = 0
     if (!this.strips.size) this.quietAtSec = 0
     return { edited, intervalMs: this.strips.size && (isBusy ? BUSY_INTERVAL_MS : isMetering ? METER_INTERVAL_MS : POSITION_INTERVAL_MS) }
   }
 
   // Says whether it needs calling again soon.
   stepStrip (player, strip, yawRad) {
-    const { workshop, master, context: { currentTime: nowSec } } = this
-    const chain = strip.chain ??= workshop.borrow('track', () => new TrackChain(workshop, master.buses))
+    const { factory, master, context: { currentTime: nowSec } } = this
+    const chain = strip.chain ??= factory.borrow('track', () => new TrackChain(factory, master.buses))
     if (player.isSounding) strip.quietAtSec = nowSec + DRAIN_SEC
     const silent = nowSec >= strip.quietAtSec
     // To the back of the line, so that a step that runs out of budget does not always pass over the same tracks.
@@ -63,24 +63,24 @@ export class Mixer {
 
     if (silent && !player.isPlaying && chain.isStill) {
       chain.clear()
-      workshop.giveBack('track', chain)
+      factory.giveBack('track', chain)
       return false
     }
     this.strips.set(player, strip)
     const isChanging = chain.follow(player.settings, { silent, yawRad })
-    return player.step(workshop, chain.input) || isChanging || !player.isPlaying
+    return player.step(factory, chain.input) || isChanging || !player.isPlaying
   }
 
   startCued (cued) {
     const nowSec = this.context.currentTime
     this.cuedAtSec = cued.length ? this.cuedAtSec ?? nowSec : null
     const ready = cued.filter(player => this.strips.get(player).chain && player.earliestStartSec() !== null)
-    const hasRoom = this.workshop.editCount <= EDITS_PER_STEP / 5
+    const hasRoom = this.factory.editCount <= EDITS_PER_STEP / 5
     const isOverdue = nowSec >= this.cuedAtSec + LONGEST_START_WAIT_SEC
     if (!ready.length || !(isOverdue || (hasRoom && ready.length === cued.length))) return
 
     const starting = ready.slice(0, hasRoom ? MOST_STARTS_PER_STEP : 1)
-    starting.forEach(player => player.buildNext(this.workshop, this.strips.get(player).chain.input))
+    starting.forEach(player => player.buildNext(this.factory, this.strips.get(player).chain.input))
     const atSec = Math.max(...starting.map(player => player.nextStartSec))
     starting.forEach(player => player.begin(atSec))
     this.onStarted(atSec + LIMITER_LATENCY_FRAMES / SAMPLE_RATE_HZ)

@@ -84,9 +84,9 @@ export class Player {
 
   get nextStartSec () { return quantumAfter(this.clock() + SCHEDULING_LEAD_SEC + this.next.voice.leadSec) }
 
-  buildNext (workshop, input, skippedFrames = 0) {
+  buildNext (factory, input, skippedFrames = 0) {
     // A fade would blunt the file's own beginning.
-    this.next.voice.build(workshop, input, { skippedFrames, fadesIn: this.isSounding || this.cursor.frame > 0 })
+    this.next.voice.build(factory, input, { skippedFrames, fadesIn: this.isSounding || this.cursor.frame > 0 })
   }
 
   begin (atSec) {
@@ -105,21 +105,21 @@ export class Player {
   }
 
   // Says whether it needs calling again soon.
-  step (workshop, input) {
+  step (factory, input) {
     while (this.fading[0]?.goneAtSec <= this.clock()) this.fading.shift().dispose()
-    if (this.isFollowingVoice && this.next) this.takeOver(workshop, input)
+    if (this.isFollowingVoice && this.next) this.takeOver(factory, input)
     if (this.isFollowingVoice) this.keepPlaying()
     if (this.voice && !this.isPlaying) this.retireVoice(Math.max(this.clock() + SCHEDULING_LEAD_SEC, this.voice.steadyAtSec))
     return Boolean(this.next) || this.fading.length > 0
   }
 
   // The new voice skips what the old one plays until they cross.
-  takeOver (workshop, input) {
+  takeOver (factory, input) {
     const atSec = this.earliestStartSec()
     if (atSec === null) return
     const skippedFrames = this.voice.playedFrames(atSec) - this.voice.playedFrames(this.next.takesOverFromSec)
     if (!this.next.voice.prepare(skippedFrames)) return
-    this.buildNext(workshop, input, skippedFrames)
+    this.buildNext(factory, input, skippedFrames)
     this.begin(atSec)
   }
 

@@ -1,8 +1,8 @@
-import { countFrames, silentPiece } from '@platform/pcm-pieces'
-import { createQueueSource, playedSpeed, sourceLeadSec, startsAbruptly } from '@platform/queue-source'
+import { countFrames, silentPiece } from '@platform/audio/pcm-pieces'
+import { createQueueSource, playedSpeed, sourceLeadSec, startsAbruptly } from '@platform/audio/queue-source'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { QUANTUM_SEC, fade, quantumAfter } from '../graph/fade'
-import { STEREO } from '../graph/workshop'
+import { STEREO } from '../graph/node-factory'
 
 // A stretcher takes in this much more than it has played, and needs as much silence to give up its last sound.
 export const LOOKAHEAD_FRAMES = 0.4 * SAMPLE_RATE_HZ
@@ -52,21 +52,21 @@ export class Voice {
   }
 
   // The slow part of starting, done before the time is chosen.
-  build (workshop, destination, { skippedFrames, fadesIn }) {
-    Object.assign(this, { workshop, destination, fadesIn: fadesIn || startsAbruptly(this.speed) })
-    this.source = workshop.counted(createQueueSource(workshop.context, this.speed), 'source')
-    this.gate = workshop.gain(this.fadesIn ? 0 : 1, STEREO)
-    workshop.chain(this.source.node, this.gate, destination)
+  build (factory, destination, { skippedFrames, fadesIn }) {
+    Object.assign(this, { factory, destination, fadesIn: fadesIn || startsAbruptly(this.speed) })
+    this.source = factory.counted(createQueueSource(factory.context, this.speed), 'source')
+    this.gate = factory.gain(this.fadesIn ? 0 : 1, STEREO)
+    factory.chain(this.source.node, this.gate, destination)
     this.waitingPieces = dropFrames(this.waitingPieces, skippedFrames)
     this.enqueueWaiting()
   }
 
   // Later than asked if the audio clock has run on meanwhile: a stretcher started late would begin with a gap.
   start (wantedSec) {
-    const atSec = this.startSec = Math.max(wantedSec, quantumAfter(this.workshop.context.currentTime + this.leadSec + QUANTUM_SEC))
+    const atSec = this.startSec = Math.max(wantedSec, quantumAfter(this.factory.context.currentTime + this.leadSec + QUANTUM_SEC))
     this.source.start(atSec)
     // The earliest time at which it can fade out.
-    this.steadyAtSec = this.fadesIn ? fade(this.workshop, this.gate, { from: 0, to: 1, atSec }) : atSec
+    this.steadyAtSec = this.fadesIn ? fade(this.factory, this.gate, { from: 0, to: 1, atSec }) : atSec
   }
 
   enqueueWaiting () {
@@ -79,7 +79,7 @@ export class Voice {
       this.isComplete = true
       pieces.push(silentPiece(LOOKAHEAD_FRAMES))
     }
-    if (pieces.length) this.workshop.counted(this.source.enqueue(pieces), 'event')
+    if (pieces.length) this.factory.counted(this.source.enqueue(pieces), 'event')
   }
 
   playedFrames (atSec) {
@@ -108,13 +108,13 @@ export class Voice {
   }
 
   fadeOut (atSec) {
-    const stopSec = fade(this.workshop, this.gate, { from: 1, to: 0, atSec }) + 4 * QUANTUM_SEC
-    this.workshop.counted(this.source.stop(stopSec), 'event')
+    const stopSec = fade(this.factory, this.gate, { from: 1, to: 0, atSec }) + 4 * QUANTUM_SEC
+    this.factory.counted(this.source.stop(stopSec), 'event')
     this.goneAtSec = stopSec + 2 * QUANTUM_SEC
   }
 
   dispose () {
-    this.workshop.counted(this.source.dispose(), 'node')
-    this.workshop.cut(this.gate, this.destination)
+    this.factory.counted(this.source.dispose(), 'node')
+    this.factory.disconnect(this.gate, this.destination)
   }
 }

@@ -1,5 +1,5 @@
 // Files in, stereo at the engine's sample rate out. docs/formats.md says how.
-import { openFile } from '@platform/files'
+import { openFile } from '@platform/storage/files'
 import { openStreams, secondsOf } from './containers'
 import { decodeFrames } from './decode-packets'
 import { createReader } from './reader'

@@ -1,4 +1,4 @@
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 
 export function refuse (reason, cause) {
   throw fault(FAULTS.UNSUPPORTED, reason, cause)

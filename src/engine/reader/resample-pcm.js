@@ -1,6 +1,6 @@
 // Resamples PCM by passing it off as uncompressed 32-bit FLAC. There is no other way to the phone's good resampler,
 // which is FFmpeg's: WAV goes to a linear one, and a filter in JavaScript costs over ten times as much as this.
-import { ALIASES_HIGH_RATES } from '@platform/decoder'
+import { ALIASES_HIGH_RATES } from '@platform/audio/decoder'
 import { bigEndian, joinBytes } from './bytes'
 import { crc8 } from './checksums'
 import { flacCodec } from './codecs/flac'

@@ -1,5 +1,5 @@
 // Any stretch of a stream at the engine's sample rate, the same whichever stretch it is asked for in.
-import { OBEYS_EDIT_LISTS } from '@platform/decoder'
+import { OBEYS_EDIT_LISTS } from '@platform/audio/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { ifIntact, packetsToDecode, splitIntoRuns } from './decode-packets'
 import { endOf, lastOf } from './packets'

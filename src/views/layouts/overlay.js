@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'react'
 
-import { takeFocus } from '@platform/access'
-import { watchBackButton } from '@platform/back-button'
+import { takeFocus } from '@platform/ui/access'
+import { watchBackButton } from '@platform/ui/back-button'
 import useGoBack from '@views/use-go-back'
 
 // Lets a page or sheet tell the scene underneath what lies over it: 'page', 'sheet' or null.

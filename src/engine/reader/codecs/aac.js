@@ -1,4 +1,4 @@
-import { decodeBytes } from '@platform/decoder'
+import { decodeBytes } from '@platform/audio/decoder'
 import { bigEndian, textAt } from '../bytes'
 import { refuse } from '../refuse'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'

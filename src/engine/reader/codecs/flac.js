@@ -1,4 +1,4 @@
-import { decodeBytes } from '@platform/decoder'
+import { decodeBytes } from '@platform/audio/decoder'
 import { bigEndianAt, joinBytes, textAt, textBytes } from '../bytes'
 import { crc8 } from '../checksums'
 import { dataOf } from '../packets'

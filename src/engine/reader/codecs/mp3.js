@@ -1,4 +1,4 @@
-import { CLIPS_MP3, decodeBytes } from '@platform/decoder'
+import { CLIPS_MP3, decodeBytes } from '@platform/audio/decoder'
 import { viewOf } from '../bytes'
 import { endOf } from '../packets'
 import { amplify } from '../stereo'

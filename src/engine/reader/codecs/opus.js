@@ -1,4 +1,4 @@
-import { decodeBytes } from '@platform/decoder'
+import { decodeBytes } from '@platform/audio/decoder'
 import { joinBytes, littleEndianAt } from '../bytes'
 import { emptyComments, oggWrapper } from './ogg-wrapper'
 

@@ -1,4 +1,4 @@
-import { decodeBytes } from '@platform/decoder'
+import { decodeBytes } from '@platform/audio/decoder'
 import { joinBytes, littleEndian, textBytes, totalLength } from '../bytes'
 import { dataOf } from '../packets'
 import { refuse } from '../refuse'

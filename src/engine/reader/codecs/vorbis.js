@@ -1,4 +1,4 @@
-import { decodeBytes, LOSES_BACK_CHANNELS } from '@platform/decoder'
+import { decodeBytes, LOSES_BACK_CHANNELS } from '@platform/audio/decoder'
 import { joinBytes, littleEndianAt } from '../bytes'
 import { endOf } from '../packets'
 import { refuse } from '../refuse'

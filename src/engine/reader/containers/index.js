@@ -3,7 +3,7 @@
 //   codec     its sample rate and channels, and `decode(packets)`
 //   spans     the parts that are heard, so without the encoder's padding
 //   packets   `(startFrame, endFrame)` gives those that cover the frames
-import { fault, FAULTS } from '@platform/fault'
+import { fault, FAULTS } from '@platform/system/fault'
 import { findText, textAt } from '../bytes'
 import { startsFlacFile } from '../codecs/flac'
 import { MAX_CHANNELS, MAX_DURATION_HOURS, MAX_FILE_BYTES, MAX_SAMPLE_RATE_HZ, MIN_SAMPLE_RATE_HZ } from '../limits'
@@ -19,7 +19,7 @@ import { openWav } from './wav'
 
 // Up to the second packet of an MPEG transport stream.
 const SIGNATURE_BYTES = 189
-const STRAY_BYTES = 2 ** 14
+const LEADING_JUNK_BYTES = 2 ** 14
 const ID3_HEADER_BYTES = 10
 const MAX_ID3_TAGS = 16
 
@@ -41,7 +41,7 @@ const CONTAINERS = [
 
 // MP3 and ADTS have no signature. Nor has a file whose tag understates its size, or a stream saved with its HTTP header.
 async function openUnsigned (file, path) {
-  const bytes = await file.read(0, STRAY_BYTES)
+  const bytes = await file.read(0, LEADING_JUNK_BYTES)
   const flacOffset = findText(bytes, 'fLaC')
   if (findText(bytes, 'OggS\0\x02') >= 0) return openOgg(file, path)
   return flacOffset >= 0 && startsFlacFile(bytes, flacOffset) ? openFlac(partOf(file, flacOffset), path) : openMpegAudio(file, path)

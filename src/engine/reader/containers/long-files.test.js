@@ -2,7 +2,7 @@
 // What a long file costs is counted in bytes read, which do not vary with the machine.
 import { copyFileSync, statSync, truncateSync, writeFileSync } from 'fs'
 import RNFS from 'react-native-fs'
-import { absolutePath, fileExists, makeFolder, openFile } from '@platform/files'
+import { absolutePath, fileExists, makeFolder, openFile } from '@platform/storage/files'
 import { useMediaFolder } from '@test/support/media'
 import { openStreams } from '.'
 import { MAX_FILE_BYTES } from '../limits'

@@ -1,8 +1,8 @@
 // Only a walk right through a file shows where others were joined on to it, and gives an MP3's true length.
 // The result, a list of numbers for each part, is kept beside long files as doubles: the version and the file's size,
 // then each list after its length, then the sum of all those.
-import { openFile, writeBytes } from '@platform/files'
-import { fault, FAULTS } from '@platform/fault'
+import { openFile, writeBytes } from '@platform/storage/files'
+import { fault, FAULTS } from '@platform/system/fault'
 import { MAX_PARTS } from '../limits'
 
 // At twice this, the blocks that await collection come to 100 MB.

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { yOfDb } from '@components/equaliser-curve'
 import Text from '@components/text'
 import { BAND_LIMIT_DB, BAND_STEP_DB } from '@core/equaliser'
-import { adjustableProps } from '@platform/access'
+import { adjustableProps } from '@platform/ui/access'
 import { RADIUS, SPACE, themedStyles, withAlpha } from '@styles'
 
 import { BANDS, formatDb, speakDb } from './band-words'

@@ -94,7 +94,7 @@ test('the spectrum is watched only while its track plays and the graph can be se
   for (const [hide, show] of [
     [() => app.setAppState('background'), () => app.setAppState('active')],
     [() => scrollGraphTo(-300), () => scrollGraphTo(0)],
-    [() => app.do(transportActions.holdAll()), () => app.do(transportActions.playAll())]
+    [() => app.do(transportActions.pauseAll()), () => app.do(transportActions.playAll())]
   ]) {
     await act(async () => { await hide() })
     await wait(app)

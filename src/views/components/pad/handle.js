@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { TRACK_RANGES } from '@core/tracks'
-import { adjustableProps } from '@platform/access'
+import { adjustableProps } from '@platform/ui/access'
 import { RADIUS, TARGET_SIZE } from '@styles'
 import { speakDistance, speakX, speakY } from '@views/format'
 

@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { watchWheel } from '@platform/wheel'
+import { watchWheel } from '@platform/ui/wheel'
 
 import { dotAt } from './geometry'
 import { broughtNearer, fingerDown, fingersMoved, fingersUp, grippedSpot, NO_GRIP } from './grip'

@@ -2,7 +2,7 @@ import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
-import { adjustableProps } from '@platform/access'
+import { adjustableProps } from '@platform/ui/access'
 import { DISABLED_OPACITY, TARGET_SIZE } from '@styles'
 
 import { snapToRange } from './range'

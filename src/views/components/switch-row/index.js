@@ -2,7 +2,7 @@ import PropTypes from 'prop-types'
 import { StyleSheet, View } from 'react-native'
 
 import ListRow from '@components/list-row'
-import { coveredProps } from '@platform/access'
+import { coveredProps } from '@platform/ui/access'
 import { DISABLED_OPACITY, useTheme } from '@styles'
 import { UiSwitch } from '@views/ui'
 

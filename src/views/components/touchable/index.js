@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types'
 import { Pressable } from 'react-native'
 
-import { keyProps } from '@platform/access'
+import { keyProps } from '@platform/ui/access'
 import { DISABLED_OPACITY, TARGET_SIZE, themedStyles, withAlpha } from '@styles'
 
 // What every tappable thing is made of: a thumb-sized target that shows when it is pressed or disabled.

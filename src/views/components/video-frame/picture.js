@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Video from 'react-native-video'
 
 import Placeholder from '@components/placeholder'
-import { openMediaUri } from '@platform/media-uri'
+import { openMediaUri } from '@platform/storage/media-uri'
 
 import useFollowSound from './use-follow-sound'
 

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import Icon from '@components/icon'
 import Touchable from '@components/touchable'
-import { watchBackground } from '@platform/app-state'
+import { watchBackground } from '@platform/system/app-state'
 import { HAIRLINE, RADIUS, SCRIM_COLOUR, SPACE, themedStyles } from '@styles'
 
 import Picture from './picture'

@@ -2,7 +2,7 @@ import Button from '@components/button'
 import Placeholder from '@components/placeholder'
 import { fileNameOf } from '@core/transfer'
 import Sheet from '@layouts/sheet'
-import { SHARE_VERB } from '@platform/share'
+import { SHARE_VERB } from '@platform/system/share'
 import { formatDuration } from '@views/format'
 import useGoBack from '@views/use-go-back'
 

@@ -6,7 +6,7 @@ import ListRow from '@components/list-row'
 import Text from '@components/text'
 import TextField from '@components/text-field'
 import { EXPORT_MINUTES_RANGE, exportDurationMs, exportSizeBytes } from '@core/export'
-import { FAULTS } from '@platform/fault'
+import { FAULTS } from '@platform/system/fault'
 import { formatDuration } from '@views/format'
 
 const { min, max } = EXPORT_MINUTES_RANGE

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import Icon from '@components/icon'
 import { clamp } from '@core/utils'
-import { adjustableProps } from '@platform/access'
+import { adjustableProps } from '@platform/ui/access'
 
 export const HANDLE_WIDTH = 56
 

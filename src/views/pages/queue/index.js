@@ -7,6 +7,7 @@ import { getCurrentItem } from '@core/positions'
 import { getQueueItems, getTrackDurationMs, queueActions } from '@core/queue'
 import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
 import { getIsTrackSounding } from '@core/transport'
+import useTrackValue from '@views/use-track-value'
 
 import QueueEditor from './queue-editor'
 
@@ -15,7 +16,6 @@ const getSoundingItemId = (state, trackId) => getIsTrackSounding(state, trackId)
 export default function BoundQueueEditor () {
   const { trackId } = useParams()
   const dispatch = useDispatch()
-  const useTrackValue = selector => useSelector(state => selector(state, trackId))
   const isInScene = useSelector(state => getActiveTrackIds(state).includes(trackId))
   const values = {
     trackName: useTrackValue(state => getMixTrack(state, trackId)?.name),

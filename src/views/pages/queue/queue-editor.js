@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@components/button'
-import ConfirmDialog from '@components/confirm-dialog'
+import DeleteTrackDialog from '@components/delete-track-dialog'
 import ImportStatus from '@components/import-status'
 import Text from '@components/text'
 import Page from '@layouts/page'
@@ -27,12 +27,10 @@ export default function QueueEditor ({ trackName, items, durationMs, soundingIte
     <Page title='Queue' scrolls={false} toolbar={summary} footer={<Button kind='primary' icon='plus' title='Add files' onPress={onAdd} />}>
       <ImportStatus />
       <QueueList items={items} soundingItemId={soundingItemId} onMove={onMove} onRemove={items.length > 1 ? onRemove : ask} />
-      <ConfirmDialog
+      <DeleteTrackDialog
         isOpen={isAsking}
-        isDestructive
-        title={`Delete “${trackName}”?`}
+        name={trackName}
         message='A queue needs at least one file, so removing the last one deletes the track.'
-        confirmTitle='Delete'
         onConfirm={onDeleteTrack}
         onCancel={() => setAsking(false)}
       />

@@ -9,7 +9,7 @@ import Pad from '@components/pad'
 import SceneHeader from '@components/scene-header'
 import SectionLabel from '@components/section-label'
 import TrackList from '@components/track-list'
-import { coveredProps } from '@platform/access'
+import { coveredProps } from '@platform/ui/access'
 import { HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
 
 // The tablet's layout: the pad on the left and the list on the right.

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useOutlet } from 'react-router-native'
 
 import { CoverContext } from '@layouts/overlay'
-import { coveredProps } from '@platform/access'
+import { coveredProps } from '@platform/ui/access'
 import { useScreen } from '@styles'
 
 import Columns from './columns'

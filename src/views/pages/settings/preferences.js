@@ -5,7 +5,7 @@ import SectionLabel from '@components/section-label'
 import SwitchRow from '@components/switch-row'
 import Text from '@components/text'
 import Page from '@layouts/page'
-import { DISCONNECT_NOTE } from '@platform/disconnect-note'
+import { DISCONNECT_NOTE } from '@platform/system/disconnect-note'
 
 import Credits from './credits'
 import ThemeChoice from './theme-choice'

@@ -4,6 +4,7 @@ import { Navigate, useParams } from 'react-router-native'
 
 import { getHasMissingFile, getHasVideo, getIsTrackMono, getQueueItems, getTrackDurationMs } from '@core/queue'
 import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
+import useTrackValue from '@views/use-track-value'
 
 import TrackPage from './track-page'
 
@@ -13,7 +14,6 @@ const pageFields = ({ id, name, mode, speed, repeat, swapLR, hidePicture }) => (
 export default function BoundTrackPage () {
   const { trackId } = useParams()
   const dispatch = useDispatch()
-  const useTrackValue = selector => useSelector(state => selector(state, trackId))
   const isInScene = useSelector(state => getActiveTrackIds(state).includes(trackId))
   const props = {
     track: useSelector(state => pageFields(getMixTrack(state, trackId) ?? {}), shallowEqual),

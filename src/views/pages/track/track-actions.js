@@ -1,7 +1,7 @@
 import { memo, useState } from 'react'
 import { useNavigate } from 'react-router-native'
 
-import ConfirmDialog from '@components/confirm-dialog'
+import DeleteTrackDialog from '@components/delete-track-dialog'
 import Icon from '@components/icon'
 import ListRow from '@components/list-row'
 import { formatCount, formatDuration } from '@views/format'
@@ -28,12 +28,10 @@ function TrackActions ({ trackId, name, itemCount, durationMs, onDuplicate, onDe
       />
       <ListRow icon='content-copy' title='Duplicate' onPress={thenLeave(onDuplicate)} />
       <ListRow icon='trash-can-outline' title='Delete track' tone='danger' onPress={() => setAsking(true)} />
-      <ConfirmDialog
+      <DeleteTrackDialog
         isOpen={isAsking}
-        isDestructive
-        title={`Delete “${name}”?`}
+        name={name}
         message='The track and its settings will go. Your original files are not touched.'
-        confirmTitle='Delete'
         onConfirm={thenLeave(onDelete)}
         onCancel={() => setAsking(false)}
       />

@@ -1,2 +1,0 @@
-export const AAC_SAMPLE_RATE_HZ = 44100
-export const AAC_BITS_PER_SECOND = 192000

@@ -1,0 +1,26 @@
+import RNFS from 'react-native-fs'
+import { removeFile } from '@platform/storage/files'
+import { residentMb } from '@test/support/resident-memory'
+import { openReader } from '@engine/reader'
+
+export { readFrames } from './reader.driver'
+
+const READ_FRAMES = 1000
+
+// Short reads, as a leak goes by their number. The first half fills the allocator's pools.
+export async function growthMbOverReads (path, readCount) {
+  const reader = await openReader(path)
+  const afterReads = async () => {
+    for (let count = 1; count <= readCount; count++) {
+      await reader.read(count * READ_FRAMES % (reader.frameCount - READ_FRAMES), READ_FRAMES)
+      if (count % 100 === 0) globalThis.gc()
+    }
+    return residentMb()
+  }
+  const warmMb = await afterReads()
+  return await afterReads() - warmMb
+}
+
+export const clearCache = () => removeFile('temp')
+
+export const fillDisk = () => RNFS.device.setFreeBytes(100)
