@@ -8,6 +8,7 @@ import { mediaReducer } from './media'
 import { noticesReducer } from './notices'
 import { positionsReducer } from './positions'
 import { scenesReducer } from './scenes'
+import { selectionReducer } from './selection'
 import { settingsReducer } from './settings'
 import { sleepTimerReducer } from './sleep-timer'
 import { systemReducer } from './system'
@@ -24,6 +25,7 @@ export default combineReducers({
   notices: noticesReducer,
   positions: positionsReducer,
   scenes: scenesReducer,
+  selection: selectionReducer,
   settings: settingsReducer,
   sleepTimer: sleepTimerReducer,
   system: systemReducer,

@@ -1,0 +1,5 @@
+export const selectionActions = {
+  SELECT: 'selection/SELECT',
+
+  select: trackId => ({ type: selectionActions.SELECT, payload: { trackId } })
+}

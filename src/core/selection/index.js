@@ -1,0 +1,3 @@
+export { selectionActions } from './actions'
+export { selectionReducer } from './reducer'
+export { getSelectedTrackId } from './selectors'
