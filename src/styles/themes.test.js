@@ -34,7 +34,7 @@ describe.each(Object.values(THEMES))('$name', theme => {
     expect(contrast(theme.onAccent, theme[fill])).toBeGreaterThanOrEqual(4.5)
   })
 
-  test("a control's outline reaches 3:1 on every ground", () => {
-    expect(groundsBelow(3, 'outline')).toEqual([])
+  test.each(['outline', 'rail'])("a control's %s reaches 3:1 on every ground", ink => {
+    expect(groundsBelow(3, ink)).toEqual([])
   })
 })

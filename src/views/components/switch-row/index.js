@@ -15,7 +15,7 @@ export default function SwitchRow ({ title, detail, icon, value, isDisabled = fa
         value={value}
         onColor={theme.accent} // eslint-disable-line react/jsx-handler-names
         offColor={theme.rail}
-        thumbStyle={{ backgroundColor: value ? theme.onAccent : theme.muted }}
+        thumbStyle={{ backgroundColor: value ? theme.onAccent : theme.text }}
       />
     </View>
   )
