@@ -2,7 +2,7 @@ import { getPositionMs } from '@core/positions'
 import { getSleepFade } from '@core/sleep-timer'
 import { getListenerYawRad, getSoundingIds } from '@core/transport'
 import { syncTrack } from '@engine/sync-track'
-import { getActiveMix } from './selectors'
+import { getLiveMix } from './selectors'
 
 // Remembers what the engine has been told, and tells it only what has changed since.
 export class EngineFollower {
@@ -17,7 +17,7 @@ export class EngineFollower {
 
   follow (state) {
     const { engine, told } = this
-    const { masterVolume, tracks } = getActiveMix(state)
+    const { masterVolume, tracks } = getLiveMix(state)
     const wanted = { masterVolume, tracks, soundingIds: getSoundingIds(state), sleepFade: getSleepFade(state), yawRad: getListenerYawRad(state) }
     const changed = field => wanted[field] !== told[field]
     this.told = wanted

@@ -29,7 +29,7 @@ const listenTo = (engine, send) => [
   engine.onItemChanged(({ trackId, itemIndex }) => send(itemAction(trackId, itemIndex, engine.positionMs(trackId)))),
   engine.onEnded(({ trackId }) => {
     send(positionsAction({ [trackId]: engine.positionMs(trackId) }))
-    send(() => transportActions.pauseOne(trackId))
+    send(() => transportActions.trackEnded(trackId))
   }),
   engine.onError(({ path }) => send(() => mediaActions.markMissing([path]))),
   engine.onRouteChanged(() => send(transportActions.pauseAll)),
@@ -59,6 +59,7 @@ function * bridge () {
       if (type === lifecycleActions.DOCUMENT_LOADED) follower.forgetTracks()
       follower.follow(yield select())
       if (type === transportActions.SEEK) follower.seek(payload.trackId, payload.positionMs)
+      if (type === transportActions.SKIP) yield put(transportActions.seek(payload.trackId, engine.positionMs(payload.trackId) + payload.byMs))
       if (type === transportActions.SKIP_ALL) follower.skipAll(payload.byMs)
     }
   } finally {

@@ -2,6 +2,7 @@ import { createSelector, weakMapMemoize } from 'reselect'
 import { getMediaFiles } from '@core/media'
 import { getMasterVolume } from '@core/scenes'
 import { getActiveTracks } from '@core/tracks'
+import { getSoloTrackId } from '@core/transport'
 import { FLAT_BANDS } from '@engine/equaliser'
 import { mapSoundFields } from '@engine/track-fields'
 
@@ -21,3 +22,9 @@ export const getActiveMix = createSelector(
   [getMasterVolume, getActiveTracks, getMediaFiles],
   (masterVolume, tracks, mediaFiles) => ({ masterVolume, tracks: tracks.map(track => forEngine(track, mediaFiles)) })
 )
+
+const silenced = weakMapMemoize(track => ({ ...track, volume: 0 }))
+
+// The same for playback alone, where a solo silences the other tracks.
+export const getLiveMix = createSelector([getActiveMix, getSoloTrackId], (mix, soloId) =>
+  ({ ...mix, tracks: mix.tracks.map(track => soloId && track.id !== soloId ? silenced(track) : track) }))

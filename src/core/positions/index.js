@@ -1,4 +1,4 @@
 export { positionActions } from './actions'
 export { positionsReducer } from './reducer'
 export { positionSagas } from './sagas'
-export { getCurrentItem, getPositionMs, getPositionsMs } from './selectors'
+export { getCurrentItem, getIsAtEnd, getNextItem, getPositionMs, getPositionsMs, getPreviousItem } from './selectors'

@@ -1,4 +1,5 @@
 import { lifecycleActions } from '@core/lifecycle'
+import { sleepTimerActions } from '@core/sleep-timer'
 import { cleanFields } from '@core/utils'
 import { settingsActions } from './actions'
 import { Settings, SETTINGS_RULES } from './settings'
@@ -10,6 +11,9 @@ export function settingsReducer (state = Settings(), { type, payload }) {
 
     case settingsActions.CHANGE:
       return state.merge(cleanFields(SETTINGS_RULES, payload))
+
+    case sleepTimerActions.START:
+      return state.merge(cleanFields(SETTINGS_RULES, { lastSleepMinutes: payload.minutes }))
 
     default:
       return state

@@ -1,5 +1,6 @@
 import { Record } from 'immutable'
 import * as v from 'valibot'
+import { SLEEP_RULES } from '@core/sleep-timer'
 import { cleanBands } from '@engine/equaliser'
 
 export const THEME_IDS = ['t1', 't2', 't3', 't4']
@@ -13,6 +14,8 @@ export const SETTINGS_RULES = {
   lastPickerFolder: v.nullable(v.string()),
   seededSamples: v.boolean(),
   seededDemo: v.boolean(),
+  padFolded: v.nullable(v.boolean()),
+  lastSleepMinutes: v.nullable(SLEEP_RULES.minutes),
   // One bad preset does not take the others with it.
   eqPresets: v.pipe(v.array(v.fallback(presetRule, null)), v.filterItems(Boolean))
 }
@@ -24,5 +27,8 @@ export const Settings = Record({
   lastPickerFolder: null,
   seededSamples: false,
   seededDemo: false,
+  // These two are null until the listener has chosen.
+  padFolded: null,
+  lastSleepMinutes: null,
   eqPresets: []
 })

@@ -11,6 +11,7 @@ export function systemReducer (state = System(), { type, payload }) {
       return state.set('headTrackingStatus', payload.status)
 
     case transportActions.RELEASE:
+    case transportActions.SET_SOLO:
       return state.set('wantsControls', true)
 
     case systemActions.DISMISS_CONTROLS:

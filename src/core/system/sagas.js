@@ -3,7 +3,7 @@
 import { all, call, fork, put, select, take } from 'redux-saga/effects'
 import { getIsReady } from '@core/lifecycle'
 import { noticeActions } from '@core/notices'
-import { getIsSounding, transportActions } from '@core/transport'
+import { getIsSounding, SKIP_BACK_MS, SKIP_FORWARD_MS, transportActions } from '@core/transport'
 import { configureSession, watchInterruptions } from '@platform/system/audio-session'
 import { readHeadTracking, watchHeadTracking } from '@platform/system/capabilities'
 import { trackYaw } from '@platform/system/headphones'
@@ -12,9 +12,6 @@ import { showOnLockScreen, watchLockScreen } from '@platform/system/lock-screen'
 import { systemActions } from './actions'
 import { follow, listen } from './effects'
 import { getLockScreen, getMissingFeaturesNote, getSession, getShouldTrackYaw, getWantsHeadTracking, getWork } from './selectors'
-
-const SKIP_BACK_MS = 10000
-const SKIP_FORWARD_MS = 30000
 
 const COMMAND_ACTIONS = {
   play: transportActions.playAll(),

@@ -1,6 +1,8 @@
 export { transportActions } from './actions'
 export { transportReducer } from './reducer'
 export { transportSagas } from './sagas'
+export { SKIP_BACK_MS, SKIP_FORWARD_MS } from './seeking'
 export {
-  getIsInterrupted, getIsSounding, getIsTrackSounding, getListenerYawRad, getPictureItem, getSoundingIds
+  getIsInterrupted, getIsSounding, getIsTrackFinished, getIsTrackSounding, getListenerYawRad, getPictureItem,
+  getSoloTrackId, getSoundingIds, getTracksInMix
 } from './selectors'

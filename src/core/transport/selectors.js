@@ -1,7 +1,8 @@
-import { getCurrentItem } from '@core/positions'
-import { getMixTrack } from '@core/tracks'
+import { getCurrentItem, getIsAtEnd } from '@core/positions'
+import { getIsTrackPlayable } from '@core/queue'
+import { getActiveTracks, getMixTrack } from '@core/tracks'
 
-// A Set of the tracks that are heard now.
+// A Set of the tracks that are playing now, those that a solo silences included.
 export const getSoundingIds = state => state.transport.soundingIds
 
 export const getIsSounding = state => getSoundingIds(state).size > 0
@@ -13,7 +14,31 @@ export const getInterruptedIds = state => state.transport.interruptedIds
 // True while a call holds tracks that its end will resume.
 export const getIsInterrupted = state => getInterruptedIds(state).size > 0
 
+export const getSolo = state => state.transport.solo
+
+export const getSoloTrackId = state => getSolo(state)?.trackId ?? null
+
 export const getListenerYawRad = state => state.transport.listenerYawRad
+
+export const getIsTrackFinished = (state, trackId) =>
+  getMixTrack(state, trackId)?.repeat === false && !getIsTrackSounding(state, trackId) && getIsAtEnd(state, trackId)
+
+// The flagged tracks, or all if none of those can be played. Some may have lost their files.
+export function getWantedTracks (state) {
+  const flagged = getActiveTracks(state).filter(({ playing }) => playing)
+  return flagged.some(({ id }) => getIsTrackPlayable(state, id)) ? flagged : getActiveTracks(state)
+}
+
+// What is heard when the mix plays from its beginning, whatever is soloed.
+export const getTracksInMix = state => getWantedTracks(state).filter(({ id }) => getIsTrackPlayable(state, id))
+
+// Finished tracks are left out of a plain pause and play, unless nothing else would be heard.
+export function getTracksToResume (state) {
+  const wanted = getWantedTracks(state)
+  const unfinished = wanted.filter(({ id, playing }) => !playing || !getIsTrackFinished(state, id))
+  const carriesOn = state.transport.startedSceneId && unfinished.some(({ id }) => getIsTrackPlayable(state, id))
+  return carriesOn ? unfinished : wanted
+}
 
 // The queue item whose picture is to be shown now, or null.
 export function getPictureItem (state, trackId) {

@@ -41,9 +41,11 @@ test('master play starts every track if none is flagged', async () => {
   expect([heard(), flags()]).toEqual([[a, b, c], [true, true, true]])
 })
 
-test("a row's play during master pause releases that track alone", async () => {
+test("a row's play during master pause makes that track the whole mix", async () => {
   await app.do(toggleOne(b))
-  expect([heard(), flags()]).toEqual([[b], [true, true, true]])
+  expect([heard(), flags()]).toEqual([[b], [false, true, false]])
+  await app.do(toggleAll(), toggleAll())
+  expect(heard()).toEqual([b])
 })
 
 test('a track that ends stops while the others go on, and only its own button starts it again', async () => {
