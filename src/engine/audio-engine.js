@@ -1,5 +1,4 @@
 import { openOutput } from '@platform/audio/output'
-import { FAULTS } from '@platform/system/fault'
 import { watchDisconnect, watchYaw } from '@platform/system/headphones'
 import { POSITION_INTERVAL_MS } from './constants'
 import { exportToFile } from './export/export-to-file'
@@ -102,8 +101,9 @@ export class AudioEngine extends TrackSettings {
     this.scheduler.soon()
   }
 
-  async exportMix (scene, durationMs, outPath) {
+  async exportMix (scene, durationMs, outPath, { pace } = {}) {
     this.exportJob = {
+      pace,
       isCancelled: false,
       onProgress: fraction => this.emitter.emit('exportProgress', fraction),
       onFailure: (...failure) => this.reportFailure(...failure)
@@ -179,8 +179,8 @@ export class AudioEngine extends TrackSettings {
     loadedIds.forEach(trackId => this.reportItem(trackId))
   }
 
-  reportFailure (trackId, path, { code = FAULTS.UNSUPPORTED, message }) {
-    this.emitter.emit('error', { trackId, path, code, message })
+  reportFailure (trackId, path, { code, message, reason }) {
+    this.emitter.emit('error', { trackId, path, code, message, reason })
   }
 
   reportItem (trackId) {

@@ -1,5 +1,6 @@
 const distanceGain = distanceM => Math.min(1, 1 / distanceM)
 const sameItems = (a, b, same) => a.length === b?.length && a.every((item, index) => same(item, b[index]))
+const sameFile = (a, b) => a.id === b.id && a.path === b.path && a.durationMs === b.durationMs
 
 // Turns a track into engine calls: those that differ from `previous`, or all of them.
 // Playback, export and the render command all come through here, so they cannot disagree.
@@ -7,7 +8,7 @@ export function syncTrack (engine, track, previous = {}) {
   const { id, x, y, distance } = track
   const changed = (...fields) => fields.some(field => track[field] !== previous[field])
 
-  if (!sameItems(track.files, previous.files, (a, b) => a.path === b.path && a.id === b.id)) engine.load(id, track.files)
+  if (!sameItems(track.files, previous.files, sameFile)) engine.load(id, track.files)
   if (changed('volume', 'distance')) engine.setGain(id, track.volume * distanceGain(distance))
   if (changed('speed')) engine.setSpeed(id, track.speed)
   if (!sameItems(track.eq, previous.eq, Object.is)) engine.setEqBands(id, track.eq)

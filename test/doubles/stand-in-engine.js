@@ -1,6 +1,6 @@
 // An AudioEngine with no sound, for the tests of the store and the views. Time passes only in `advance`.
 import { fault, FAULTS } from '@platform/system/fault'
-import { openFile, writeBytes } from '@platform/storage/files'
+import { fileExists, openFile, writeBytes } from '@platform/storage/files'
 import { POSITION_INTERVAL_MS } from '@engine/constants'
 import { TrackSettings } from '@engine/track-settings'
 
@@ -94,15 +94,21 @@ export class StandInEngine extends TrackSettings {
   }
 
   // Writes what it was asked for, as JSON.
-  async exportMix (scene, durationMs, outPath) {
+  async exportMix (scene, durationMs, outPath, { pace } = {}) {
     const job = { scene, durationMs, outPath, isCancelled: false }
     this.exports.push(job)
     for (let step = 1; step <= EXPORT_STEPS; step++) {
-      await Promise.resolve()
+      await pace?.()
+      for (const { path } of scene.tracks.flatMap(({ files }) => files)) await this.requireFile(path)
       if (job.isCancelled) throw fault(FAULTS.CANCELLED, 'The export was cancelled')
       this.emitter.emit('exportProgress', step / EXPORT_STEPS)
     }
     await writeBytes(outPath, new TextEncoder().encode(JSON.stringify({ scene, durationMs })))
+  }
+
+  async requireFile (path) {
+    if (!this.lostPaths.has(path) && await fileExists(path)) return
+    throw Object.assign(fault(FAULTS.MISSING, `${path} is missing`), { path })
   }
 
   cancelExport () {
