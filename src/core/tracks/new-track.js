@@ -1,31 +1,44 @@
 import { cleanFields, newId } from '@core/utils'
 import { MixTrack, TRACK_COLOURS, TRACK_RULES } from './track'
 
-// Along y, which stereo mode does not hear, and clear of the head.
-const SPOTS_Y = [0.5, -0.5, 0.25, -0.25, 0.75, -0.75, 1, -1]
-const BETWEEN_SPOTS_Y = Array.from({ length: 76 }, (_, step) => [(25 + step) / 100, -(25 + step) / 100]).flat()
-const CLEARANCE = 0.2
+// Only this many of the latest tracks are looked at, so that the 500th of a pick costs no more than the 32nd.
+const NEIGHBOUR_COUNT = 31
+// How far from the centre a dot is put: first three steps a thumb apart and clear of the head, then those between.
+const STEPS = [0.65, 0.33, 0.97, ...Array.from({ length: 15 }, (_, index) => (37 + 4 * index) / 100)]
+const ENOUGH_ROOM = 0.3
 
 function firstLowest (choices, scoreOf) {
   const scores = choices.map(scoreOf)
   return choices[scores.indexOf(Math.min(...scores))]
 }
 
-export const freeColour = neighbours =>
-  firstLowest(TRACK_COLOURS, colour => neighbours.filter(({ color }) => color === colour).length)
-
-// When the spots are all taken, the roomiest place between them.
-function freeSpotY (neighbours) {
-  const roomAt = spotY => Math.min(...neighbours.map(({ x, y }) => Math.hypot(x, y - spotY)))
-  return SPOTS_Y.find(spotY => roomAt(spotY) >= CLEARANCE) ?? firstLowest(BETWEEN_SPOTS_Y, spotY => -roomAt(spotY))
+export function freeColour (neighbours) {
+  const latest = neighbours.slice(-NEIGHBOUR_COUNT).map(({ color }) => color)
+  return firstLowest(TRACK_COLOURS, colour => latest.filter(used => used === colour).length)
 }
+
+// The first place with enough room, or else the roomiest.
+function freePlace (places, neighbours) {
+  const latest = neighbours.slice(-NEIGHBOUR_COUNT).map(({ x, y }) => ({ x, y }))
+  const roomAt = place => Math.min(ENOUGH_ROOM, ...latest.map(({ x, y }) => Math.hypot(x - place.x, y - place.y)))
+  return firstLowest(places, place => -roomAt(place))
+}
+
+// Stereo mode does not hear y, and spatial mode hears only the direction.
+function placesThatSoundLike ({ mode, x, y }) {
+  if (mode === 'stereo') return STEPS.flatMap(step => [{ x, y: step }, { x, y: -step }])
+  const azimuth = Math.atan2(x, y)
+  return STEPS.map(step => cleanFields(TRACK_RULES, { x: step * Math.sin(azimuth), y: step * Math.cos(azimuth) }))
+}
+
+const NEW_PLACES = placesThatSoundLike(MixTrack())
 
 export const newQueueItem = file => ({ id: newId(), fileId: file.id, durationMs: file.durationMs })
 
 export const newTrack = ({ sceneId, file, neighbours, fields }) => MixTrack({
   id: newId(),
   sceneId,
-  y: freeSpotY(neighbours),
+  ...freePlace(NEW_PLACES, neighbours),
   color: freeColour(neighbours),
   queue: [newQueueItem(file)],
   ...cleanFields(TRACK_RULES, fields)
@@ -34,3 +47,10 @@ export const newTrack = ({ sceneId, file, neighbours, fields }) => MixTrack({
 // The copy shares the original's media files.
 export const copyOfTrack = (track, fields) =>
   track.merge({ id: newId(), queue: track.queue.map(item => ({ ...item, id: newId() })), ...fields })
+
+// A copy for the same scene. It sounds the same, but has a colour and a place on the pad of its own.
+export const duplicateOfTrack = (track, neighbours, fields) => copyOfTrack(track, {
+  ...freePlace(placesThatSoundLike(track), [...neighbours, track]),
+  color: freeColour([...neighbours, track]),
+  ...fields
+})

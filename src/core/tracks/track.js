@@ -5,8 +5,10 @@ import { cleanBands } from '@engine/equaliser'
 import { mapSoundFields, SOUND_DEFAULTS } from '@engine/track-fields'
 
 export const TRACK_NAME_MAX_LENGTH = 120
+// Far enough apart to be told at a glance, and light enough for text on every theme.
 export const TRACK_COLOURS = [
-  '#4FC3F7', '#9CCC65', '#FF9F43', '#C792EA', '#F78FB3', '#FFD54F', '#4DD0B8', '#8C9EFF', '#FF8A80', '#D7CCC8'
+  '#4FC3F7', '#9CCC65', '#FF9F43', '#C792EA', '#F78FB3', '#FFD54F', '#4DD0B8', '#8C9EFF',
+  '#FF8A80', '#D7CCC8', '#2FB457', '#8CF5FA', '#B39A5B', '#FFBDFA', '#1BA5B0', '#C2FA85'
 ]
 
 export const TRACK_RANGES = mapSoundFields(({ range }) => range)
