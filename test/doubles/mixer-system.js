@@ -6,7 +6,7 @@ const fs = require('fs')
 function createMixerSystem (events = new EventEmitter()) {
   const openFiles = new Set()
   const floats = base64 => new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer)
-  const device = { events, isKeptAlive: false, isSendingYaw: false, motionAccess: 'granted', hasEarphones: false }
+  const device = { events, isKeptAlive: false, isSendingYaw: false, motionAccess: 'granted', hasEarphones: false, canWatch: true }
 
   const methods = {
     async openEncoder (file, sampleRateHz, bitsPerSecond) {
@@ -20,8 +20,10 @@ function createMixerSystem (events = new EventEmitter()) {
     },
     async closeEncoder (file) { openFiles.delete(file) },
     async readEarphones (mayAsk) {
-      if (mayAsk && device.motionAccess === 'unasked') device.motionAccess = 'granted'
-      return { access: device.motionAccess, isConnected: device.motionAccess === 'granted' && device.hasEarphones }
+      const { canWatch, hasEarphones, isSendingYaw } = device
+      if (mayAsk && canWatch && device.motionAccess === 'unasked') device.motionAccess = 'granted'
+      const isConnected = device.motionAccess === 'granted' && hasEarphones && (canWatch || isSendingYaw)
+      return { access: device.motionAccess, isConnected, canWatch }
     },
     startHeadYaw () { device.isSendingYaw = true },
     stopHeadYaw () { device.isSendingYaw = false },

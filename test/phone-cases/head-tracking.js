@@ -83,6 +83,18 @@ export function describeHeadTracking (os, launch) {
       expect(app.system.device.motionAccess).toBe('granted')
     })
 
+    test('where iOS cannot watch for earphones, any on Bluetooth make the switch usable, and it works', async () => {
+      const app = await launch({ prepare: system => { system.device.canWatch = false } })
+      expect(app.select(getHeadTracking).isAvailable).toBe(false)
+      await app.after(() => app.system.connectHeadphones(AIRPODS))
+      expect(app.select(getHeadTracking).isAvailable).toBe(true)
+
+      await app.after(settingsActions.change({ headTracking: true }))
+      await app.after(transportActions.playAll())
+      await face(app, 0, -40)
+      expect(yawDeg(app)).toBe(40)
+    })
+
     test('withdrawn access is noticed on returning to the app', async () => {
       const app = await launchTracking()
       app.system.setInBackground(true)

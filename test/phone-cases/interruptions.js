@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import { getCurrentNotice } from '@core/notices'
 import { settingsActions } from '@core/settings'
 import { getSleepTimer, sleepTimerActions } from '@core/sleep-timer'
 import { transportActions } from '@core/transport'
@@ -145,6 +146,21 @@ export function describeInterruptions (os, launch) {
       expect(play.mock.calls).toEqual([['A']])
       expectPlaying(app, ['A'])
     })
+
+    if (os === 'android') {
+      test('keeps a press of play waiting and says why, and the next call pauses the mix too', async () => {
+        const app = await launch()
+        await app.after(() => app.system.beginCall())
+        await app.after(transportActions.playAll())
+        expectPlaying(app, [])
+        expect(app.select(getCurrentNotice).message).toBe('Paused for a call or another app')
+
+        await app.after(() => app.system.endCall())
+        expectPlaying(app, ALL)
+        await app.after(() => app.system.beginCall())
+        expectPlaying(app, [])
+      })
+    }
 
     if (os === 'ios') {
       test('leaves silence if the system says not to resume, and play still works', async () => {

@@ -23,6 +23,11 @@ export class PhoneSystem {
     device.motionAccess = this.isIos ? 'granted' : 'unsupported'
     rig.systemCalls.length = 0
     jest.spyOn(AudioManager, 'getDevicesInfo').mockImplementation(async () => ({ currentOutputs: [{ category: this.outputCategory }] }))
+    const observe = AudioManager.observeAudioInterruptions.bind(AudioManager)
+    jest.spyOn(AudioManager, 'observeAudioInterruptions').mockImplementation(isOn => {
+      observe(isOn)
+      if (isOn && this.isInCall && !this.isIos) this.putFocusOff()
+    })
     jest.spyOn(AppState, 'addEventListener').mockImplementation((name, listener) => {
       this.appStateListeners.add(listener)
       return { remove: () => this.appStateListeners.delete(listener) }
@@ -76,12 +81,20 @@ export class PhoneSystem {
 
   // iOS stops the app's audio thread for the length of the call. Android goes on running it.
   beginCall () {
+    this.isInCall = true
     this.hasStoppedAudio = this.isIos
     this.isCallReported = this.reportsInterruptions
     if (this.isCallReported) rig.emit('interruption', { type: 'began', shouldResume: false })
   }
 
+  // During a call Android promises focus for afterwards, which the patched library reports as an interruption.
+  putFocusOff () {
+    this.isCallReported = true
+    queueMicrotask(() => rig.emit('interruption', { type: 'began', shouldResume: false }))
+  }
+
   endCall ({ shouldResume = true } = {}) {
+    this.isInCall = false
     this.hasStoppedAudio = false
     if (this.isCallReported && this.reportsInterruptions) rig.emit('interruption', { type: 'ended', shouldResume })
   }
@@ -114,7 +127,8 @@ export class PhoneSystem {
   senseEarphones (hasEarphones) {
     if (this.device.hasEarphones === hasEarphones) return
     this.device.hasEarphones = hasEarphones
-    if (this.device.motionAccess === 'granted') DeviceEventEmitter.emit('earphonesChanged', {})
+    const { motionAccess, canWatch, isSendingYaw } = this.device
+    if (motionAccess === 'granted' && (canWatch || isSendingYaw)) DeviceEventEmitter.emit('earphonesChanged', {})
   }
 
   // As Core Motion gives it: anticlockwise, from a direction of its own.

@@ -1,7 +1,7 @@
 // Keeps the system in step with the store, and answers the system. The bridge handles the engine's own events,
 // which include unplugged headphones and yaw. Nothing here uses a timer.
 import { all, call, fork, put, select, take } from 'redux-saga/effects'
-import { getIsReady } from '@core/lifecycle'
+import { getIsInBackground, getIsReady } from '@core/lifecycle'
 import { noticeActions } from '@core/notices'
 import { getIsSounding, SKIP_BACK_MS, SKIP_FORWARD_MS, transportActions } from '@core/transport'
 import { configureSession, watchInterruptions } from '@platform/system/audio-session'
@@ -34,10 +34,12 @@ function * obeyCommand (command) {
 }
 
 function * obeyInterruption (step) {
-  if (step === 'began' || !(yield select(getIsSounding))) return yield put(INTERRUPTION_ACTIONS[step])
-  // Play was pressed during the call, when the system may have refused it, so it is started again.
+  if (!(yield select(getIsSounding))) return yield put(INTERRUPTION_ACTIONS[step])
   yield put(INTERRUPTION_ACTIONS.began)
-  yield put(INTERRUPTION_ACTIONS.resume)
+  // Play was pressed during the call, when iOS may have kept it silent, so it is started again.
+  if (step !== 'began') return yield put(INTERRUPTION_ACTIONS.resume)
+  // Android answers play during a call this way too, and the button must not seem dead.
+  if (!(yield select(getIsInBackground))) yield put(noticeActions.show('Paused for a call or another app'))
 }
 
 function * updateHeadTracking () {

@@ -10,6 +10,7 @@ import { listMissingFeatures } from '@platform/system/capabilities'
 const HEAD_TRACKING = {
   ready: { isAvailable: true, reason: 'Spatial tracks stay in place as you turn your head.' },
   unasked: { isAvailable: true, reason: 'Needs earphones with motion sensors, and asks for motion access.' },
+  unconfirmed: { isAvailable: true, reason: 'Needs earphones with motion sensors, such as AirPods Pro.' },
   'no-earphones': { isAvailable: false, reason: 'No earphones with motion sensors found, such as AirPods Pro.' },
   denied: { isAvailable: false, reason: 'Allow Motion & Fitness for this app in the system’s settings.' },
   unsupported: { isAvailable: false, reason: 'Android does not let apps read the motion of earphones.' },
@@ -35,7 +36,7 @@ export const getWantsHeadTracking = state => getSettings(state).headTracking
 
 // The sensors are started without earphones too, so that putting them in is enough.
 export const getShouldTrackYaw = state => getWantsHeadTracking(state) && getIsSounding(state) &&
-  ['ready', 'unasked', 'no-earphones'].includes(state.system.headTrackingStatus)
+  ['ready', 'unasked', 'unconfirmed', 'no-earphones'].includes(state.system.headTrackingStatus)
 
 export const getSession = createStructuredSelector({
   mixWithOthers: getMixWithOthers,

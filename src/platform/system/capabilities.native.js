@@ -17,12 +17,14 @@ async function isOnBluetooth () {
 }
 
 // `mayAsk` lets iOS ask for motion access. Until it has, it does not say which earphones have sensors.
+// Where it cannot watch for them, it says so only while the sensors run. Until then any on Bluetooth might.
 export async function readHeadTracking (mayAsk) {
   if (!nativeModule()) return 'not-built'
-  const { access, isConnected } = await nativeModule().readEarphones(mayAsk)
+  const { access, isConnected, canWatch } = await nativeModule().readEarphones(mayAsk)
   if (access === 'unsupported' || access === 'denied') return access
   if (isConnected) return 'ready'
-  return access === 'unasked' && await isOnBluetooth() ? 'unasked' : 'no-earphones'
+  if ((access === 'granted' && canWatch) || !await isOnBluetooth()) return 'no-earphones'
+  return access === 'unasked' ? 'unasked' : 'unconfirmed'
 }
 
 // Calls back whenever `readHeadTracking` may have a new answer. Access is changed outside the app.

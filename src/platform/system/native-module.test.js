@@ -62,6 +62,15 @@ test('iOS declares each event that it sends', () => {
   expect(names(objectiveC.match(/supportedEvents\s*\{([^}]*)/)[1], /"(\w+)"/g)).toEqual(NATIVE.ios.events)
 })
 
+test('iOS asks whether the connection-status methods exist wherever it calls one', () => {
+  const [guard] = objectiveC.match(/- \(BOOL\)canWatchConnection[^}]*/)
+  const rest = objectiveC.replace(guard, '')
+  const callers = rest.split(/^\}$/m).filter(method => /ConnectionStatus/.test(method))
+
+  expect(names(guard, /@selector\((\w+)\)/g)).toEqual(names(rest, /(\w+ConnectionStatus\w+)/g))
+  for (const method of callers) expect(method.split('ConnectionStatus')[0]).toContain('[self canWatchConnection]')
+})
+
 test('Android starts the headless task that JavaScript registers', () => {
   expect(names(read(`${KOTLIN}/KeepAlive.kt`), /taskKey = "(\w+)"/g)).toEqual([javaScript.match(/registerHeadlessTask\('(\w+)'/)[1]])
 })
