@@ -1,12 +1,17 @@
 import { OrderedMap, Record } from 'immutable'
 import { lifecycleActions } from '@core/lifecycle'
-import { cleanFields, copyName } from '@core/utils'
+import { cleanFields, copyName, freeName } from '@core/utils'
 import { sceneActions } from './actions'
 import { Scene, SCENE_NAME_MAX_LENGTH, SCENE_RULES } from './scene'
 
 const Scenes = Record({ byId: OrderedMap(), activeId: null })
 
 const withScene = (state, scene) => state.setIn(['byId', scene.id], scene)
+
+const namesBeside = (state, sceneId) => [...state.byId.delete(sceneId).values()].map(({ name }) => name)
+
+const withNamedScene = (state, scene) =>
+  withScene(state, scene.set('name', freeName(scene.name, namesBeside(state, scene.id), SCENE_NAME_MAX_LENGTH)))
 
 function load ({ scenes }) {
   const active = scenes.find(({ isActive }) => isActive) ?? scenes[0]
@@ -15,19 +20,21 @@ function load ({ scenes }) {
 
 function create (state, { sceneId, name, at }) {
   const scene = Scene({ id: sceneId, createdAt: at, updatedAt: at, ...cleanFields(SCENE_RULES, { name }) })
-  return withScene(state, scene).set('activeId', sceneId)
+  return withNamedScene(state, scene).set('activeId', sceneId)
 }
 
 function duplicate (state, { sceneId, copyId, at }) {
   const scene = state.byId.get(sceneId)
   if (!scene) return state
-  const name = copyName(scene.name, SCENE_NAME_MAX_LENGTH)
+  const name = copyName(scene.name, namesBeside(state, copyId), SCENE_NAME_MAX_LENGTH)
   return withScene(state, scene.merge({ id: copyId, name, createdAt: at, updatedAt: at }))
 }
 
 function edit (state, { sceneId, changes, at }) {
   const scene = state.byId.get(sceneId)
-  return scene ? withScene(state, scene.merge(cleanFields(SCENE_RULES, changes), { updatedAt: at })) : state
+  if (!scene) return state
+  const edited = scene.merge(cleanFields(SCENE_RULES, changes), { updatedAt: at })
+  return edited.name === scene.name ? withScene(state, edited) : withNamedScene(state, edited)
 }
 
 function remove (state, { sceneId }) {

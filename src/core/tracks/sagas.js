@@ -13,7 +13,8 @@ function * duplicateTrack ({ payload: { trackId } }) {
   const track = yield select(getMixTrack, trackId)
   if (!track) return
   const neighbours = yield select(getSceneTracks, track.sceneId)
-  const copy = copyOfTrack(track, { name: copyName(track.name, TRACK_NAME_MAX_LENGTH), color: freeColour(neighbours) })
+  const name = copyName(track.name, neighbours.map(({ name }) => name), TRACK_NAME_MAX_LENGTH)
+  const copy = copyOfTrack(track, { name, color: freeColour(neighbours) })
   yield put(mixTrackActions.insert([copy], { [copy.id]: trackId }))
 }
 

@@ -7,7 +7,7 @@ import { admitNewTracks, dropAbsentTracks, rejoinIfLengthened, rejoinIfRepeating
 import {
   leaveMix, playAll, playOne, restartAll, resumeAfterInterruption, toggleAll, toggleOne, toggleSolo
 } from './playing'
-import { seekToItem } from './seeking'
+import { seekToItem, stayAtEitherEnd } from './seeking'
 import { runSleepClock } from './sleep-clock'
 
 const TRACKS_MAY_LEAVE = [sceneActions.CREATE, sceneActions.SWITCH_TO, sceneActions.REMOVE, mixTrackActions.REMOVE]
@@ -26,6 +26,7 @@ function * watchTransport () {
   yield takeEvery(transportActions.SEEK, rejoinIfRewound)
   yield takeEvery(mixTrackActions.EDIT, rejoinIfRepeating)
   yield takeEvery(mixTrackActions.REPLACE_QUEUE, rejoinIfLengthened)
+  yield takeEvery(mixTrackActions.REPLACE_QUEUE, stayAtEitherEnd)
   yield takeEvery(mixTrackActions.INSERT, admitNewTracks)
   yield takeEvery(TRACKS_MAY_LEAVE, dropAbsentTracks)
 }

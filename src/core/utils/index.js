@@ -1,2 +1,2 @@
 export { clamp, cleanFields, numberIn, textUpTo, withDefaults } from './fields'
-export { copyName, newId, nowIso } from './naming'
+export { copyName, freeName, nameKey, newId, nowIso } from './naming'

@@ -5,10 +5,11 @@ import { inNaturalOrder } from '@core/importing'
 import { sceneActions } from '@core/scenes'
 import { getSceneSummaries } from '@core/tracks'
 
+import numberTwins from './number-twins'
 import SceneList from './scene-list'
 
 // By name, so that a scene is easy to find and a copy appears beside its original.
-const getListedScenes = createSelector([getSceneSummaries], inNaturalOrder)
+const getListedScenes = createSelector([getSceneSummaries], scenes => inNaturalOrder(numberTwins(scenes)))
 
 export default connect(state => ({ scenes: getListedScenes(state) }), {
   onCreate: sceneActions.create,

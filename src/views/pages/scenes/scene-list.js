@@ -12,12 +12,20 @@ import NameDialog from './name-dialog'
 import SceneRow from './scene-row'
 import useReveal from './use-reveal'
 
+const HOW_TO_BEGIN = 'Make one here, or add a sound and one is made for you.'
+
+const deletionWarning = ({ trackCount }) =>
+  `The scene and its ${formatCount(trackCount, 'track')} will go. Your original files are not touched.`
+
 export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, onDelete, onSwitch }) {
   const leave = useGoBack()
   const { reveal, listProps } = useReveal()
   const [openId, setOpenId] = useState(null)
   const [question, setQuestion] = useState(null)
-  const openScene = scenes.find(({ id }) => id === openId)
+  // A restore can take the scene away, and its question goes with it.
+  const askedScene = scenes.find(({ id }) => id === question?.sceneId)
+  const takenNames = scenes.filter(scene => scene !== askedScene).map(({ name }) => name)
+  const ask = (kind, sceneId) => () => setQuestion({ kind, sceneId })
   const dismiss = () => setQuestion(null)
 
   const thenLeave = action => value => {
@@ -37,26 +45,50 @@ export default function SceneList ({ scenes, onCreate, onRename, onDuplicate, on
       onSwitch={thenLeave(onSwitch)}
       onToggle={() => setOpenId(scene.id === openId ? null : scene.id)}
       onUnfold={reveal}
-      onRename={() => setQuestion('rename')}
+      onRename={ask('rename', scene.id)}
       onDuplicate={onOpenScene(onDuplicate)}
-      onDelete={() => setQuestion('delete')}
+      onDelete={ask('delete', scene.id)}
     />
   )
+  const footer = <Button kind='primary' icon='plus' title='New scene' onPress={ask('create')} />
 
   return (
-    <Page title='Scenes' scrolls={false} footer={<Button kind='primary' icon='plus' title='New scene' onPress={() => setQuestion('create')} />}>
-      {scenes.length === 0
-        ? <Placeholder icon='layers-outline' title='No scenes' detail='Make one here, or add a sound and one is made for you.' />
-        : <FlatList {...listProps} testID='scene-list' data={scenes} renderItem={renderRow} initialNumToRender={16} indicatorStyle='white' />}
-      {question === 'create' && <NameDialog title='New scene' confirmTitle='Create' onDone={thenLeave(onCreate)} onCancel={dismiss} />}
-      {question === 'rename' && (
-        <NameDialog title='Rename scene' confirmTitle='Save' initialName={openScene.name} onDone={onOpenScene(onRename)} onCancel={dismiss} />
+    <Page title='Scenes' scrolls={false} footer={footer}>
+      {scenes.length === 0 && <Placeholder icon='layers-outline' title='No scenes' detail={HOW_TO_BEGIN} />}
+      {scenes.length > 0 && (
+        <FlatList
+          {...listProps}
+          testID='scene-list'
+          data={scenes}
+          renderItem={renderRow}
+          initialNumToRender={16}
+          indicatorStyle='white'
+        />
       )}
-      {question === 'delete' && (
+      {question?.kind === 'create' && (
+        <NameDialog
+          title='New scene'
+          confirmTitle='Create'
+          takenNames={takenNames}
+          onDone={thenLeave(onCreate)}
+          onCancel={dismiss}
+        />
+      )}
+      {askedScene && question.kind === 'rename' && (
+        <NameDialog
+          title='Rename scene'
+          confirmTitle='Save'
+          initialName={askedScene.name}
+          takenNames={takenNames}
+          onDone={onOpenScene(onRename)}
+          onCancel={dismiss}
+        />
+      )}
+      {askedScene && question.kind === 'delete' && (
         <ConfirmDialog
           isDestructive
-          title={`Delete “${openScene.name}”?`}
-          message={`The scene and its ${formatCount(openScene.trackCount, 'track')} will go. Your original files are not touched.`}
+          title={`Delete “${askedScene.name}”?`}
+          message={deletionWarning(askedScene)}
           confirmTitle='Delete'
           onConfirm={onOpenScene(onDelete)}
           onCancel={dismiss}

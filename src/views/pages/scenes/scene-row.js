@@ -15,6 +15,7 @@ export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onUnfold,
   const actionsRef = useRef()
   const { id, name, trackCount, updatedAt, isActive } = scene
   const detail = `${formatCount(trackCount, 'track')} · Edited ${dayjs(updatedAt).format('D MMM YYYY')}`
+  const reportUnfolded = () => actionsRef.current && onUnfold(actionsRef.current)
 
   return (
     <View testID='scene-row'>
@@ -27,11 +28,20 @@ export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onUnfold,
         detail={detail}
         isTinted={isActive}
         leading={<Icon name={isActive ? 'radiobox-marked' : 'radiobox-blank'} size={22} tone={isActive ? 'accent' : 'muted'} />}
-        actions={<IconButton icon={isOpen ? 'chevron-up' : 'dots-vertical'} label={`Actions for ${name}`} aria-expanded={isOpen} size={22} tone='muted' onPress={onToggle} />}
+        actions={(
+          <IconButton
+            icon={isOpen ? 'chevron-up' : 'dots-vertical'}
+            label={`Actions for ${name}`}
+            aria-expanded={isOpen}
+            size={22}
+            tone='muted'
+            onPress={onToggle}
+          />
+        )}
         onPress={() => onSwitch(id)}
       />
       {isOpen && (
-        <View ref={actionsRef} onLayout={() => actionsRef.current && onUnfold(actionsRef.current)} style={styles.actions}>
+        <View ref={actionsRef} onLayout={reportUnfolded} style={styles.actions}>
           <Button title='Rename' label={`Rename ${name}`} onPress={onRename} style={styles.action} />
           <Button title='Duplicate' label={`Duplicate ${name}`} onPress={onDuplicate} style={styles.action} />
           <Button kind='danger' title='Delete' label={`Delete ${name}`} onPress={onDelete} style={styles.action} />

@@ -16,7 +16,9 @@ export default function Countdown ({ timer, onCancel }) {
 
   return (
     <View style={styles.countdown}>
-      <ProgressRing fraction={leftFraction} size={48}><Icon name='weather-night' size={20} tone='accent' /></ProgressRing>
+      <ProgressRing fraction={leftFraction} size={48}>
+        <Icon name='weather-night' size={20} tone='accent' />
+      </ProgressRing>
       <View accessible role='timer' aria-label={`${speakDuration(leftMs)} left. ${status}`} style={styles.words}>
         <Text variant='title' style={styles.digits}>{formatDuration(leftMs)}</Text>
         <Text variant='caption' tone='muted'>{status}</Text>

@@ -6,7 +6,9 @@ import Segmented from '@components/segmented'
 import SliderRow from '@components/slider-row'
 import Text from '@components/text'
 import TextField from '@components/text-field'
-import { SLEEP_FADE_SEC_RANGE, SLEEP_MINUTES_RANGE, SLEEP_PRESETS_MINUTES, SLEEP_RULES, SleepTimer } from '@core/sleep-timer'
+import {
+  SLEEP_FADE_SEC_RANGE, SLEEP_MINUTES_RANGE, SLEEP_PRESETS_MINUTES, SLEEP_RULES, SleepTimer
+} from '@core/sleep-timer'
 import { cleanFields } from '@core/utils'
 import Sheet from '@layouts/sheet'
 import { formatCount } from '@views/format'
@@ -22,13 +24,11 @@ const CHOICES = [
 ]
 const MINUTES_RULE = `a whole number from ${SLEEP_MINUTES_RANGE.min} to ${SLEEP_MINUTES_RANGE.max}`
 
-// The form opens on the running timer's length.
-const minutesOf = ({ state, startedAtMs, endsAtMs }) => state === 'idle' ? DEFAULT_MINUTES : Math.round((endsAtMs - startedAtMs) / 60000)
-
-export default function TimerSheet ({ timer, onStart, onCancel }) {
+export default function TimerSheet ({ timer, lastMinutes, onStart, onCancel }) {
   const leave = useGoBack()
-  const [choice, setChoice] = useState(SLEEP_PRESETS_MINUTES.includes(minutesOf(timer)) ? minutesOf(timer) : CUSTOM)
-  const [minutesText, setMinutesText] = useState(String(minutesOf(timer)))
+  const offered = lastMinutes ?? DEFAULT_MINUTES
+  const [choice, setChoice] = useState(SLEEP_PRESETS_MINUTES.includes(offered) ? offered : CUSTOM)
+  const [minutesText, setMinutesText] = useState(String(offered))
   const [fadeSec, setFadeSec] = useState(timer.fadeSec)
   const minutes = choice === CUSTOM ? Number(minutesText) : choice
   const isValid = cleanFields(SLEEP_RULES, { minutes }).minutes === minutes
@@ -43,9 +43,12 @@ export default function TimerSheet ({ timer, onStart, onCancel }) {
     onCancel()
     leave()
   }
+  const footer = (
+    <Button kind='primary' title={isRunning ? 'Restart timer' : 'Start timer'} isDisabled={!isValid} onPress={start} />
+  )
 
   return (
-    <Sheet title='Sleep timer' footer={<Button kind='primary' title={isRunning ? 'Restart timer' : 'Start timer'} isDisabled={!isValid} onPress={start} />}>
+    <Sheet title='Sleep timer' footer={footer}>
       {isRunning && <Countdown timer={timer} onCancel={cancel} />}
       <Inset>
         <Text aria-hidden>Minutes</Text>
