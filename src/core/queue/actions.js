@@ -6,7 +6,8 @@ export const queueActions = {
   // Of a file that is already in storage. The listener's files come through `importActions`.
   append: (trackId, file) => ({ type: queueActions.APPEND, payload: { trackId, file } }),
 
-  moveItem: (trackId, fromIndex, toIndex) => ({ type: queueActions.MOVE_ITEM, payload: { trackId, fromIndex, toIndex } }),
+  moveItem: (trackId, fromIndex, toIndex) =>
+    ({ type: queueActions.MOVE_ITEM, payload: { trackId, fromIndex, toIndex } }),
 
   // The last item stays: the screen offers to delete the track instead.
   removeItem: (trackId, itemId) => ({ type: queueActions.REMOVE_ITEM, payload: { trackId, itemId } })

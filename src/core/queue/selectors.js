@@ -23,7 +23,8 @@ const describeQueue = weakMapMemoize((queue, { files, missingPaths }) => {
   }
 })
 
-const getDescription = (state, trackId) => describeQueue(getMixTrack(state, trackId)?.queue ?? NO_QUEUE, getMedia(state))
+const getDescription = (state, trackId) =>
+  describeQueue(getMixTrack(state, trackId)?.queue ?? NO_QUEUE, getMedia(state))
 
 // [{ id, index, fileId, name, path, kind, channels, startMs, durationMs, isMissing }]
 export const getQueueItems = (state, trackId) => getDescription(state, trackId).items

@@ -19,7 +19,9 @@ const insert = (state, tracks) => state.merge({
 
 function load ({ tracks, queueItems }) {
   const queues = new globalThis.Map(tracks.map(({ id }) => [id, []]))
-  for (const { id, trackId, fileId, durationMs } of inOrder(queueItems)) queues.get(trackId).push({ id, fileId, durationMs })
+  for (const { id, trackId, fileId, durationMs } of inOrder(queueItems)) {
+    queues.get(trackId).push({ id, fileId, durationMs })
+  }
   return insert(MixTracks(), inOrder(tracks).map(track => MixTrack({ ...track, queue: queues.get(track.id) })))
 }
 
@@ -31,7 +33,8 @@ function change (state, trackId, fields) {
 function remove (state, trackId) {
   const track = state.byId.get(trackId)
   if (!track) return state
-  return state.deleteIn(['byId', trackId]).updateIn(['idsByScene', track.sceneId], ids => ids.filter(id => id !== trackId))
+  return state.deleteIn(['byId', trackId])
+    .updateIn(['idsByScene', track.sceneId], ids => ids.filter(id => id !== trackId))
 }
 
 const removeScene = (state, sceneId) => state.merge({

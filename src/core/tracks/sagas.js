@@ -2,7 +2,7 @@ import { fork, put, select, takeEvery } from 'redux-saga/effects'
 import { getActiveScene, getScene, sceneActions } from '@core/scenes'
 import { copyName } from '@core/utils'
 import { mixTrackActions } from './actions'
-import { copyOfTrack, freeColour } from './new-track'
+import { copyOfTrack, duplicateOfTrack } from './new-track'
 import { getMixTrack, getSceneTracks } from './selectors'
 import { TRACK_NAME_MAX_LENGTH } from './track'
 
@@ -14,7 +14,7 @@ function * duplicateTrack ({ payload: { trackId } }) {
   if (!track) return
   const neighbours = yield select(getSceneTracks, track.sceneId)
   const name = copyName(track.name, neighbours.map(({ name }) => name), TRACK_NAME_MAX_LENGTH)
-  const copy = copyOfTrack(track, { name, color: freeColour(neighbours) })
+  const copy = duplicateOfTrack(track, neighbours, { name })
   yield put(mixTrackActions.insert([copy], { [copy.id]: trackId }))
 }
 
@@ -29,7 +29,8 @@ function * dateScene ({ payload }) {
   // Only the active scene's tracks can be deleted, and a deleted one no longer names its scene.
   const track = payload.tracks?.[0] ?? (yield select(getMixTrack, payload.trackId))
   const scene = yield track ? select(getScene, track.sceneId) : select(getActiveScene)
-  if (scene && Math.abs(Date.now() - Date.parse(scene.updatedAt)) >= EDIT_DATE_STEP_MS) yield put(sceneActions.markEdited(scene.id))
+  if (!scene || Math.abs(Date.now() - Date.parse(scene.updatedAt)) < EDIT_DATE_STEP_MS) return
+  yield put(sceneActions.markEdited(scene.id))
 }
 
 function * watchTracks () {

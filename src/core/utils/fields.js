@@ -13,8 +13,11 @@ export function numberIn ({ min, max, step }) {
   return v.pipe(v.number(), v.transform(value => Math.round(clamp(value, min, max) * stepsPerUnit) / stepsPerUnit + 0))
 }
 
+// Without the characters that draw nothing, such as zero-width spaces and the blank Braille cell.
+export const visibleText = text => text.replace(/[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu, '').trim()
+
 export const textUpTo = maxLength =>
-  v.pipe(v.string(), v.trim(), v.nonEmpty(), v.transform(text => shorten(text, maxLength)))
+  v.pipe(v.string(), v.trim(), v.check(text => visibleText(text) !== ''), v.transform(text => shorten(text, maxLength)))
 
 // For an edit: values are brought into range, and those that make no sense are left out.
 export function cleanFields (rules, changes) {

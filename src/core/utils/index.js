@@ -1,2 +1,2 @@
-export { clamp, cleanFields, numberIn, textUpTo, withDefaults } from './fields'
+export { clamp, cleanFields, numberIn, textUpTo, visibleText, withDefaults } from './fields'
 export { copyName, freeName, nameKey, newId, nowIso } from './naming'

@@ -1,5 +1,5 @@
 import { customAlphabet } from 'nanoid/non-secure'
-import { shorten } from './fields'
+import { shorten, visibleText } from './fields'
 
 // Ids name files, so they must differ on a disk that ignores case.
 export const newId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 14)
@@ -7,7 +7,7 @@ export const newId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 14)
 export const nowIso = () => new Date().toISOString()
 
 // Equal for names that a reader would take for the same.
-export const nameKey = name => name.normalize().trim().replace(/\s+/g, ' ').toLowerCase()
+export const nameKey = name => visibleText(name).normalize().replace(/\s+/g, ' ').toLowerCase()
 
 // The name with its suffix, and then " 2", " 3" and so on until it is not taken.
 export function freeName (name, takenNames, maxLength, suffix = '') {

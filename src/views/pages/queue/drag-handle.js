@@ -33,5 +33,13 @@ export default function DragHandle ({ name, index, count, isLifted, onLift, onMo
 }
 
 const styles = StyleSheet.create({
-  handle: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: HANDLE_WIDTH, cursor: 'pointer', touchAction: 'none', userSelect: 'none' }
+  handle: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: HANDLE_WIDTH,
+    cursor: 'pointer',
+    touchAction: 'none',
+    userSelect: 'none'
+  }
 })

@@ -6,12 +6,15 @@ import { importActions } from '@core/importing'
 import { getCurrentItem } from '@core/positions'
 import { getQueueItems, getTrackDurationMs, queueActions } from '@core/queue'
 import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
-import { getIsTrackSounding } from '@core/transport'
+import { getIsTrackFinished, getIsTrackSounding, transportActions } from '@core/transport'
 import useTrackValue from '@views/use-track-value'
 
 import QueueEditor from './queue-editor'
 
-const getSoundingItemId = (state, trackId) => getIsTrackSounding(state, trackId) ? getCurrentItem(state, trackId)?.id : null
+function getStatus (state, trackId) {
+  if (getIsTrackSounding(state, trackId)) return 'Playing'
+  return getIsTrackFinished(state, trackId) ? 'Finished' : 'Paused'
+}
 
 export default function BoundQueueEditor () {
   const { trackId } = useParams()
@@ -21,11 +24,13 @@ export default function BoundQueueEditor () {
     trackName: useTrackValue(state => getMixTrack(state, trackId)?.name),
     items: useTrackValue(getQueueItems),
     durationMs: useTrackValue(getTrackDurationMs),
-    soundingItemId: useTrackValue(getSoundingItemId)
+    currentItem: useTrackValue(getCurrentItem),
+    status: useTrackValue(getStatus)
   }
   const handlers = useMemo(() => ({
     onAdd: () => dispatch(importActions.pickFiles(trackId)),
     onMove: (fromIndex, toIndex) => dispatch(queueActions.moveItem(trackId, fromIndex, toIndex)),
+    onJump: positionMs => dispatch(transportActions.seek(trackId, positionMs)),
     onRemove: itemId => dispatch(queueActions.removeItem(trackId, itemId)),
     onDeleteTrack: () => dispatch(mixTrackActions.remove(trackId))
   }), [dispatch, trackId])

@@ -11,7 +11,7 @@ import { formatCount, formatDuration } from '@views/format'
 
 import QueueList from './queue-list'
 
-export default function QueueEditor ({ trackName, items, durationMs, soundingItemId, onAdd, onMove, onRemove, onDeleteTrack }) {
+export default function QueueEditor ({ trackName, items, durationMs, onAdd, onRemove, onDeleteTrack, ...listProps }) {
   const [isAsking, setAsking] = useState(false)
   const ask = useCallback(() => setAsking(true), [])
   const summary = (
@@ -22,11 +22,12 @@ export default function QueueEditor ({ trackName, items, durationMs, soundingIte
       </Text>
     </View>
   )
+  const footer = <Button kind='primary' icon='plus' title='Add files' onPress={onAdd} />
 
   return (
-    <Page title='Queue' scrolls={false} toolbar={summary} footer={<Button kind='primary' icon='plus' title='Add files' onPress={onAdd} />}>
+    <Page title='Queue' scrolls={false} toolbar={summary} footer={footer}>
       <ImportStatus />
-      <QueueList items={items} soundingItemId={soundingItemId} onMove={onMove} onRemove={items.length > 1 ? onRemove : ask} />
+      <QueueList {...listProps} items={items} onRemove={items.length > 1 ? onRemove : ask} />
       <DeleteTrackDialog
         isOpen={isAsking}
         name={trackName}

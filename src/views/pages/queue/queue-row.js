@@ -3,24 +3,39 @@ import { View } from 'react-native'
 
 import IconButton from '@components/icon-button'
 import Text from '@components/text'
-import { HAIRLINE, SPACE, themedStyles } from '@styles'
+import Touchable from '@components/touchable'
+import { HAIRLINE, RADIUS, SPACE, themedStyles } from '@styles'
 import { formatDuration } from '@views/format'
 
 import DragHandle from './drag-handle'
 
-function QueueRow ({ item, count, isSounding, isLifted, onLift, onMove, onRemove }) {
+// `status` is given for the part that the track is in.
+function QueueRow ({ item, title, count, height, status, isLifted, onLift, onMove, onJump, onRemove }) {
   const styles = useStyles()
-  const { id, index, name, kind, durationMs, isMissing } = item
-  const details = [formatDuration(durationMs), kind === 'video' && 'Video', isSounding && 'Playing'].filter(Boolean)
+  const { id, index, name, kind, startMs, durationMs, isMissing } = item
+  const facts = isMissing ? ['File missing'] : [status, formatDuration(durationMs), kind === 'video' && 'Video']
+  const details = [...facts, `Part ${index + 1}`].filter(Boolean).join(' · ')
 
   return (
-    <View testID='queue-row' style={[styles.row, isSounding && styles.sounding, isLifted && styles.lifted]}>
+    <View testID='queue-row' style={[styles.row, { height }, status && styles.current, isLifted && styles.lifted]}>
       <DragHandle name={name} index={index} count={count} isLifted={isLifted} onLift={onLift} onMove={onMove} />
-      <View accessible style={styles.words}>
-        <Text tone={isSounding ? 'accent' : 'text'} numberOfLines={2}>{name}</Text>
-        <Text variant='caption' tone={isMissing ? 'danger' : 'muted'}>{isMissing ? 'File missing' : details.join(' · ')}</Text>
-      </View>
-      <IconButton icon='minus-circle-outline' label={`Remove ${name}`} size={22} tone='muted' onPress={() => onRemove(id)} />
+      <Touchable
+        label={`Go to ${name}`}
+        accessibilityHint={details}
+        aria-current={Boolean(status)}
+        onPress={() => onJump(startMs)}
+        style={styles.words}
+      >
+        <Text tone={status ? 'accent' : 'text'} numberOfLines={1}>{title}</Text>
+        <Text variant='caption' tone={isMissing ? 'danger' : 'muted'} numberOfLines={1}>{details}</Text>
+      </Touchable>
+      <IconButton
+        icon='minus-circle-outline'
+        label={`Remove ${name}`}
+        size={22}
+        tone='muted'
+        onPress={() => onRemove(id)}
+      />
     </View>
   )
 }
@@ -36,7 +51,14 @@ const useStyles = themedStyles(theme => ({
     borderColor: theme.hairline,
     backgroundColor: theme.background
   },
-  sounding: { backgroundColor: theme.tint },
+  current: { backgroundColor: theme.tint },
   lifted: { backgroundColor: theme.raised, boxShadow: '0 4px 14px rgba(0, 0, 0, 0.55)' },
-  words: { flex: 1, gap: 2, paddingVertical: SPACE.sm, paddingRight: SPACE.xs }
+  words: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control
+  }
 }))
