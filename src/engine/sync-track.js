@@ -1,4 +1,5 @@
-const distanceGain = distanceM => Math.min(1, 1 / distanceM)
+import { trackGain } from './track-fields'
+
 const sameItems = (a, b, same) => a.length === b?.length && a.every((item, index) => same(item, b[index]))
 const sameFile = (a, b) => a.id === b.id && a.path === b.path && a.durationMs === b.durationMs
 
@@ -9,7 +10,7 @@ export function syncTrack (engine, track, previous = {}) {
   const changed = (...fields) => fields.some(field => track[field] !== previous[field])
 
   if (!sameItems(track.files, previous.files, sameFile)) engine.load(id, track.files)
-  if (changed('volume', 'distance')) engine.setGain(id, track.volume * distanceGain(distance))
+  if (changed('volume', 'distance')) engine.setGain(id, trackGain(track))
   if (changed('speed')) engine.setSpeed(id, track.speed)
   if (!sameItems(track.eq, previous.eq, Object.is)) engine.setEqBands(id, track.eq)
   if (changed('repeat')) engine.setRepeat(id, track.repeat)

@@ -1,4 +1,5 @@
-// The fields of a track that decide how it sounds. The store, the engine and the render command all take them from here.
+// The fields of a track that decide how it sounds.
+// The store, the engine and the render command all take them from here.
 import { FLAT_BANDS } from './equaliser/bands'
 
 // A number has a `range`, and a switch has `choices`.
@@ -19,3 +20,5 @@ export const mapSoundFields = valueOf =>
   Object.fromEntries(Object.entries(SOUND_FIELDS).map(([name, field]) => [name, valueOf(field, name)]))
 
 export const SOUND_DEFAULTS = mapSoundFields(({ initial }) => initial)
+
+export const trackGain = ({ volume, distance }) => volume * Math.min(1, 1 / distance)

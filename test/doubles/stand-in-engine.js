@@ -128,7 +128,7 @@ export class StandInEngine extends TrackSettings {
 
   unplugHeadphones () { this.emitter.emit('routeChanged') }
   turnHead (yawRad) { this.emitter.emit('headYaw', yawRad) }
-  sendSpectrum (trackId, levelsDb) { this.emitter.emit(`spectrum:${trackId}`, levelsDb) }
+  sendSpectrum (trackId, ...levelsDb) { this.emitter.emit(`spectrum:${trackId}`, ...levelsDb) }
   sendLimiting (isLimiting) { this.emitter.emit('limiter', isLimiting) }
   loseFile (path) { this.lostPaths.add(path) }
 
