@@ -3,9 +3,10 @@ import { openFile } from '@platform/storage/files'
 import { openStreams, secondsOf } from './containers'
 import { decodeFrames } from './decode-packets'
 import { createReader } from './reader'
-import { refuse } from './refuse'
+import { refuseDamaged } from './refuse'
 
 export { MAX_FILE_BYTES } from './limits'
+export { isFault } from './refuse'
 
 const TRIAL_FRAMES = 4096
 // A damaged start should not condemn a file.
@@ -21,7 +22,7 @@ async function countChannels (stream) {
     const pieces = await decodeFrames(stream, from, Math.min(from + TRIAL_FRAMES, startFrame + frames))
     if (pieces.length) return stream.codec.channels > 2 ? stream.codec.channels : Math.max(...pieces.map(({ channels }) => channels.length))
   }
-  return refuse('The sound in the file cannot be decoded')
+  return refuseDamaged()
 }
 
 export async function probeFile (path) {

@@ -1,9 +1,12 @@
 // Questions about loudness, answered without looking at each sample in JavaScript.
 const GROUP_SAMPLES = 8
-// 18 dB over full scale.
-const BLAST_LEVEL = 8
+// Just under 18 dB over full scale, which is where MP3 clips even when it is decoded turned down.
+const BLAST_LEVEL = 7.5
 // Several samples of even a short block are looked at.
-const BLAST_STRIDE_FRAMES = 23
+const STRIDE_FRAMES = 23
+const LOUD_LEVEL = 0.4
+// A resampler rounds off a clipped peak.
+const CLIPPED_LEVEL = 0.98
 
 // The least power of two, from 1 up, that is above every sample. Copied to integers, all within full scale are zero.
 export function fullScaleOf (samples) {
@@ -20,9 +23,22 @@ export function fullScaleOf (samples) {
 
 // A damaged packet can decode without complaint to noise far over full scale.
 export const hasBlast = channels => channels.some(samples => {
-  for (let frame = 0, { length } = samples; frame < length; frame += BLAST_STRIDE_FRAMES) {
+  for (let frame = 0, { length } = samples; frame < length; frame += STRIDE_FRAMES) {
     const sample = samples[frame]
     if (!(sample < BLAST_LEVEL && sample > -BLAST_LEVEL)) return true
+  }
+  return false
+})
+
+// Looks closely only around loud samples, so it may miss a lone click.
+export const reachesFullScale = channels => channels.some(samples => {
+  for (let frame = 0, near = 0, { length } = samples; frame < length; frame += STRIDE_FRAMES) {
+    const sample = samples[frame]
+    if (sample < LOUD_LEVEL && sample > -LOUD_LEVEL) continue
+    const end = Math.min(length, frame + STRIDE_FRAMES)
+    for (near = Math.max(near, frame - STRIDE_FRAMES); near < end; near++) {
+      if (samples[near] > CLIPPED_LEVEL || samples[near] < -CLIPPED_LEVEL) return true
+    }
   }
   return false
 })

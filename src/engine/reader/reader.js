@@ -1,5 +1,6 @@
 import { SAMPLE_RATE_HZ } from '../constants'
 import { lastOf } from './packets'
+import { refuseIfDamaged } from './refuse'
 import { readSound, resampledFrameCount } from './resample'
 import { assemble, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
 
@@ -65,5 +66,5 @@ export function createReader (streams) {
     heard = { pieces: [], frames: 0 }
   }
 
-  return { frameCount, read, close }
+  return { frameCount, read: (fromFrame, wantedFrames) => read(fromFrame, wantedFrames).catch(refuseIfDamaged), close }
 }

@@ -1,6 +1,7 @@
 import { decodeSurroundVorbis, isSurroundVorbis } from './decoder-vorbis'
 
-export const CLIPS_MP3 = true
+export const ROUNDS_MP3_TO_16_BITS = false
+export const DECODES_ALAC = false
 // Chromium skips twice as much FLAC as an edit list says.
 export const OBEYS_EDIT_LISTS = false
 export const LOSES_BACK_CHANNELS = false

@@ -1,5 +1,5 @@
+import { readdirSync } from 'fs'
 import RNFS from 'react-native-fs'
-import { removeFile } from '@platform/storage/files'
 import { residentMb } from '@test/support/resident-memory'
 import { openReader } from '@engine/reader'
 
@@ -21,6 +21,5 @@ export async function growthMbOverReads (path, readCount) {
   return await afterReads() - warmMb
 }
 
-export const clearCache = () => removeFile('temp')
-
-export const fillDisk = () => RNFS.device.setFreeBytes(100)
+export const listDeviceFiles = () => readdirSync(RNFS.device.folder, { recursive: true, withFileTypes: true })
+  .filter(entry => !entry.isDirectory()).map(({ name }) => name)

@@ -1,6 +1,6 @@
 import { decodeBytes } from '@platform/audio/decoder'
 import { bigEndian, textAt } from '../bytes'
-import { refuse } from '../refuse'
+import { refuseCodec } from '../refuse'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
 const RATES_HZ = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350]
@@ -60,7 +60,7 @@ function findingHiddenStereo (decodeAsDeclared, decodeAsStereo) {
 // `config` is the stream's AudioSpecificConfig.
 export function aacCodec (config) {
   const { objectType, coreRateHz, channelConfig, bassChannels } = parseConfig(config)
-  if (objectType === OBJECT_TYPES.escape) refuse('This kind of AAC is not supported')
+  if (objectType === OBJECT_TYPES.escape) refuseCodec('xHE-AAC or another rare kind of AAC')
   // HE-AAC often declares only its core, at half the true rate. So low rates are decoded at double, whichever they are.
   const doubling = coreRateHz <= HIGHEST_DOUBLED_RATE_HZ ? 2 : 1
   const sampleRateHz = coreRateHz * doubling

@@ -1,5 +1,6 @@
-import { CLIPS_MP3, decodeBytes } from '@platform/audio/decoder'
+import { decodeBytes, ROUNDS_MP3_TO_16_BITS } from '@platform/audio/decoder'
 import { viewOf } from '../bytes'
+import { reachesFullScale } from '../levels'
 import { endOf } from '../packets'
 import { amplify } from '../stereo'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
@@ -60,12 +61,20 @@ function turnDown (packet) {
 export function mp3Codec (header) {
   const sampleRateHz = rateOf(header)
   const packetFrames = framesOf(header)
+  // Loud recordings pass full scale, where both decoders clip, so they go through the decoder turned down.
+  // A 16-bit decoder would then add hiss to a quiet recording, so there it is done only while the sound is loud.
+  let needsHeadroom = !ROUNDS_MP3_TO_16_BITS
 
-  // Loud recordings pass full scale. Where the decoder would clip them, they go through it turned down.
   async function decodeAt (packets, outputRateHz, skippedFrames) {
     const entry = mpegSampleEntry({ channels: channelsOf(packets[0].data), sampleRateHz }, MPEG_1_AUDIO)
-    const channels = await decodeBytes(wrapInMp4(CLIPS_MP3 ? packets.map(turnDown) : packets, entry, sampleRateHz, skippedFrames), outputRateHz)
-    return CLIPS_MP3 ? amplify(channels, HEADROOM) : channels
+    const decode = packets => decodeBytes(wrapInMp4(packets, entry, sampleRateHz, skippedFrames), outputRateHz)
+    if (!needsHeadroom) {
+      const channels = await decode(packets)
+      if (!reachesFullScale(channels)) return channels
+    }
+    const channels = amplify(await decode(packets.map(turnDown)), HEADROOM)
+    if (ROUNDS_MP3_TO_16_BITS) needsHeadroom = reachesFullScale(channels)
+    return channels
   }
 
   return {

@@ -16,8 +16,6 @@ const boxHeader = (type, parts) => [...bigEndian(8 + totalLength(parts), 4), ...
 export const box = (type, ...parts) => joinBytes([boxHeader(type, parts), ...parts])
 
 const FILE_TYPE = box('ftyp', textBytes('isom'), zeros(4), textBytes('isom'))
-// A size of 0 takes in the rest of the file. The phone writes each piece over the last, which may have been longer.
-const FREE_TO_THE_END = joinBytes([zeros(4), textBytes('free')])
 const IDENTITY_MATRIX = words([0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000])
 const TRACK_HEADER = box('tkhd', words([3, 0, 0, 1, 0, 0, 0, 0, 0, 0x1000000]), IDENTITY_MATRIX, zeros(8))
 const HANDLER = box('hdlr', zeros(8), textBytes('soun'), zeros(13))
@@ -59,5 +57,5 @@ export function wrapInMp4 (packets, entry, sampleRateHz, skippedFrames = 0) {
     box('mvhd', timing, words([0x10000, 0x1000000, 0, 0]), IDENTITY_MATRIX, zeros(24), words([2])),
     box('trak', TRACK_HEADER, edits,
       box('mdia', box('mdhd', timing, zeros(4)), HANDLER, box('minf', SOUND_HEADER, DATA_IS_HERE, sampleTable))))
-  return joinBytes([FILE_TYPE, boxHeader('mdat', data), ...data, movie, FREE_TO_THE_END])
+  return joinBytes([FILE_TYPE, boxHeader('mdat', data), ...data, movie])
 }

@@ -1,7 +1,7 @@
 import { decodeBytes } from '@platform/audio/decoder'
 import { joinBytes, littleEndian, textBytes, totalLength } from '../bytes'
 import { dataOf } from '../packets'
-import { refuse } from '../refuse'
+import { refuseCodec } from '../refuse'
 
 const SAMPLE_BYTES = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8], alaw: [1], ulaw: [1] }
 export const WAV_TAGS = { signed: 1, unsigned: 1, float: 3, alaw: 6, ulaw: 7 }
@@ -54,7 +54,7 @@ async function decodeBigEndian (parts, format) {
 // `format` is `{ encoding, sampleBytes, isBigEndian, channels, channelMask, sampleRateHz }`.
 export function pcmCodec (format) {
   const { encoding, sampleBytes, isBigEndian, channels, channelMask, sampleRateHz } = format
-  if (!SAMPLE_BYTES[encoding]?.includes(sampleBytes)) refuse('This kind of PCM is not supported')
+  if (!SAMPLE_BYTES[encoding]?.includes(sampleBytes)) refuseCodec()
   const frameBytes = channels * sampleBytes
   return {
     sampleRateHz,

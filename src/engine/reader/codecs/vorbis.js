@@ -1,7 +1,7 @@
 import { decodeBytes, LOSES_BACK_CHANNELS } from '@platform/audio/decoder'
 import { joinBytes, littleEndianAt } from '../bytes'
 import { endOf } from '../packets'
-import { refuse } from '../refuse'
+import { refuseDamaged } from '../refuse'
 import { emptyComments, oggWrapper } from './ogg-wrapper'
 import { fiveChannelDecoy } from './vorbis-decoy'
 
@@ -35,13 +35,13 @@ function readModes (setup) {
     candidates.unshift(bitAt(start))
     if (field(start - 6, 6) + 1 === candidates.length) modes = [...candidates]
   }
-  return modes ?? refuse('The Vorbis header is damaged')
+  return modes ?? refuseDamaged()
 }
 
 export function vorbisCodec (identity, setup) {
   const sampleRateHz = littleEndianAt(identity, 12, 4)
   const blockSizes = [2 ** (identity[28] & 15), 2 ** (identity[28] >> 4)]
-  if (!(blockSizes[0] >= MIN_BLOCK_SIZE && blockSizes[0] <= blockSizes[1])) refuse('The Vorbis header is damaged')
+  if (!(blockSizes[0] >= MIN_BLOCK_SIZE && blockSizes[0] <= blockSizes[1])) refuseDamaged()
   const modes = readModes(setup)
   const modeMask = 2 ** Math.ceil(Math.log2(modes.length)) - 1
   const blockSizeOf = data => blockSizes[modes[(data[0] >> 1) & modeMask] ?? 0]

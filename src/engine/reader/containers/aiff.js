@@ -1,6 +1,6 @@
 import { bigEndianAt, textAt } from '../bytes'
 import { pcmCodec } from '../codecs/pcm'
-import { refuse } from '../refuse'
+import { refuseCodec, refuseDamaged } from '../refuse'
 import { listChunks, samplesStream } from './chunks'
 
 const COMMON_BYTES = 22
@@ -24,7 +24,7 @@ const extendedAt = (bytes, offset) => bigEndianAt(bytes, offset + 2, 4) * 2 ** (
 export async function openAiff (file) {
   const isCompressed = textAt(await file.read(8, 4), 0) === 'AIFC'
   const chunks = await listChunks(file, bigEndianAt)
-  if (!chunks.has('COMM') || !chunks.has('SSND')) refuse('The AIFF file has no sound')
+  if (!chunks.has('COMM') || !chunks.has('SSND')) refuseDamaged()
   const common = await file.read(chunks.get('COMM').start, COMMON_BYTES)
   const compression = COMPRESSIONS.get(isCompressed ? textAt(common, 18).toLowerCase() : 'none')
   const codec = pcmCodec({
@@ -33,7 +33,7 @@ export async function openAiff (file) {
     isBigEndian: true,
     channels: bigEndianAt(common, 0, 2),
     sampleRateHz: Math.round(extendedAt(common, 8)),
-    ...(compression ?? refuse('This kind of AIFF is not supported'))
+    ...(compression ?? refuseCodec())
   })
   const { start, sizeBytes } = chunks.get('SSND')
   const leadBytes = SOUND_HEADER_BYTES + bigEndianAt(await file.read(start, 4), 0, 4)

@@ -3,7 +3,7 @@ import { bigEndianAt, findText } from '../bytes'
 import { crc16 } from '../checksums'
 import { findFlacHeaders, flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
 import { endOf, lastOf, overlapping, spanBetween } from '../packets'
-import { nullIfDamaged, openEach, refuse } from '../refuse'
+import { nullIfDamaged, openEach, refuseDamaged } from '../refuse'
 import { partOf } from './file-views'
 import { findFlacParts } from './flac-joins'
 
@@ -23,14 +23,14 @@ async function skipMetadata (file) {
     offset += 4 + bigEndianAt(header, 1, 3)
     if (header[0] & 0x80) return offset
   }
-  return refuse('The FLAC file has no sound')
+  return refuseDamaged()
 }
 
 const findHeaders = (bytes, channels) => findFlacHeaders(bytes).filter(header => header.channels === channels)
 
 // Packets are numbered by frame if their sizes vary. Early encoders did so without saying.
 function framesPerNumber ([first, second]) {
-  if (!first) refuse('The FLAC file has no sound')
+  if (!first) refuseDamaged()
   return first.blocksVary || second?.number === first.number + first.frames ? 1 : first.frames
 }
 
@@ -64,7 +64,7 @@ async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
     }
     if (start === audioOffset) break
   }
-  return refuse('The FLAC file has no sound')
+  return refuseDamaged()
 }
 
 async function openPart (file, streamInfo, audioOffset) {

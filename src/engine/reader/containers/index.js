@@ -3,11 +3,10 @@
 //   codec     its sample rate and channels, and `decode(packets)`
 //   spans     the parts that are heard, so without the encoder's padding
 //   packets   `(startFrame, endFrame)` gives those that cover the frames
-import { fault, FAULTS } from '@platform/system/fault'
 import { findText, textAt } from '../bytes'
 import { startsFlacFile } from '../codecs/flac'
-import { MAX_CHANNELS, MAX_DURATION_HOURS, MAX_FILE_BYTES, MAX_SAMPLE_RATE_HZ, MIN_SAMPLE_RATE_HZ } from '../limits'
-import { isFault, refuse } from '../refuse'
+import { checkDuration, checkFileSize, checkFormat } from '../limits'
+import { refuse, refuseIfDamaged, refuseSilent, refuseUnknown, withCheckedReads } from '../refuse'
 import { openAiff } from './aiff'
 import { openDemuxed } from './demuxed'
 import { partOf, withPageCache } from './file-views'
@@ -24,7 +23,7 @@ const ID3_HEADER_BYTES = 10
 const MAX_ID3_TAGS = 16
 
 // These may hold MP3 packets in between other things, which would play as a stutter.
-const refuseForeign = () => refuse('This is not a kind of file that can be played')
+const foreign = name => () => refuse(`The app can't play ${name} files.`)
 
 /* eslint-disable no-control-regex */
 const CONTAINERS = [
@@ -34,7 +33,13 @@ const CONTAINERS = [
   [/^[^]{4}(ftyp|moov|mdat|wide|free|skip)/, openMp4],
   [/^OggS/, openOgg],
   [/^\x1a\x45\xdf\xa3/, openDemuxed],
-  [/^(RIFF|FLV|caff|PK\x03\x04|\x30\x26\xb2\x75|\x00\x00\x01\xba|G\x40[^]{186}G)/, refuseForeign],
+  [/^RIFF[^]{4}AVI/, foreign('AVI')],
+  [/^RIFF/, refuseUnknown],
+  [/^FLV/, foreign('Flash video')],
+  [/^caff/, foreign('CAF')],
+  [/^\x30\x26\xb2\x75/, foreign('Windows Media')],
+  [/^(\x00\x00\x01\xba|G\x40[^]{186}G)/, foreign('MPEG stream')],
+  [/^PK\x03\x04/, () => refuse('It is a zip archive. Unpack it first.')],
   [/^/, openUnsigned]
 ]
 /* eslint-enable no-control-regex */
@@ -60,9 +65,7 @@ async function afterTags (file) {
 }
 
 function measured (stream) {
-  const { sampleRateHz, channels } = stream.codec
-  if (!(sampleRateHz >= MIN_SAMPLE_RATE_HZ && sampleRateHz <= MAX_SAMPLE_RATE_HZ)) refuse('The sample rate is not supported')
-  if (!(channels >= 1 && channels <= MAX_CHANNELS)) refuse(`Files of ${channels} channels are not supported`)
+  checkFormat(stream.codec)
   const spans = stream.spans.filter(({ frames }) => frames > 0)
   return { ...stream, spans, frameCount: spans.reduce((sum, { frames }) => sum + frames, 0) }
 }
@@ -71,20 +74,20 @@ export const secondsOf = streams => streams.reduce((sum, { frameCount, codec }) 
 
 function withinLimits (opened) {
   const streams = opened.map(measured).filter(({ frameCount }) => frameCount)
-  if (!streams.length) refuse('The file has no sound')
-  if (secondsOf(streams) > MAX_DURATION_HOURS * 3600) throw fault(FAULTS.TOO_LARGE, `The file is longer than ${MAX_DURATION_HOURS} hours`)
+  if (!streams.length) refuseSilent()
+  checkDuration(secondsOf(streams))
   return streams
 }
 
 // Judges the file by its content. `path` says where an index may be kept.
 export async function openStreams (storedFile, path) {
-  if (storedFile.sizeBytes > MAX_FILE_BYTES) throw fault(FAULTS.TOO_LARGE, `The file is larger than ${MAX_FILE_BYTES / 2 ** 30} GB`)
+  checkFileSize(storedFile.sizeBytes)
   try {
-    const file = await afterTags(withPageCache(storedFile))
+    const file = await afterTags(withPageCache(withCheckedReads(storedFile)))
     const signature = textAt(await file.read(0, SIGNATURE_BYTES), 0, SIGNATURE_BYTES)
     const [, open] = CONTAINERS.find(([pattern]) => pattern.test(signature))
     return withinLimits([await open(file, path)].flat())
   } catch (error) {
-    throw isFault(error) ? error : fault(FAULTS.UNSUPPORTED, 'The file is damaged', error)
+    return refuseIfDamaged(error)
   }
 }

@@ -1,7 +1,7 @@
 // Finds packets through a track's sample tables, which stay on disk: a long audiobook's are tens of megabytes.
 import { bigEndianAt, viewOf } from '../bytes'
 import { lastOf } from '../packets'
-import { refuse } from '../refuse'
+import { refuseDamaged } from '../refuse'
 import { findBox } from './mp4-boxes'
 
 const RUN_BYTES = 12
@@ -11,7 +11,7 @@ const MAX_PACKET_BYTES = 2 ** 16
 
 // `read(first, count)` gives a DataView of those rows.
 export async function openTable (file, box, { rowBytes, countOffset = 4 }) {
-  if (!box) refuse('The MP4 file has no sample table')
+  if (!box) refuseDamaged()
   const start = box.start + countOffset + 4
   const statedRows = bigEndianAt(await file.read(start - 4, 4), 0, 4)
   const rows = Math.max(0, Math.min(statedRows, Math.floor((box.end - start) / rowBytes)))
@@ -60,7 +60,7 @@ async function openChunks (file, tables, chunkCount) {
     for (let offset = start; offset < end; offset += RUN_BYTES) {
       const endChunk = offset + RUN_BYTES < byteLength ? view.getUint32(offset + RUN_BYTES) - 1 : chunkCount
       const packetsEach = view.getUint32(offset + 4)
-      if (chunk < 0 || endChunk < chunk || endChunk > chunkCount) refuse("The MP4 file's sample table is damaged")
+      if (chunk < 0 || endChunk < chunk || endChunk > chunkCount) refuseDamaged()
       visit?.(chunk, endChunk, packet, packetsEach)
       packet += (endChunk - chunk) * packetsEach
       chunk = endChunk

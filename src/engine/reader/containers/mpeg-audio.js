@@ -4,7 +4,7 @@ import { aacCodec, isSignedByFaac } from '../codecs/aac'
 import { adtsConfig, adtsPayload } from '../codecs/adts'
 import { mp3Codec, sideInfoBytes } from '../codecs/mp3'
 import { spanBetween } from '../packets'
-import { openEach, refuse } from '../refuse'
+import { openEach, refuseUnknown } from '../refuse'
 import { findPacket, framingOf, isAdts, MAX_PACKET_BYTES, walkPackets } from './mpeg-framing'
 import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
 
@@ -22,7 +22,7 @@ async function findFirstPacket (file) {
     const offset = findPacket(await file.read(0, length), 0)
     if (offset >= 0) return offset
   }
-  return refuse('This is not a kind of file that can be played')
+  return refuseUnknown()
 }
 
 // For each run of packets of one kind: their count, then the offset of one in every so many.

@@ -2,7 +2,7 @@
 import { findText, joinBytes, viewOf } from '../bytes'
 import { crc32 } from '../checksums'
 import { CHECKSUM_OFFSET, FIRST_PAGE, LAST_PAGE, SEGMENT_BYTES } from '../codecs/ogg-wrapper'
-import { refuse } from '../refuse'
+import { refuseDamaged } from '../refuse'
 
 const SIGNATURE = 'OggS'
 const SIGNATURE_WORD = 0x4f676753
@@ -18,7 +18,7 @@ export function pageChecker () {
   const badOffsets = new Set()
   return ({ bytes, offset }) => {
     if (crc32(bytes.slice().fill(0, CHECKSUM_OFFSET, CHECKSUM_OFFSET + 4)) === viewOf(bytes).getUint32(CHECKSUM_OFFSET, true)) return true
-    if (badOffsets.add(offset).size > MAX_BAD_PAGES) refuse('The Ogg file is too damaged')
+    if (badOffsets.add(offset).size > MAX_BAD_PAGES) refuseDamaged()
     return false
   }
 }

@@ -1,6 +1,6 @@
 // Opus, Vorbis and FLAC in Ogg. mediabunny knows neither chains nor FLAC here, and reads megabytes at each seek.
 import { endOf, lastOf, spanBetween } from '../packets'
-import { openEach, refuse } from '../refuse'
+import { openEach, refuse, refuseSilent } from '../refuse'
 import { oggCodecOf } from './ogg-codecs'
 import { findLinks } from './ogg-links'
 import { pageChecker, readPages, splitPackets } from './ogg-pages'
@@ -35,7 +35,7 @@ async function readHeaders (pages) {
       headers.push(data)
     }
   }
-  return refuse('The file has no sound')
+  return refuseSilent()
 }
 
 // A batch for each page, with its packets placed in the link's own count of frames, less `originGranule`.
@@ -76,7 +76,7 @@ async function openLink (file, link, isIntact) {
   const pagesFrom = offset => walkPages(file, link, offset, isIntact)
   const { codec, isSound } = await readHeaders(pagesFrom(link.headerOffset))
   const batchesFrom = (offset, originGranule) => placePackets(pagesFrom(offset), { codec, isSound, isIntact, originGranule })
-  const { value: first = refuse('The file has no sound') } = await batchesFrom(link.start, 0).next()
+  const { value: first = refuseSilent() } = await batchesFrom(link.start, 0).next()
   // Above zero in a recording that joined a broadcast. Below zero, the start is meant to be left out.
   const originGranule = first.packets[0].startFrame
   const endFrame = await findEndFrame(batchesFrom(link.offsetBefore(Infinity), originGranule), originGranule, codec)
@@ -90,7 +90,7 @@ async function openLink (file, link, isIntact) {
 
 export async function openOgg (file, path) {
   const links = await findLinks(file, path)
-  if (!links.length) refuse('The file has no sound that can be played')
+  if (!links.length) refuse('It has no sound that the app can play.')
   const isIntact = pageChecker()
   return openEach(links, link => openLink(file, link, isIntact))
 }

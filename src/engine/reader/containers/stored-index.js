@@ -2,12 +2,13 @@
 // The result, a list of numbers for each part, is kept beside long files as doubles: the version and the file's size,
 // then each list after its length, then the sum of all those.
 import { openFile, writeBytes } from '@platform/storage/files'
-import { fault, FAULTS } from '@platform/system/fault'
-import { MAX_PARTS } from '../limits'
+import { FAULTS } from '@platform/system/fault'
+import { checkPartCount } from '../limits'
 
 // At twice this, the blocks that await collection come to 100 MB.
 export const WALK_BLOCK_BYTES = 2 ** 19
 
+// Raise it whenever a walk would give other numbers for the same file: older indexes are then rebuilt.
 const VERSION = 2
 
 const indexPath = path => `${path}.index`
@@ -32,12 +33,12 @@ function save (file, path, parts) {
 export async function indexOf (file, path, walk) {
   const isLong = file.sizeBytes > WALK_BLOCK_BYTES
   // It can always be rebuilt, so one that cannot be read or written must not stop the sound.
-  const stored = isLong && await load(file, path).catch(() => null)
+  // Rebuilding takes long, though, so a failed read gets a second try.
+  const loadAgain = error => error.code !== FAULTS.MISSING && load(file, path)
+  const stored = isLong && await load(file, path).catch(loadAgain).catch(() => null)
   if (stored) return stored
   const parts = []
-  for await (const part of walk(file)) {
-    if (parts.push(part) > MAX_PARTS) throw fault(FAULTS.TOO_LARGE, `The file joins more than ${MAX_PARTS} recordings`)
-  }
+  for await (const part of walk(file)) checkPartCount(parts.push(part))
   if (isLong) await save(file, path, parts).catch(() => {})
   return parts.map(part => Float64Array.from(part))
 }
