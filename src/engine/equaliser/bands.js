@@ -1,4 +1,6 @@
 export const BAND_FREQUENCIES_HZ = Object.freeze([60, 230, 910, 3600, 14000])
+// Where each band gives way to the next: halfway, in octaves.
+export const BAND_EDGES_HZ = BAND_FREQUENCIES_HZ.slice(1).map((hz, band) => Math.sqrt(hz * BAND_FREQUENCIES_HZ[band]))
 export const BAND_LIMIT_DB = 12
 export const BAND_STEP_DB = 0.5
 export const FLAT_BANDS = Object.freeze(BAND_FREQUENCIES_HZ.map(() => 0))
