@@ -1,7 +1,7 @@
 // The production build, in Chromium.
 module.exports = {
+  ...require('./jest.base'),
   displayName: 'e2e',
-  rootDir: '..',
   roots: ['e2e'],
-  testTimeout: 240000
+  testPathIgnorePatterns: ['\\.soak\\.test\\.js$']
 }

@@ -1,8 +1,7 @@
 // Tests on rendered audio. AUDIO_ENGINE says whose: browser (the default) or phone.
 module.exports = {
+  ...require('./jest.base'),
   displayName: 'sound',
-  rootDir: '..',
-  roots: ['src', 'scripts'],
-  testMatch: ['**/*.sound.test.js'],
-  testTimeout: 240000
+  roots: ['test'],
+  testMatch: ['**/*.sound.test.js']
 }

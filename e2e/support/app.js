@@ -5,6 +5,7 @@ import { chromium } from 'playwright-core'
 
 import { chromiumOptions } from '../../scripts/chromium'
 import { audioOutput } from './audio'
+import { seedScene } from './seed'
 import { pointOn, touchScreen } from './touch'
 import { eventually } from './wait'
 
@@ -20,8 +21,9 @@ export class InstalledApp {
   folder = fs.mkdtempSync(path.join(os.tmpdir(), 'mixer-e2e-'))
 
   // `prepare(context)` runs before each launch's first request, to add an init script or a route.
-  constructor (origin, { size = PHONE, pixelRatio = 1, textScale = 1, prepare } = {}) {
-    Object.assign(this, { origin, size, pixelRatio, textScale, prepare })
+  // With `tracks`, the install starts with that scene and no demo: see seed.js.
+  constructor (origin, { size = PHONE, pixelRatio = 1, textScale = 1, prepare, ...scene } = {}) {
+    Object.assign(this, { origin, size, pixelRatio, textScale, prepare, scene })
   }
 
   async launch () {
@@ -42,6 +44,8 @@ export class InstalledApp {
     this.cdp = await this.context.newCDPSession(this.page)
     this.touch = touchScreen(this.cdp)
     this.audio = audioOutput(this.page)
+    if (this.scene.tracks) await seedScene(this.page, this.origin, this.scene)
+    this.scene = {}
     await this.page.goto(this.origin)
     await this.waitUntilReady()
   }
@@ -81,12 +85,12 @@ export class InstalledApp {
   slider (name) { return this.control('slider', name) }
 
   // Playwright would tap a toast while it is still transparent, just before it slides away from the finger.
-  async press (name) {
-    const button = this.button(name)
+  async press (name, role = 'button') {
+    const button = this.control(role, name)
     await eventually(async () => {
       if (!await button.evaluate(view => view.checkVisibility({ opacityProperty: true }))) throw new Error(`${name} cannot be seen`)
     })
-    await button.tap()
+    await this.touch.asNewTap(await pointOn(button), () => button.tap())
   }
 
   async sliderValue (name) { return Number(await this.slider(name).getAttribute('aria-valuenow')) }

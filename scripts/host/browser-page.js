@@ -8,7 +8,7 @@ window.callEntry = async (name, args) => {
   try {
     const entry = await import('./entry.js')
     return { result: await entry[name](...args) }
-  } catch ({ message, code, stack }) {
-    return { error: { message, code, stack } }
+  } catch ({ message, code, reason, stack }) {
+    return { error: { message, code, reason, stack } }
   }
 }

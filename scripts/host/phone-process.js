@@ -6,7 +6,7 @@ process.on('disconnect', () => process.exit())
 process.on('message', async ({ id, name, args }) => {
   try {
     process.send({ id, result: await entry[name](...args) })
-  } catch ({ message, code, stack }) {
-    process.send({ id, error: { message, code, stack } })
+  } catch ({ message, code, reason, stack }) {
+    process.send({ id, error: { message, code, reason, stack } })
   }
 })

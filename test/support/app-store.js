@@ -11,6 +11,7 @@ import { setImmediate } from 'timers'
 import { importActions } from '@core/importing'
 import { getNotices } from '@core/notices'
 import { getDocument } from '@core/persistence'
+import { openDocumentStore } from '@core/persistence/document-store'
 import { sceneActions } from '@core/scenes'
 import { createAppStore } from '@core/store'
 import { getActiveTrackIds, getActiveTracks } from '@core/tracks'
@@ -52,6 +53,8 @@ export async function launchApp () {
     get tracks () { return app.get(getActiveTracks) },
     get trackIds () { return app.get(getActiveTrackIds) },
     get document () { return app.get(getDocument) },
+    // What a launch would find now.
+    stored: async () => (await openDocumentStore()).document,
     get notices () { return app.get(getNotices).map(({ message }) => message).toArray() },
 
     async do (...actions) {
