@@ -4,9 +4,9 @@ export const noticeActions = {
   SHOW: 'notices/SHOW',
   DISMISS: 'notices/DISMISS',
 
-  // A sticky notice stays until the listener dismisses it.
-  show: (message, { kind = 'info', isSticky = false } = {}) =>
-    ({ type: noticeActions.SHOW, payload: { id: newId(), message, kind, isSticky } }),
+  // `detail` is a second line. A sticky notice stays until the listener dismisses it.
+  show: (message, { detail, kind = 'info', isSticky = false } = {}) =>
+    ({ type: noticeActions.SHOW, payload: { id: newId(), message, detail, kind, isSticky } }),
 
   showError: (message, options) => noticeActions.show(message, { ...options, kind: 'error' }),
 

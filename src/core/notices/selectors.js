@@ -1,4 +1,4 @@
 export const getNotices = state => state.notices
 
-// The oldest: they are shown one at a time.
-export const getCurrentNotice = state => state.notices.first(null)
+// The newest: they are shown one at a time.
+export const getCurrentNotice = state => state.notices.last(null)

@@ -2,7 +2,7 @@ import { Record } from 'immutable'
 import * as v from 'valibot'
 import { numberIn, textUpTo } from '@core/utils'
 import { cleanBands } from '@engine/equaliser'
-import { mapSoundFields, SOUND_DEFAULTS } from '@engine/track-fields'
+import { mapSoundFields, SOUND_DEFAULTS, SOUND_FIELDS } from '@engine/track-fields'
 
 export const TRACK_NAME_MAX_LENGTH = 120
 // Far enough apart to be told at a glance, and light enough for text on every theme.
@@ -11,7 +11,9 @@ export const TRACK_COLOURS = [
   '#FF8A80', '#D7CCC8', '#2FB457', '#8CF5FA', '#B39A5B', '#FFBDFA', '#1BA5B0', '#C2FA85'
 ]
 
-export const TRACK_RANGES = mapSoundFields(({ range }) => range)
+export const TRACK_RANGES = Object.fromEntries(
+  Object.entries(SOUND_FIELDS).filter(([, { range }]) => range).map(([name, { range }]) => [name, range])
+)
 
 function ruleFor ({ range, choices }) {
   if (range) return numberIn(range)

@@ -1,7 +1,7 @@
-import { createContext, useContext, useEffect, useLayoutEffect, useRef } from 'react'
+import { createContext, useContext, useLayoutEffect, useRef } from 'react'
 
 import { takeFocus } from '@platform/ui/access'
-import { watchBackButton } from '@platform/ui/back-button'
+import useBackButton from '@views/use-back-button'
 import useGoBack from '@views/use-go-back'
 
 // Lets a page or sheet tell the scene underneath what lies over it: 'page', 'sheet' or null.
@@ -15,7 +15,7 @@ export function useOverlay ({ kind, onClose }) {
   const titleRef = useRef()
 
   useLayoutEffect(() => takeFocus(titleRef.current), [])
-  useEffect(() => watchBackButton(close), [close])
+  useBackButton(close)
   useLayoutEffect(() => {
     setCover(kind)
     return () => setCover(null)

@@ -1,53 +1,79 @@
 import PropTypes from 'prop-types'
+import { createContext, useContext, useReducer } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import Button from '@components/button'
+import Scrim from '@components/scrim'
 import Text from '@components/text'
-import { HAIRLINE, RADIUS, SCRIM_COLOUR, SPACE, themedStyles, useScreen } from '@styles'
+import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
 import { UiDialog } from '@views/ui'
+import useBackButton from '@views/use-back-button'
+
+const CancelContext = createContext()
+
+// The library's modal wraps its backdrop and its content in this. Its backdrop is swapped for ours,
+// since the second half of the double tap that opened the dialog would close it.
+function ModalFrame ({ style, children: [, content] }) {
+  const { onCancel, isHeldOpen } = useContext(CancelContext)
+  const dismiss = () => isHeldOpen || onCancel()
+  useBackButton(dismiss)
+  return <View style={style}><Scrim onPress={dismiss} />{content}</View>
+}
 
 const MAX_WIDTH = 380
 const MODAL_PROPS = {
-  overlayBackgroundColor: SCRIM_COLOUR,
+  blurView: ModalFrame,
+  overlayBackgroundColor: 'transparent',
   statusBarTranslucent: true,
   navigationBarTranslucent: true,
   supportedOrientations: ['portrait', 'landscape']
 }
 
 // Asks before something is done. With children, such as a text field, it sits high, clear of the keyboard.
+// Without `onConfirm` it has only Cancel. While it `isHeldOpen`, nothing but its buttons closes it.
 export default function ConfirmDialog ({
-  isOpen = true, title, message, confirmTitle, isDestructive = false, isConfirmDisabled = false, onConfirm, onCancel, children
+  isOpen = true, title, message, confirmTitle, isDestructive = false, isConfirmDisabled = false,
+  isHeldOpen = false, onConfirm, onCancel, children
 }) {
   const styles = useStyles()
   const { width, height } = useScreen()
+  // The library lets any dialog be swiped away.
+  const [openCount, reopen] = useReducer(count => count + 1, 0)
   if (!isOpen) return null
 
+  const sitsHigh = Boolean(children && onConfirm)
   return (
-    <UiDialog
-      visible
-      disableAnimation
-      {...(children ? { top: true } : { center: true })}
-      width={Math.min(MAX_WIDTH, width - 2 * SPACE.lg)}
-      containerStyle={[styles.dialog, children && { marginTop: height / 8 }]}
-      modalProps={{ ...MODAL_PROPS, 'aria-label': title }}
-      onDismiss={onCancel}
-    >
-      <ScrollView bounces={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
-        <Text role='heading' variant='title' numberOfLines={4}>{title}</Text>
-        {message && <Text tone='muted'>{message}</Text>}
-        {children}
+    <CancelContext value={{ onCancel, isHeldOpen }}>
+      <UiDialog
+        key={openCount}
+        visible
+        disableAnimation
+        ignoreBackgroundPress={isHeldOpen}
+        {...(sitsHigh ? { top: true } : { center: true })}
+        width={Math.min(MAX_WIDTH, width - 2 * SPACE.lg)}
+        containerStyle={[styles.dialog, sitsHigh && { marginTop: height / 8 }]}
+        modalProps={{ ...MODAL_PROPS, 'aria-label': title }}
+        onDismiss={isHeldOpen ? reopen : onCancel}
+      >
+        <ScrollView bounces={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+          <Text role='heading' variant='title' numberOfLines={4}>{title}</Text>
+          {message && <Text tone='muted'>{message}</Text>}
+          {children}
+        </ScrollView>
         <View style={styles.buttons}>
           <Button title='Cancel' onPress={onCancel} style={styles.button} />
-          <Button
-            title={confirmTitle}
-            kind={isDestructive ? 'danger' : 'primary'}
-            isDisabled={isConfirmDisabled}
-            onPress={onConfirm}
-            style={styles.button}
-          />
+          {onConfirm && (
+            <Button
+              title={confirmTitle}
+              kind={isDestructive ? 'danger' : 'primary'}
+              isDisabled={isConfirmDisabled}
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          )}
         </View>
-      </ScrollView>
-    </UiDialog>
+      </UiDialog>
+    </CancelContext>
   )
 }
 
@@ -55,10 +81,11 @@ ConfirmDialog.propTypes = {
   isOpen: PropTypes.bool,
   title: PropTypes.string.isRequired,
   message: PropTypes.string,
-  confirmTitle: PropTypes.string.isRequired,
+  confirmTitle: PropTypes.string,
   isDestructive: PropTypes.bool,
   isConfirmDisabled: PropTypes.bool,
-  onConfirm: PropTypes.func.isRequired,
+  isHeldOpen: PropTypes.bool,
+  onConfirm: PropTypes.func,
   onCancel: PropTypes.func.isRequired
 }
 
@@ -70,7 +97,7 @@ const useStyles = themedStyles(theme => ({
     borderColor: theme.hairline,
     backgroundColor: theme.surface
   },
-  content: { gap: SPACE.md, padding: SPACE.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, paddingTop: SPACE.md },
+  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, padding: SPACE.xl, paddingTop: SPACE.md },
   button: { flexGrow: 1 }
 }))

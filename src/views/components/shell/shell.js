@@ -1,7 +1,8 @@
 import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native'
 
+import ErrorBoundary from '@components/error-boundary'
 import Placeholder from '@components/placeholder'
-import Toast from '@components/toast'
+import ToastFrame from '@components/toast'
 import { ThemeContext } from '@styles'
 
 // Gives the theme, and holds the screens back until the stored data has been read.
@@ -10,12 +11,17 @@ export default function Shell ({ theme, status, children }) {
     <ThemeContext value={theme}>
       <StatusBar barStyle='light-content' />
       <View testID={`app-${status}`} style={[styles.fill, { backgroundColor: theme.background }]}>
-        {status === 'ready' && children}
-        {status === 'loading' && <ActivityIndicator aria-label='Loading' color={theme.muted} style={styles.fill} />}
-        {status === 'elsewhere' && (
-          <Placeholder icon='tab' title='Already open in another tab' detail='Close that tab, and your scenes will open here.' />
-        )}
-        <Toast />
+        <ToastFrame>
+          {status === 'ready' && <ErrorBoundary>{children}</ErrorBoundary>}
+          {status === 'loading' && <ActivityIndicator aria-label='Loading' color={theme.muted} style={styles.fill} />}
+          {status === 'elsewhere' && (
+            <Placeholder
+              icon='tab'
+              title='Already open in another tab'
+              detail='Close that tab, and your scenes will open here.'
+            />
+          )}
+        </ToastFrame>
       </View>
     </ThemeContext>
   )

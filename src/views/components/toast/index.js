@@ -2,6 +2,9 @@ import { connect } from 'react-redux'
 
 import { getCurrentNotice, noticeActions } from '@core/notices'
 
-import Toast from './toast'
+import ToastFrame from './toast'
 
-export default connect(state => ({ notice: getCurrentNotice(state) }), { onDismiss: noticeActions.dismiss })(Toast)
+export default connect(
+  state => ({ notice: getCurrentNotice(state) }),
+  { onDismiss: noticeActions.dismiss }
+)(ToastFrame)

@@ -1,54 +1,65 @@
-import { useEffect } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Icon from '@components/icon'
 import IconButton from '@components/icon-button'
 import Text from '@components/text'
-import { RADIUS, SPACE, themedStyles, useScreen } from '@styles'
+import { HAIRLINE, SPACE, themedStyles } from '@styles'
 import { UiToast } from '@views/ui'
 
-const SHOWN_MS = 5000
-const MAX_WIDTH = 520
-// Clear of the "+" button, and of the buttons at the foot of a sheet.
-const BOTTOM_CLEARANCE = 84
+const SHORTEST_MS = 5000
+const READING_MS_PER_CHARACTER = 70
 
-export default function Toast ({ notice, onDismiss }) {
+function Toast ({ notice: { id, message, detail, kind, isSticky }, onDismiss, onHeight }) {
   const styles = useStyles()
-  const margin = Math.max(0, (useScreen().width - MAX_WIDTH) / 2)
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message)
-  }, [notice])
-  if (!notice) return null
+  const words = [message, detail].filter(Boolean).join('. ')
+  useEffect(() => { AccessibilityInfo.announceForAccessibility(words) }, [words])
 
-  const { id, message, kind, isSticky } = notice
   const dismiss = () => onDismiss(id)
+  const shownMs = Math.max(SHORTEST_MS, words.length * READING_MS_PER_CHARACTER)
   return (
-    <View style={[styles.anchor, { left: margin, right: margin }]}>
-      <UiToast key={id} visible position='bottom' autoDismiss={isSticky ? undefined : SHOWN_MS} onDismiss={dismiss}>
-        <View role='alert' style={styles.toast}>
-          {kind === 'error' && <Icon name='alert-circle-outline' size={20} tone='danger' />}
-          <Text style={styles.message}>{message}</Text>
-          <IconButton icon='close' label='Dismiss' size={20} tone='muted' onPress={dismiss} />
+    <UiToast visible position='bottom' autoDismiss={isSticky ? undefined : shownMs} onDismiss={dismiss}>
+      <View role='alert' onLayout={event => onHeight(event.nativeEvent.layout.height)} style={styles.toast}>
+        {kind === 'error' && <Icon name='alert-circle-outline' size={20} tone='danger' />}
+        <View style={styles.words}>
+          <Text numberOfLines={isSticky ? undefined : 3}>{message}</Text>
+          {Boolean(detail) && <Text variant='caption' tone='muted' numberOfLines={6}>{detail}</Text>}
         </View>
-      </UiToast>
-    </View>
+        <IconButton icon='close' label='Dismiss' size={20} tone='muted' onPress={dismiss} />
+      </View>
+    </UiToast>
+  )
+}
+
+// The toast gets a strip of its own below the screens, so that it covers no control.
+export default function ToastFrame ({ notice, onDismiss, children }) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const [height, setHeight] = useState(0)
+  const hasNotice = Boolean(notice)
+  const screenInsets = useMemo(() => hasNotice ? { ...insets, bottom: 0 } : insets, [insets, hasNotice])
+  const clearance = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }
+
+  return (
+    <>
+      <View style={styles.screens}>
+        <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      </View>
+      {notice && (
+        <View style={[styles.strip, clearance]}>
+          <View style={{ height }}>
+            <Toast key={notice.id} notice={notice} onDismiss={onDismiss} onHeight={setHeight} />
+          </View>
+        </View>
+      )}
+    </>
   )
 }
 
 const useStyles = themedStyles(theme => ({
-  anchor: { position: 'absolute', top: 0, bottom: BOTTOM_CLEARANCE, pointerEvents: 'box-none' },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginHorizontal: SPACE.lg,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
-    borderWidth: 1,
-    borderColor: theme.rail,
-    borderRadius: RADIUS.control,
-    backgroundColor: theme.raised,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.5)'
-  },
-  message: { flex: 1, paddingVertical: SPACE.md }
+  screens: { flex: 1, overflow: 'hidden' },
+  strip: { borderTopWidth: HAIRLINE, borderColor: theme.hairline, backgroundColor: theme.raised },
+  toast: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  words: { flex: 1, gap: 2, paddingVertical: SPACE.md }
 }))

@@ -3,10 +3,14 @@ import { Pressable } from 'react-native'
 
 import { keyProps } from '@platform/ui/access'
 import { DISABLED_OPACITY, TARGET_SIZE, themedStyles, withAlpha } from '@styles'
+import useTapGuard from '@views/use-tap-guard'
 
 // What every tappable thing is made of: a thumb-sized target that shows when it is pressed or disabled.
-export default function Touchable ({ label, role = 'button', isDisabled = false, onPress, style, pressedStyle, dimsWhenDisabled = true, ...props }) {
+export default function Touchable ({
+  label, role = 'button', isDisabled = false, onPress, style, pressedStyle, dimsWhenDisabled = true, ...props
+}) {
   const styles = useStyles()
+  const { guardProps, allowsTap } = useTapGuard()
   // A browser presses only buttons with the space bar.
   const spaceBar = role !== 'button' && !isDisabled && keyProps({ ' ': onPress })
   return (
@@ -14,10 +18,16 @@ export default function Touchable ({ label, role = 'button', isDisabled = false,
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={event => allowsTap(event) && onPress(event)}
+      {...guardProps}
       {...spaceBar}
       {...props}
-      style={({ pressed }) => [styles.target, style, pressed && (pressedStyle ?? styles.pressed), isDisabled && dimsWhenDisabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && (pressedStyle ?? styles.pressed),
+        isDisabled && dimsWhenDisabled && styles.disabled
+      ]}
     />
   )
 }

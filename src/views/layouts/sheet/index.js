@@ -1,19 +1,20 @@
 import PropTypes from 'prop-types'
 import { useEffect } from 'react'
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import IconButton from '@components/icon-button'
+import Scrim from '@components/scrim'
 import Text from '@components/text'
 import { useOverlay } from '@layouts/overlay'
-import { HAIRLINE, RADIUS, SCRIM_COLOUR, SPACE, themedStyles, useScreen } from '@styles'
+import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
 
 const ENTRANCE = { duration: 200, easing: Easing.out(Easing.cubic) }
 const RISE = 32
 
 // Rises from the bottom on a phone, and sits in the middle on a tablet. `footer` stays in view.
-// It is not a native modal: toasts must show above it, and iOS cannot present a picker from one that is closing.
+// It is not a native modal: toasts must show beside it, and iOS cannot present a picker from one that is closing.
 export default function Sheet ({ title, footer, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -27,7 +28,7 @@ export default function Sheet ({ title, footer, onClose, children }) {
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={close} style={styles.scrim} />
+      <Scrim onPress={close} />
       <KeyboardAvoidingView behavior='padding' style={[styles.stage, isWide && styles.wideStage]}>
         <Animated.View
           role='dialog'
@@ -44,7 +45,12 @@ export default function Sheet ({ title, footer, onClose, children }) {
             <Text {...titleProps} variant='title' numberOfLines={2} style={styles.title}>{title}</Text>
             <IconButton icon='close' label='Close' tone='muted' onPress={close} />
           </View>
-          <ScrollView bounces={false} keyboardShouldPersistTaps='handled' indicatorStyle='white' contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps='handled'
+            indicatorStyle='white'
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -61,7 +67,6 @@ Sheet.propTypes = {
 }
 
 const useStyles = themedStyles(theme => ({
-  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: SCRIM_COLOUR },
   stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   wideStage: { justifyContent: 'center', alignItems: 'center' },
   sheet: {

@@ -107,7 +107,7 @@ test('a screen reader can move a dot every way, seek, and switch mode', async ()
 
 test('a toast goes by itself, and a sticky one waits to be dismissed', async () => {
   const app = await showPlaying(1)
-  await act(() => app.do(noticeActions.showError('Passing'), noticeActions.showError('Staying', { isSticky: true })))
+  await act(() => app.do(noticeActions.showError('Staying', { isSticky: true }), noticeActions.showError('Passing')))
   expect(screen.getByText('Passing')).toBeTruthy()
 
   for (let count = 0; count < 4; count++) await act(() => app.wait(5000))

@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
 import { launchWithTracks, usePretendPhone } from '@test/support/app-store'
@@ -18,5 +18,6 @@ test.each([
   expect(screen.getByText(cost)).toBeTruthy()
 
   await press('Play alongside other apps', 'switch')
-  expect(app.document.settings.mixWithOthers).toBe(true)
+  await act(app.wait)
+  expect((await app.stored()).settings.mixWithOthers).toBe(true)
 })
