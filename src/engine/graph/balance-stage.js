@@ -1,23 +1,25 @@
-import { closedGate, plainStage } from './plain-stage'
+import { buildFader } from './crossfader'
 import { LEFT_ONLY, MONO_TO_LEFT, STEREO } from './node-factory'
+import { plainStage } from './plain-stage'
 
-// Both sides at the right's gain, plus the left alone at the difference.
+// The phone has no channel splitter. So both sides get the right's gain, and a copy of the left alone is added
+// to make up the difference on that side.
 function build (factory) {
-  const gate = closedGate(factory, STEREO)
-  const parts = [STEREO, LEFT_ONLY].map(channels => factory.chain(gate, factory.gain(0, channels)))
+  const fader = buildFader(factory, STEREO)
+  const [bothSides, leftAlone] = [STEREO, LEFT_ONLY].map(channels => factory.chain(fader, factory.gain(0, channels)))
   return {
-    gate,
-    outlets: { stereo: factory.chain(parts, factory.junction(MONO_TO_LEFT)) },
-    tune ([left, right]) {
-      factory.set(parts[0].gain, right)
-      factory.set(parts[1].gain, left - right)
+    fader,
+    outputs: { stereo: factory.chain([bothSides, leftAlone], factory.junction(MONO_TO_LEFT)) },
+    tune ([leftGain, rightGain]) {
+      factory.set(bothSides.gain, rightGain)
+      factory.set(leftAlone.gain, leftGain - rightGain)
     }
   }
 }
 
-// Constant power, with the centre untouched and nothing folded across.
+// A constant-power balance, for `x` from -1 (left) to 1. The centre is untouched, and neither side leaks to the other.
 export function balanceStage (x, gain) {
   if (x === 0) return plainStage(gain)
-  const side = towards => Math.SQRT2 * Math.sin((1 + towards) * Math.PI / 4)
-  return { kind: 'balance', build, tuning: [side(-x), side(x)], gain }
+  const sideGain = towards => Math.SQRT2 * Math.sin((1 + towards) * Math.PI / 4)
+  return { kind: 'balance', build, tuning: [sideGain(-x), sideGain(x)], gain }
 }

@@ -7,16 +7,16 @@ jest.mock('@platform/audio/nodes', () => ({ ConstantSourceNode: class {} }))
 
 // A gain that keeps Web Audio's rules: a late curve starts now, and nothing may fall within a curve.
 // The clock runs on during each call, as it does when the audio thread overtakes a busy page.
-function strictGate (context, nextStallSec) {
-  const gate = { level: 0, busyUntilSec: 0, connect () {}, disconnect () {} }
+function strictFader (context, nextStallSec) {
+  const fader = { level: 0, busyUntilSec: 0, connect () {}, disconnect () {} }
   function schedule (level, atSec, lengthSec) {
     context.currentTime += nextStallSec()
     const startSec = Math.max(atSec, context.currentTime)
-    if (startSec < gate.busyUntilSec) throw new Error('Overlaps a curve')
-    Object.assign(gate, { level, busyUntilSec: startSec + lengthSec })
+    if (startSec < fader.busyUntilSec) throw new Error('Overlaps a curve')
+    Object.assign(fader, { level, busyUntilSec: startSec + lengthSec })
   }
-  gate.gain = { setValueAtTime: (level, atSec) => schedule(level, atSec, 0), setValueCurveAtTime: (curve, ...times) => schedule(curve.at(-1), ...times) }
-  return gate
+  fader.gain = { setValueAtTime: (level, atSec) => schedule(level, atSec, 0), setValueCurveAtTime: (curve, ...times) => schedule(curve.at(-1), ...times) }
+  return fader
 }
 
 const steps = fc.array(fc.record({ lane: fc.nat(2), gain: fc.constantFrom(0.5, 1, 2), silent: fc.boolean(), waitMs: fc.nat(60) }), { minLength: 1, maxLength: 40 })
@@ -25,13 +25,13 @@ test('however late its events come, no fades overlap and only the last stage is 
   steps, fc.infiniteStream(fc.constantFrom(0, 0, 0.004, 0.1)),
   (changes, stalls) => {
     const context = { currentTime: 0 }
-    const gates = []
+    const faders = []
     const stageOf = ({ lane, gain }) => ({
       kind: lane,
       gain,
       build () {
-        gates.push(Object.assign(strictGate(context, () => stalls.next().value), { lane }))
-        return { gate: gates.at(-1), outlets: {} }
+        faders.push(Object.assign(strictFader(context, () => stalls.next().value), { lane }))
+        return { fader: faders.at(-1), outputs: {} }
       }
     })
     const crossfader = new Crossfader(new NodeFactory(context), { connect () {}, disconnect () {} }, {})
@@ -41,6 +41,6 @@ test('however late its events come, no fades overlap and only the last stage is 
     }
     const last = changes.at(-1)
     while (crossfader.follow(stageOf(last), { silent: false })) context.currentTime += 0.008
-    expect(gates.filter(({ level }) => Math.abs(level) > 1e-6).map(({ lane, level }) => [lane, level])).toEqual([[last.lane, last.gain]])
+    expect(faders.filter(({ level }) => Math.abs(level) > 1e-6).map(({ lane, level }) => [lane, level])).toEqual([[last.lane, last.gain]])
   }
 ), { seed: 3, numRuns: 300 }))

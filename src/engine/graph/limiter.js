@@ -2,12 +2,17 @@ import { SAMPLE_RATE_HZ } from '../constants'
 import { LEFT_ONLY, MONO, STEREO } from './node-factory'
 
 // A look-ahead limiter made of plain nodes, as the phone can run no JavaScript on its audio thread.
-// It works on the reduction: the share of a sample that has to go to bring it under the ceiling.
-const CEILING = 61 / 64 // -0.4 dBFS, on a point of the curve below
+//
+//   input > delay ---------------------------------------------------------------> gain > output
+//         > gain reduction that each sample needs > hold > release > smoothing ----^
+//
+// Gain reduction is a share: 0 leaves a sample alone, and 0.75 leaves a quarter of it.
+const CEILING = 61 / 64 // -0.4 dBFS, exactly on a point of the reduction curve
 const HIGHEST_LEVEL = 256
 const CURVE_POINTS_PER_UNIT = 64
-const HOLD_STAGES = 9 // 512 frames: from peak to peak of 43 Hz, so that bass is not distorted
-const SMOOTHING_STAGES = 8
+const HOLD_FRAMES = 512 // from crest to trough of 43 Hz, so that bass is not distorted
+const SMOOTHING_FRAMES = 256
+const SMOOTHING_FILTER_TAPS = 16 // a filter node takes 20 at most
 const RELEASE_SEC = 0.15
 
 // At least the smoothing's span. The browser takes a delay as float seconds, and 257 frames survive that exactly.
@@ -15,6 +20,7 @@ export const LIMITER_LATENCY_FRAMES = 257
 
 let reductionCurve = null
 
+// From a sample, scaled down by HIGHEST_LEVEL to fit a wave shaper's range, to the reduction that it needs.
 function makeReductionCurve () {
   const centre = HIGHEST_LEVEL * CURVE_POINTS_PER_UNIT
   const curve = new Float32Array(2 * centre + 1)
@@ -24,38 +30,59 @@ function makeReductionCurve () {
   return curve
 }
 
-// base + reach * max(0, other - base)
-function raiseTowards (factory, base, other, reach = 1) {
-  const negated = factory.chain(base, factory.gain(-1, MONO))
-  const excess = factory.chain([other, negated], factory.junction(MONO), factory.shaper(Float32Array.of(0, 0, reach)))
-  return factory.chain([base, excess], factory.junction(MONO))
-}
+// The limiter runs all night, so no node is spent on only adding signals, or on putting a sign right.
+// A reduction is passed on as { terms, sign }: its value is `sign` times the sum of the nodes in `terms`.
 
-// Combines a signal with its own past, doubling the span at each stage.
-function spread (factory, signal, stageCount, combine) {
-  for (let stage = 0; stage < stageCount; stage++) signal = combine(signal, factory.chain(signal, factory.delay(2 ** stage, MONO)))
-  return signal
-}
+// A wave shaper that multiplies negative samples by one slope, and positive samples by another.
+const bend = (factory, slopeBelow, slopeAbove, channels = MONO) =>
+  factory.shaper(Float32Array.of(-slopeBelow, 0, slopeAbove), channels)
 
+// max(left, right) = left + 2 * max(0, middle - left). The middle is what a mono node makes of a stereo input.
 function louderSideReduction (factory, input) {
   reductionCurve ??= makeReductionCurve()
-  const reductions = factory.chain(input, factory.gain(1 / HIGHEST_LEVEL, STEREO), factory.shaper(reductionCurve), factory.junction(STEREO))
-  const [left, middle] = [LEFT_ONLY, MONO].map(channels => factory.chain(reductions, factory.junction(channels)))
-  // The right lies twice as far from the left as the middle does.
-  return raiseTowards(factory, left, middle, 2)
+  const sides = factory.chain(input, factory.gain(1 / HIGHEST_LEVEL, STEREO), factory.shaper(reductionCurve, STEREO))
+  const negatedLeft = factory.chain(sides, bend(factory, -1, -1, LEFT_ONLY))
+  const negatedExcess = factory.chain([sides, negatedLeft], bend(factory, 0, -2))
+  return { terms: [negatedLeft, negatedExcess], sign: -1 }
 }
 
-export function buildLimiter (factory, input) {
-  const larger = (a, b) => raiseTowards(factory, a, b)
-  const held = spread(factory, louderSideReduction(factory, input), HOLD_STAGES, larger)
+// max(now, earlier) = now + max(0, earlier - now). The negated `now` serves twice, so the result has the other sign.
+function largerOfNowAndEarlier (factory, { terms, sign }, delayFrames) {
+  const negated = factory.chain(terms, bend(factory, -1, -1))
+  const earlier = factory.chain(terms, factory.delay(delayFrames, MONO))
+  const negatedExcess = factory.chain([earlier, negated], sign > 0 ? bend(factory, 0, -1) : bend(factory, -1, 0))
+  return { terms: [negated, negatedExcess], sign: -sign }
+}
 
+// The maximum over the last HOLD_FRAMES. Each step doubles the span.
+function hold (factory, reduction) {
+  for (let span = 1; span < HOLD_FRAMES; span *= 2) reduction = largerOfNowAndEarlier(factory, reduction, span)
+  return reduction
+}
+
+// The larger of the reduction and a low-passed copy of it, which falls slowly. The filter gives (copy - reduction).
+function release (factory, { terms, sign }) {
   const pole = Math.fround(Math.exp(-1 / (RELEASE_SEC * SAMPLE_RATE_HZ)))
-  const lagging = factory.chain(held, factory.junction(MONO), factory.iir({ feedforward: [1 - pole], feedback: [1, -pole] }))
-  const reduction = larger(held, lagging)
+  const filter = factory.iir({ feedforward: [-1, 1], feedback: [1, -pole] }, MONO)
+  const excess = factory.chain(terms, filter, sign > 0 ? bend(factory, 0, 1) : bend(factory, 1, 0))
+  return { terms: [...terms, excess], sign }
+}
 
-  // The mean over a span no longer than the hold has reached the full reduction when the delayed peak arrives.
-  const total = spread(factory, reduction, SMOOTHING_STAGES, (a, b) => factory.chain([a, b], factory.junction(MONO)))
+// Nodes whose sum is minus the mean over the last SMOOTHING_FRAMES. A filter adds up the first few frames, and each
+// delay doubles the span. The hold is longer, so the mean has reached the full reduction when the delayed peak arrives.
+function negatedMean (factory, { terms, sign }) {
+  const feedforward = Array(SMOOTHING_FILTER_TAPS).fill(-sign / SMOOTHING_FRAMES)
+  const sums = [factory.chain(terms, factory.iir({ feedforward, feedback: [1] }, MONO))]
+  for (let span = SMOOTHING_FILTER_TAPS; span < SMOOTHING_FRAMES; span *= 2) {
+    sums.push(factory.chain(sums, factory.delay(span, MONO)))
+  }
+  return sums
+}
+
+// `gainReduction` is for a meter, and costs nothing while none is connected to it.
+export function buildLimiter (factory, input) {
+  const reduction = release(factory, hold(factory, louderSideReduction(factory, input)))
   const output = factory.chain(input, factory.delay(LIMITER_LATENCY_FRAMES, STEREO), factory.gain(1, STEREO))
-  factory.chain(total, factory.gain(-1 / 2 ** SMOOTHING_STAGES, MONO), output.gain)
-  return { output, reduction }
+  factory.chain(negatedMean(factory, reduction), output.gain)
+  return { output, gainReduction: factory.chain(reduction.terms, factory.gain(reduction.sign, MONO)) }
 }

@@ -10,16 +10,16 @@ const SLEEP_CHANGE_FADE_SEC = 0.6
 // buses > master volume > limiter > sleep fade > output
 export class Master {
   constructor (factory) {
-    const [sum, loud, output] = [STEREO, STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
-    const limiter = buildLimiter(factory, loud)
+    const [sum, limiterInput, output] = Array.from({ length: 3 }, () => factory.keptAwake(factory.junction(STEREO)))
+    const limiter = buildLimiter(factory, limiterInput)
     this.buses = { stereo: sum, ...buildEarBuses(factory, sum) }
-    this.volume = new Crossfader(factory, sum, { stereo: loud })
+    this.volume = new Crossfader(factory, sum, { stereo: limiterInput })
     this.sleep = new Crossfader(factory, limiter.output, { stereo: output }, SLEEP_CHANGE_FADE_SEC)
-    this.gainReduction = limiter.reduction
+    this.gainReduction = limiter.gainReduction
     this.output = output
   }
 
-  // Says whether it needs calling again soon.
+  // Moves towards these settings. Returns true while it needs calling again soon.
   follow ({ gain, sleepFade }, conditions) {
     return [
       this.volume.follow(plainStage(gain), conditions),

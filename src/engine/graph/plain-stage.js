@@ -1,10 +1,10 @@
+import { buildFader } from './crossfader'
 import { STEREO } from './node-factory'
 
-export const closedGate = (factory, channels) => factory.keptAwake(factory.gain(0, channels))
-
 function build (factory) {
-  const gate = closedGate(factory, STEREO)
-  return { gate, outlets: { stereo: gate } }
+  const fader = buildFader(factory, STEREO)
+  return { fader, outputs: { stereo: fader } }
 }
 
+// A gain, and nothing else.
 export const plainStage = gain => ({ kind: 'plain', build, gain })

@@ -4,38 +4,40 @@ import { Crossfader } from './crossfader'
 import { EQUALISER_FADE_SEC, equaliserStage } from './equaliser-stage'
 import { STEREO } from './node-factory'
 
+const positionStage = ({ mode, gain, pan, azimuthRad, distance }, yawRad) =>
+  mode === 'spatial' ? binauralStage(azimuthRad - yawRad, distance, gain) : balanceStage(pan, gain)
+
 // input > swap or mono > equaliser > volume > balance or two ears > the master's buses
 export class TrackChain {
   constructor (factory, buses) {
-    const [input, shaped] = [STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
+    const [input, equalised] = [STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
     this.input = input
-    this.shaping = new Crossfader(factory, input, { stereo: shaped }, EQUALISER_FADE_SEC)
-    this.placing = new Crossfader(factory, shaped, buses)
+    this.equaliser = new Crossfader(factory, input, { stereo: equalised }, EQUALISER_FADE_SEC)
+    this.position = new Crossfader(factory, equalised, buses)
   }
 
-  // Says whether it needs calling again soon.
+  // Moves towards the track's settings. Returns true while it needs calling again soon.
   follow (settings, { yawRad = 0, ...conditions }) {
-    const { mode, swapLR, eq, gain, pan, azimuthRad } = settings
     if (this.settledOn?.settings === settings && this.settledOn.yawRad === yawRad) return false
 
-    const shape = String([mode, swapLR, eq])
+    const equaliserKey = String([settings.mode, settings.swapLR, settings.eq])
     // Solving the filters is the costly part, and most changes leave them alone.
-    if (shape !== this.shape) Object.assign(this, { shape, shapeStage: equaliserStage(settings) })
+    if (equaliserKey !== this.solved?.key) this.solved = { key: equaliserKey, stage: equaliserStage(settings) }
     const isChanging = [
-      this.shaping.follow(this.shapeStage, conditions),
-      this.placing.follow(mode === 'spatial' ? binauralStage(azimuthRad - yawRad, gain) : balanceStage(pan, gain), conditions)
+      this.equaliser.follow(this.solved.stage, conditions),
+      this.position.follow(positionStage(settings, yawRad), conditions)
     ].includes(true)
     this.settledOn = isChanging ? null : { settings, yawRad }
     return isChanging
   }
 
   get isStill () {
-    return this.shaping.isStill && this.placing.isStill
+    return this.equaliser.isStill && this.position.isStill
   }
 
   clear () {
     this.settledOn = null
-    this.shaping.clear()
-    this.placing.clear()
+    this.equaliser.clear()
+    this.position.clear()
   }
 }
