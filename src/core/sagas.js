@@ -1,10 +1,13 @@
-import { all } from 'redux-saga/effects'
+import { all, fork } from 'redux-saga/effects'
 import { backupSagas } from './backup'
 import { bridgeSagas } from './bridge'
 import { equaliserSagas } from './equaliser'
 import { exportSagas } from './export'
+import { keepRunning } from './failures'
 import { importingSagas } from './importing'
-import { launchSagas } from './launch'
+import { jobSagas } from './jobs'
+import { launch } from './launch'
+import { lengthSagas } from './lengths'
 import { lifecycleSagas } from './lifecycle'
 import { positionSagas } from './positions'
 import { queueSagas } from './queue'
@@ -19,12 +22,14 @@ export default function * runFeatures () {
     ...equaliserSagas,
     ...exportSagas,
     ...importingSagas,
-    ...launchSagas,
+    ...jobSagas,
+    ...lengthSagas,
     ...lifecycleSagas,
     ...mixTrackSagas,
     ...positionSagas,
     ...queueSagas,
     ...systemSagas,
     ...transportSagas
-  ])
+  ].map(keepRunning))
+  yield fork(launch)
 }

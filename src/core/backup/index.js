@@ -1,4 +1,5 @@
 export { backupActions } from './actions'
+export { refuseDuringRestore } from './middleware'
 export { backupReducer } from './reducer'
 export { backupSagas } from './sagas'
-export { getBackupJob } from './selectors'
+export { getBackupJob, getIsRestoring } from './selectors'

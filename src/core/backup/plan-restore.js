@@ -17,7 +17,8 @@ const extrasSchema = v.object({
   missingFileIds: v.fallback(v.array(v.string()), [])
 })
 
-const refusal = (reason, details) => Object.assign(fault(FAULTS.UNSUPPORTED, `The backup is refused: ${reason}`), { reason, ...details })
+const refusal = (reason, details) =>
+  Object.assign(fault(FAULTS.UNSUPPORTED, `The backup is refused: ${reason}`), { reason, ...details })
 
 function checkEntries ({ entries, sizeBytes: zipBytes }) {
   const sizeBytes = totalBytes(entries)
@@ -69,6 +70,7 @@ export async function planRestore (zip) {
     return { ...file, localPath: path }
   })
 
-  const summary = { createdAt, sceneCount: document.scenes.length, fileCount: files.length, missingCount: missingPaths.length }
+  const sceneCount = document.scenes.length
+  const summary = { createdAt, sceneCount, fileCount: files.length, missingCount: missingPaths.length }
   return { document: { ...document, mediaFiles }, files, missingPaths, summary }
 }

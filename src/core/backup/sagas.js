@@ -1,9 +1,11 @@
 import dayjs from 'dayjs'
 import { call, fork, put, select, spawn, take } from 'redux-saga/effects'
-import { mediaActions, removeMedia } from '@core/media'
+import { getImportProgress } from '@core/importing'
+import { mediaActions, removeMedia, whileRetaining } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getDocument, replaceDocument } from '@core/persistence'
 import { clearOutbox, offerFile, outboxPath, requireSpace, runTask } from '@core/transfer'
+import { transportActions } from '@core/transport'
 import { FAULTS } from '@platform/system/fault'
 import { pickFiles, releaseFiles } from '@platform/system/picker'
 import { openZip } from '@platform/storage/zip'
@@ -20,9 +22,11 @@ function * backUp () {
   const document = yield select(getDocument)
   const path = outboxPath(OUTBOX, `Sound mixer backup ${dayjs().format('YYYY-MM-DD HH.mm')}`, 'zip')
   yield put(backupActions.stepped('packing'))
+  const paths = document.mediaFiles.map(({ localPath }) => localPath)
+  const write = task => clearOutbox(OUTBOX).then(() => writeBackup(document, path, task))
   let missingCount
   try {
-    missingCount = yield call(runTask, task => clearOutbox(OUTBOX).then(() => writeBackup(document, path, task)), CANCELLABLE)
+    missingCount = yield call(whileRetaining, paths, call(runTask, write, CANCELLABLE))
   } catch (error) {
     yield call(clearOutbox, OUTBOX)
     throw error
@@ -32,8 +36,10 @@ function * backUp () {
   yield spawn(offerFile, path, 'application/zip')
 }
 
-// Storing the document is the one step that changes anything. Until then the new files are orphans, which a launch clears.
+// Only storing the document changes anything. Until then the new files are orphans, which a launch clears.
 function * unpackAndSwap (zip, { document, files, missingPaths }) {
+  // The restore's dialog covers the pause button, perhaps for minutes.
+  yield put(transportActions.pauseAll())
   try {
     yield put(backupActions.stepped('unpacking'))
     yield call(runTask, task => zip.extract(files, task), CANCELLABLE)
@@ -50,16 +56,23 @@ function * unpackAndSwap (zip, { document, files, missingPaths }) {
 function * restoreFrom (source) {
   checkLimits(source)
   yield put(backupActions.stepped('checking'))
-  yield call(clearOutbox, OUTBOX)
-  const zip = yield call(openZip, source)
+  let zip = null
+
+  async function check (task) {
+    await clearOutbox(OUTBOX)
+    zip = await openZip(source, task)
+    const plan = await planRestore(zip)
+    await requireSpace(totalBytes(plan.files))
+    return plan
+  }
+
   try {
-    const plan = yield call(planRestore, zip)
-    yield call(requireSpace, totalBytes(plan.files))
+    const plan = yield call(runTask, check, CANCELLABLE)
     yield put(backupActions.stepped('asking', plan.summary))
     const { type } = yield take([backupActions.CONFIRM, backupActions.CANCEL])
     if (type === backupActions.CONFIRM) yield call(unpackAndSwap, zip, plan)
   } finally {
-    yield call(zip.close)
+    if (zip) yield call(zip.close)
   }
 }
 
@@ -67,6 +80,7 @@ function * restore () {
   const { sources } = yield call(pickFiles, null)
   try {
     if (sources.length > 1) yield put(noticeActions.showError('Choose one backup file'))
+    else if (yield select(getImportProgress)) yield put(noticeActions.showError("Can't restore while adding files"))
     else yield call(restoreFrom, sources[0])
   } finally {
     yield call(releaseFiles, sources)

@@ -1,16 +1,18 @@
 /* eslint-env jest */
 import fs from 'fs'
 import path from 'path'
+import { AppState, Platform } from 'react-native'
 import { device } from 'react-native-fs'
 import { shareSheet } from 'react-native-share'
-import { sceneActions } from '@core/scenes'
+import { getHasMissingFile } from '@core/queue'
+import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { fault, FAULTS } from '@platform/system/fault'
 import { writeBytes } from '@platform/storage/files'
 import { launchApp, launchWithTracks, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
 import { cachedFiles } from '@test/support/backups'
-import { exportActions, getCanExport, getExportJob, getExportSkipsFiles, getLongestTrackMs } from '.'
+import { exportActions, getExportJob, getExportSkipsFiles, getLongestTrackMs, getPausedTrackNames, getSilenceCause } from '.'
 
 usePretendPhone()
 beforeEach(() => Object.assign(shareSheet, { offers: [], isDismissed: false }))
@@ -75,6 +77,8 @@ describe('the longest non-repeating track', () => {
     fs.rmSync(onDisk(before.document.mediaFiles[0].localPath))
     const app = await launchApp()
     expect([app.get(getLongestTrackMs), app.get(getExportSkipsFiles)]).toEqual([40000, true])
+    await app.do(exportActions.start())
+    expect(offeredMs()).toEqual([40000])
   })
 })
 
@@ -84,10 +88,35 @@ test('a custom length is a whole number from 1 to 180', async () => {
   expect(offeredMs()).toEqual([60000, 180 * 60000])
 })
 
-test('a scene with nothing to play is not exported', async () => {
-  const app = await launchWithTracks()
-  await app.do(exportActions.start(1))
-  expect([app.get(getCanExport), jobOf(app).state]).toEqual([false, 'idle'])
+test.each([
+  ['no-tracks', app => app.trackIds.map(mixTrackActions.remove)],
+  ['master-volume', app => [sceneActions.setMasterVolume(app.get(getActiveSceneId), 0)]],
+  ['track-volumes', ({ trackIds: [a, b] }) => [mixTrackActions.edit(a, { volume: 0 }), transportActions.pauseOne(b)]]
+])('a mix that is silent for its %s is not exported', async (cause, silence) => {
+  const app = await launchWithTracks({}, {})
+  await app.do(transportActions.playAll(), ...silence(app), exportActions.start(1))
+  expect([app.get(getSilenceCause), jobOf(app).state]).toEqual([cause, 'idle'])
+})
+
+test('it holds what master play would start: a finished track but no paused one, and all if all are paused', async () => {
+  const app = await launchWithTracks({ durationMs: 1000 }, { durationMs: 90000 }, { durationMs: 40000 })
+  const [short, long, middling] = app.trackIds
+  const exportedIds = () => app.engine.exports.at(-1).scene.tracks.map(({ id }) => id)
+  await app.do(transportActions.playAll(), transportActions.pauseOne(long), transportActions.toggleSolo(middling))
+  await app.play(2000)
+  await app.do(exportActions.start())
+  expect([exportedIds(), offeredMs(), app.get(getPausedTrackNames)]).toEqual([[short, middling], [40000], ['b']])
+  await app.do(mixTrackActions.setInMix(app.trackIds, false), exportActions.start())
+  expect([exportedIds(), app.get(getPausedTrackNames)]).toEqual([app.trackIds, []])
+})
+
+test('an item known to be missing is left out of its queue', async () => {
+  const before = await launchWithTracks({ durationMs: 90000 })
+  await before.pick([ownFile('more.mp3', { durationMs: 20000 })], before.trackIds[0])
+  await before.wait()
+  fs.rmSync(onDisk(before.document.mediaFiles[0].localPath))
+  await (await launchApp()).do(exportActions.start())
+  expect(offeredMs()).toEqual([20000])
 })
 
 test('playback and edits go on during an export, and a second one does not start', async () => {
@@ -96,9 +125,11 @@ test('playback and edits go on during an export, and a second one does not start
   await app.do(transportActions.toggleAll(), exportActions.start(1))
   await app.do(mixTrackActions.edit(app.trackIds[0], { volume: 0.3 }), exportActions.clear(), exportActions.start(2))
   expect(jobOf(app)).toMatchObject({ state: 'rendering', progress: 0.25, durationMs: 60000 })
-  expect(app.engine.playingIds()).toEqual(app.trackIds)
+  expect([app.engine.playingIds(), app.engine.settings.get(app.trackIds[0]).gain]).toEqual([app.trackIds, 0.3])
   await app.do(sceneActions.create('Another'))
   await app.wait()
+  const stored = await app.stored()
+  expect([stored.tracks[0].volume, stored.scenes.length]).toEqual([0.3, 2])
   held.finish()
   await app.do()
   expect([jobOf(app).state, shareSheet.offers.length]).toEqual(['done', 1])
@@ -150,13 +181,12 @@ describe('leaves no file', () => {
     expectEnd(app, 'failed', [notice])
   })
 
-  test('when one of its sounds is deleted meanwhile', async () => {
+  test('when one of its files vanishes, which it names and marks', async () => {
     const app = await launchWithTracks({}, {})
-    holdExport(app)
+    app.engine.onExportProgress(() => fs.rmSync(onDisk(app.document.mediaFiles[1].localPath), { force: true }))
     await app.do(exportActions.start(1))
-    await app.do(mixTrackActions.remove(app.trackIds[0]))
-    await app.wait()
-    expectEnd(app, 'failed', ['The export stopped because one of its sounds was deleted'])
+    expectEnd(app, 'failed', ["Can't export: b.mp3 is missing"])
+    expect(app.get(getHasMissingFile, app.trackIds[1])).toBe(true)
   })
 })
 
@@ -168,13 +198,30 @@ test('a dismissed share sheet is no failure, and can be opened again', async () 
   expect([offeredMs(), app.notices]).toEqual([[60000, 60000], []])
 })
 
-test('an export that ends in the background is offered on coming back', async () => {
-  const app = await launchWithTracks({})
-  await app.setAppState('background')
-  await app.do(exportActions.start(1))
-  expect([jobOf(app).state, offeredMs()]).toEqual(['done', []])
-  await app.setAppState('active')
-  expect(offeredMs()).toEqual([60000])
+describe('in the background', () => {
+  const { currentState } = AppState
+  afterEach(() => Object.assign(AppState, { currentState }))
+
+  async function startHidden (system) {
+    jest.replaceProperty(Platform, 'OS', system)
+    const app = await launchWithTracks({})
+    await app.setAppState(AppState.currentState = 'background')
+    await app.do(exportActions.start(1))
+    return app
+  }
+
+  test.each([['android', 'done', 1], ['ios', 'rendering', 0]])('on %s it is %s, and is offered on coming back', async (system, state, progress) => {
+    const app = await startHidden(system)
+    expect([jobOf(app), offeredMs()]).toMatchObject([{ state, progress }, []])
+    await app.setAppState(AppState.currentState = 'active')
+    expect(offeredMs()).toEqual([60000])
+  })
+
+  test('one that iOS holds can be cancelled', async () => {
+    const app = await startHidden('ios')
+    await app.do(exportActions.cancel())
+    expect(jobOf(app).state).toBe('cancelled')
+  })
 })
 
 test('only the latest export stays in the cache, and only until the next launch', async () => {

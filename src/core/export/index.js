@@ -2,4 +2,6 @@ export { exportActions } from './actions'
 export { EXPORT_MINUTES_RANGE, exportDurationMs, exportSizeBytes } from './export-job'
 export { exportReducer } from './reducer'
 export { exportSagas } from './sagas'
-export { getCanExport, getExportJob, getExportSkipsFiles, getIsExporting, getLongestTrackMs } from './selectors'
+export {
+  getExportJob, getExportSkipsFiles, getIsExporting, getLongestTrackMs, getPausedTrackNames, getSilenceCause
+} from './selectors'

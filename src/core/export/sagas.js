@@ -1,20 +1,20 @@
-import { call, getContext, put, race, select, take, takeLatest, takeLeading } from 'redux-saga/effects'
-import { getActiveMix } from '@core/bridge'
-import { lifecycleActions } from '@core/lifecycle'
-import { getMediaFiles, mediaActions } from '@core/media'
+import { call, getContext, put, select, takeLatest, takeLeading } from 'redux-saga/effects'
+import { attempt } from '@core/failures'
+import { getMediaFiles, mediaActions, whileRetaining } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getActiveScene } from '@core/scenes'
 import { clearOutbox, offerFile, outboxPath, requireSpace, runTask } from '@core/transfer'
 import { FAULTS } from '@platform/system/fault'
+import { untilHeavyWorkIsSafe } from '@platform/system/heavy-work'
 import { exportActions } from './actions'
 import { exportDurationMs, exportSizeBytes } from './export-job'
-import { getCanExport, getExportJob, getLongestTrackMs } from './selectors'
+import { getExportedMix, getExportJob, getLongestTrackMs, getSilenceCause } from './selectors'
 
 const OUTBOX = 'export'
+const CANCELLABLE = { cancelOn: exportActions.CANCEL, progressed: exportActions.progressed }
 
 const FAILURE_TEXTS = {
   [FAULTS.NO_SPACE]: 'Not enough space',
-  [FAULTS.MISSING]: 'The export stopped because one of its sounds was deleted',
   [FAULTS.UNAVAILABLE]: 'Export is not available in this build of the app'
 }
 
@@ -24,42 +24,36 @@ async function render (engine, mix, durationMs, path, { signal, onProgress }) {
   if (signal.aborted) return
   signal.addEventListener('abort', () => engine.cancelExport())
   const unsubscribe = engine.onExportProgress(onProgress)
-  await engine.exportMix(mix, durationMs, path).finally(unsubscribe)
+  await engine.exportMix(mix, durationMs, path, { pace: () => untilHeavyWorkIsSafe(signal) }).finally(unsubscribe)
 }
 
-function getHasLostFile (state, mix) {
-  const storedPaths = new Set([...getMediaFiles(state).values()].map(({ localPath }) => localPath))
-  return mix.tracks.some(({ files }) => files.some(({ path }) => !storedPaths.has(path)))
-}
-
-// The listener can go on editing. The engine would skip a file that went meanwhile, and the mix would silently lack it.
-function * cancelIfFileGoes (mix) {
-  while (true) {
-    yield take([mediaActions.FORGET, lifecycleActions.DOCUMENT_LOADED])
-    if (yield select(getHasLostFile, mix)) yield put(exportActions.cancel())
-  }
+function failureText ({ code, path }, mediaFiles) {
+  const file = mediaFiles.find(({ localPath }) => localPath === path)
+  if (file) return `Can't export: ${file.originalName} ${code === FAULTS.MISSING ? 'is missing' : "can't be read"}`
+  return FAILURE_TEXTS[code] ?? "Can't export the mix"
 }
 
 function * exportScene ({ payload: { minutes } }) {
   const durationMs = exportDurationMs(minutes, yield select(getLongestTrackMs))
-  if (!durationMs || !(yield select(getCanExport))) return
+  if (!durationMs || (yield select(getSilenceCause))) return
   const engine = yield getContext('engine')
   const scene = yield select(getActiveScene)
-  const mix = yield select(getActiveMix)
+  const mix = yield select(getExportedMix)
+  const mediaFiles = yield select(getMediaFiles)
+  const mediaPaths = mix.tracks.flatMap(({ files }) => files.map(file => file.path))
   const path = outboxPath(OUTBOX, scene.name, 'm4a')
+  const work = task => render(engine, mix, durationMs, path, task)
 
   yield put(exportActions.started(scene.id, durationMs))
   try {
-    yield race([
-      call(runTask, task => render(engine, mix, durationMs, path, task), { cancelOn: exportActions.CANCEL, progressed: exportActions.progressed }),
-      call(cancelIfFileGoes, mix)
-    ])
+    yield call(whileRetaining, mediaPaths, call(runTask, work, CANCELLABLE))
   } catch (error) {
     yield call(clearOutbox, OUTBOX)
-    const failure = (yield select(getHasLostFile, mix)) ? FAULTS.MISSING : error.code ?? null
-    if (failure === FAULTS.CANCELLED) return yield put(exportActions.cancelled())
-    yield put(exportActions.failed(failure))
-    return yield put(noticeActions.showError(FAILURE_TEXTS[failure] ?? "Can't export the mix"))
+    if (error.code === FAULTS.CANCELLED) return yield put(exportActions.cancelled())
+    if (error.code === FAULTS.MISSING && error.path) yield put(mediaActions.markMissing([error.path]))
+    yield put(exportActions.failed(error.code ?? null))
+    // It stays, since the listener may have looked away from a long job.
+    return yield put(noticeActions.showError(failureText(error, mediaFiles), { isSticky: true }))
   }
   yield put(exportActions.done(path))
   yield put(exportActions.share())
@@ -71,6 +65,6 @@ function * shareExport () {
 }
 
 export const exportSagas = [
-  takeLeading(exportActions.START, exportScene),
+  takeLeading(exportActions.START, attempt, exportScene),
   takeLatest(exportActions.SHARE, shareExport)
 ]

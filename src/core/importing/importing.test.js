@@ -4,19 +4,22 @@ import fc from 'fast-check'
 import fs from 'fs'
 import { Platform } from 'react-native'
 import RNFS, { device } from 'react-native-fs'
+import { getNotices } from '@core/notices'
 import { getHasMissingFile, getQueueItems, getTrackDurationMs } from '@core/queue'
 import { getActiveSceneId, getScenes, sceneActions } from '@core/scenes'
 import { getSceneTracks, mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { MAX_FILE_BYTES } from '@engine/reader/limits'
+import { fault, FAULTS } from '@platform/system/fault'
 import { launchApp, launchWithTracks, onDisk, ownFile, settle, storedMedia, usePretendPhone } from '@test/support/app-store'
 import { getImportProgress, importActions, SAMPLES } from '.'
-import { inNaturalOrder } from './file-names'
+import { inNaturalOrder, joinedName } from './file-names'
 
 usePretendPhone()
 
 let app
 const names = () => app.tracks.map(({ name }) => name)
+const details = () => app.get(getNotices).map(({ detail }) => detail).toArray()
 const sorted = fileNames => inNaturalOrder(fileNames.map(name => ({ name }))).map(({ name }) => name)
 
 // Holds the next copy once it has written `part` of the file. Gives the function that lets it finish.
@@ -62,6 +65,7 @@ test.each([
   [['1 End.mp3', '2.mp3', '2 b.mp3', '3e5.mp3', '10 Start.mp3']],
   [['第1話.mp3', '第2話.mp3', '第10話.mp3']],
   [['トラック１.wav', 'トラック２.wav', 'トラック１０.wav']],
+  [['Éveil.mp3', 'Øya.mp3', 'Track1.mp3', 'Track 2.mp3', 'track_3.mp3', 'TRACK–(4).mp3', 'Track 10.mp3', 'Zebra.mp3']],
   [['take-1.wav', 'take-2.wav', 'take-10.wav']],
   [['1-1 May.mp3', '1-2 Rain.mp3', '1-10 March.mp3', '2-1.mp3']]
 ])('natural order: %j', fileNames => {
@@ -95,7 +99,41 @@ test('odd names and two files named alike import, and outlive their originals an
 
 test('a bad file is named and leaves nothing, and the others go on', async () => {
   await app.pick([ownFile('a.mp3'), ownFile('b.mp3', 'not a sound'), ownFile('c.mp3', ''), ownFile('d.mp3')])
-  expect([names(), app.notices, storedMedia().length]).toEqual([['a', 'd'], ["Can't play b.mp3", "Can't play c.mp3"], 2])
+  expect([names(), app.notices, storedMedia().length]).toEqual([['a', 'd'], ["Can't play 2 files"], 2])
+})
+
+test.each([
+  [['Old.'], "Can't play 1.wma", 'Old.'],
+  [[null], "Can't play 1.wma", 'It could not be read. Try again.'],
+  [['Old.', 'Long.', 'Old.', 'Old.', 'Old.'], "Can't play 5 files", '1.wma, 3.wma and 2 more: Old.\n2.wma: Long.'],
+  [['A.', 'B.', 'C.', 'D.'], "Can't play 4 files", '1.wma: A.\n2.wma: B.\n3.wma: C.\nAlso 4.wma.']
+])('files refused for %j give one notice, with the reasons under it', async (reasons, message, detail) => {
+  const probe = jest.spyOn(app.engine, 'probe')
+  for (const reason of reasons) {
+    probe.mockRejectedValueOnce(reason ? Object.assign(fault(FAULTS.UNSUPPORTED, 'Refused'), { reason }) : new Error('EIO'))
+  }
+  await app.pick(reasons.map((_, index) => ownFile(`${index + 1}.wma`)))
+  expect([app.notices, details()]).toEqual([[message], [detail]])
+})
+
+test.each([
+  [['The Hound - Chapter 01.mp3', 'The Hound - Chapter 02.mp3'], 'The Hound'],
+  [['emma_10_austen.mp3', 'emma_11_austen.mp3'], 'emma'],
+  [['1984 (part 1).m4b', '1984 (part 2).m4b'], '1984'],
+  [['Beach1.wav', 'Beach2.wav'], 'Beach'],
+  [['雨の夜 第1話.mp3', '雨の夜 第2話.mp3'], '雨の夜'],
+  [['Track 1.mp3', 'Track 2.mp3'], 'Track 1'],
+  [['rain.mp3', 'raven.mp3'], 'rain']
+])('joined, %j are named %s', (fileNames, name) => {
+  expect(joinedName(fileNames)).toBe(name)
+})
+
+test('the tracks that a pick has redrawn and saved grow in proportion to its files', async () => {
+  const versions = new Set()
+  app.store.subscribe(() => versions.add(app.store.getState().tracks))
+  await app.pick(Array(200).fill(ownFile('part.mp3')))
+  expect(app.tracks).toHaveLength(200)
+  expect([...versions].reduce((sum, { byId }) => sum + byId.size, 0)).toBeLessThan(3 * 200)
 })
 
 test.each([['known', true], ['unknown', false]])('a file of %s size that does not fit leaves nothing', async (_, isKnown) => {
@@ -108,7 +146,7 @@ test.each([['known', true], ['unknown', false]])('a file of %s size that does no
 test('a file past the limit is refused before any copying', async () => {
   device.changes.length = 0
   await app.pick([{ uri: 'content://videos/1', name: 'huge.mov', size: MAX_FILE_BYTES + 1 }])
-  expect(app.notices).toEqual([expect.stringMatching(/^Can't play huge\.mov: it is too large \(the limit is \d+ GB\)$/)])
+  expect([app.notices, details()]).toEqual([["Can't play huge.mov"], [expect.stringContaining('64 GB')]])
   expect(device.changes).toEqual([])
 })
 
@@ -117,7 +155,7 @@ test('progress is shown while a file is copied', async () => {
   const finishCopy = stallNextCopy('x'.repeat(250))
   await app.pick([file, ownFile('b.mp3')])
   await app.wait(200)
-  expect(app.get(getImportProgress).toObject()).toEqual({ name: 'a.mp3', fileNumber: 1, fileCount: 2, fraction: 0.25 })
+  expect(app.get(getImportProgress).toObject()).toMatchObject({ name: 'a.mp3', fileNumber: 1, fileCount: 2, fraction: 0.25 })
   await finishCopy()
   expect(app.get(getImportProgress)).toBeNull()
 })
@@ -148,11 +186,17 @@ test("Android's content addresses are copied as they are", async () => {
   expect(names()).toEqual(['a'])
 })
 
-test('the samples can be added, and join a mix that is sounding', async () => {
+test('the samples can be added, repeat, and join a mix that is sounding', async () => {
   await app.do(importActions.addSample('stream'))
   await app.do(transportActions.playAll(), ...SAMPLES.slice(1).map(({ id }) => importActions.addSample(id)))
   expect(names()).toEqual(['Stream', 'Birds', 'Campfire', 'Rain'])
+  await app.play(31000)
   expect(app.engine.playingIds()).toEqual(app.trackIds)
+})
+
+test("a sample picked from the app's folder repeats, and the listener's own file of that name does not", async () => {
+  await app.pick([`${RNFS.DocumentDirectoryPath}/rain.m4a`, ownFile('rain.m4a')])
+  expect(app.tracks.map(({ name, repeat }) => [name, repeat])).toEqual([['Rain', true], ['rain', false]])
 })
 
 test('with no scene left, adding makes one blank scene, but only for a file that plays', async () => {

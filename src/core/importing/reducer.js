@@ -1,7 +1,7 @@
 import { Record } from 'immutable'
 import { importActions } from './actions'
 
-const ImportProgress = Record({ name: '', fileNumber: 1, fileCount: 1, fraction: 0 })
+const ImportProgress = Record({ name: '', fileNumber: 1, fileCount: 1, fraction: 0, isStopping: false })
 
 export function importingReducer (state = null, { type, payload }) {
   switch (type) {

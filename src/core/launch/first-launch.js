@@ -1,7 +1,6 @@
 import { call, getContext, put, select } from 'redux-saga/effects'
-import { addAsTrack, importFailureText, SAMPLES, storeFile } from '@core/importing'
+import { addAsTracks, refusalNotice, SAMPLES, storeFile } from '@core/importing'
 import { removeMedia } from '@core/media'
-import { noticeActions } from '@core/notices'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { getSettings, settingsActions } from '@core/settings'
 import { copySamplesForPicker, sampleSource } from '@platform/storage/samples'
@@ -25,10 +24,8 @@ async function storeDemoFiles (engine) {
 function * createDemo () {
   const files = yield call(storeDemoFiles, yield getContext('engine'))
   yield put(sceneActions.create(DEMO_NAME))
-  const sceneId = yield select(getActiveSceneId)
-  for (const [index, file] of files.entries()) {
-    yield call(addAsTrack, sceneId, file, { ...DEMO_TRACKS[index], mode: 'spatial', repeat: true })
-  }
+  const fieldsOf = index => ({ ...DEMO_TRACKS[index], mode: 'spatial', repeat: true })
+  yield call(addAsTracks, yield select(getActiveSceneId), files.map((file, index) => ({ file, fields: fieldsOf(index) })))
 }
 
 // A step that fails leaves its flag unset, and is tried at the next launch.
@@ -40,6 +37,6 @@ export function * seedFirstLaunch () {
     if (!seededSamples) yield call(copySamplesForPicker, SAMPLES.map(({ id }) => id))
     yield put(settingsActions.change({ seededSamples: true }))
   } catch (error) {
-    yield put(noticeActions.showError(importFailureText(error, 'the sample sounds')))
+    yield put(refusalNotice([{ name: 'the sample sounds', error }]))
   }
 }

@@ -1,1 +1,1 @@
-export { launchSagas } from './sagas'
+export { launch } from './sagas'

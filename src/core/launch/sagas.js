@@ -5,17 +5,15 @@ import { removeFile } from '@platform/storage/files'
 import { claimStorage } from '@platform/storage/claim'
 import { seedFirstLaunch } from './first-launch'
 
-function * launch () {
+export function * launch () {
   if (!(yield call(claimStorage, { wait: false }))) {
     yield put(lifecycleActions.openElsewhere())
     yield call(claimStorage, { wait: true })
   }
-  // What an export or a restore left behind. If it will not go, it is in nobody's way.
+  // Clears what an export or a restore left behind. A failure costs only disk space, so launch goes on.
   yield removeFile('temp').catch(() => {})
   const stored = yield call(loadStoredData)
   yield call(seedFirstLaunch)
   yield fork(keepSaved, stored)
   yield put(lifecycleActions.launched())
 }
-
-export const launchSagas = [fork(launch)]

@@ -1,5 +1,6 @@
 export { mediaActions } from './actions'
-export { MEDIA_FOLDER, MEDIA_PATH_PATTERN, MediaFile, mediaPathFor } from './media-file'
+export { MEDIA_PATH_PATTERN, MediaFile, mediaPathFor } from './media-file'
 export { mediaReducer } from './reducer'
-export { getMedia, getMediaFiles } from './selectors'
+export { discardMedia, whileRetaining } from './sagas'
+export { getMeasureCount, getMedia, getMediaFiles } from './selectors'
 export { listMedia, removeMedia, removeOrphans } from './stored-files'

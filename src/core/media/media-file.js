@@ -3,6 +3,7 @@ import { Record } from 'immutable'
 export const MEDIA_FOLDER = 'media'
 export const MEDIA_PATH_PATTERN = /^media\/[\w-]{1,64}(\.(mp4|m4v|mov|webm))?$/
 
+// `readerVersion` is that of the reader which found `kind`, `durationMs` and `channels`.
 export const MediaFile = Record({
   id: null,
   localPath: null,
@@ -11,7 +12,8 @@ export const MediaFile = Record({
   durationMs: 0,
   channels: 2,
   sizeBytes: 0,
-  importedAt: null
+  importedAt: null,
+  readerVersion: 1
 })
 
 // Named by id, whatever the listener called it. A video keeps its ending, without which iOS shows no picture.

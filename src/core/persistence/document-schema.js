@@ -1,6 +1,6 @@
 // What the app stores, and what a backup's manifest holds: see docs/stored-data.md.
 import * as v from 'valibot'
-import { MEDIA_PATH_PATTERN } from '@core/media'
+import { MEDIA_PATH_PATTERN, MediaFile } from '@core/media'
 import { Scene, SCENE_RULES } from '@core/scenes'
 import { Settings, SETTINGS_RULES } from '@core/settings'
 import { SLEEP_MINUTES_RANGE, SLEEP_RULES, SleepTimer } from '@core/sleep-timer'
@@ -43,7 +43,8 @@ const mediaFile = v.object({
   durationMs: wholeNumber,
   channels: v.fallback(wholeNumber, 2),
   sizeBytes: wholeOrZero,
-  importedAt: dateOrNow
+  importedAt: dateOrNow,
+  readerVersion: v.fallback(wholeNumber, MediaFile().readerVersion)
 })
 
 const IDLE_TIMER = { startedAt: null, endsAt: null, fadeSec: SleepTimer().fadeSec }
@@ -54,7 +55,11 @@ function hasPossibleLength ({ startedAt, endsAt }) {
 }
 
 const sleepTimer = v.pipe(
-  v.object({ startedAt: v.nullable(date), endsAt: v.nullable(date), fadeSec: v.fallback(SLEEP_RULES.fadeSec, IDLE_TIMER.fadeSec) }),
+  v.object({
+    startedAt: v.nullable(date),
+    endsAt: v.nullable(date),
+    fadeSec: v.fallback(SLEEP_RULES.fadeSec, IDLE_TIMER.fadeSec)
+  }),
   v.check(hasPossibleLength)
 )
 
@@ -75,7 +80,7 @@ const holdsTogether = ({ scenes, tracks, queueItems, mediaFiles }) =>
   referTo(tracks, 'id', queueItems, 'trackId')
 
 // Values are mended. Ids and the links between rows are not, since that would mean dropping the listener's data.
-export const documentSchema = v.pipe(
+const documentSchema = v.pipe(
   v.object({
     schemaVersion: v.literal(DOCUMENT_VERSION),
     scenes: v.array(scene),

@@ -18,7 +18,8 @@ async function withLatestPositions (document, saveId, number) {
   const { success, output } = v.safeParse(positionsSchema, await loadValue(positionsKey(number)).catch(() => null))
   if (!success || output.saveId !== saveId) return document
   const positionsMs = new Map(Object.entries(output.positionsMs))
-  return { ...document, tracks: document.tracks.map(track => ({ ...track, positionMs: positionsMs.get(track.id) ?? track.positionMs })) }
+  const tracks = document.tracks.map(track => ({ ...track, positionMs: positionsMs.get(track.id) ?? track.positionMs }))
+  return { ...document, tracks }
 }
 
 function writerFor (number, saveId) {

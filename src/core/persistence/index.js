@@ -1,4 +1,4 @@
-export { DOCUMENT_VERSION, documentSchema, parseDocument } from './document-schema'
+export { parseDocument } from './document-schema'
 export { loadStoredData } from './loading'
 export { replaceDocument } from './replace-document'
 export { keepSaved } from './saving'

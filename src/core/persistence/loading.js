@@ -14,7 +14,8 @@ const WARNINGS = {
 // Whatever is stored may be whole, so nothing is written over it.
 function unreachableStore (error) {
   const refuse = () => Promise.reject(error)
-  return { document: null, writer: { saveDocument: refuse, savePositions: refuse }, passedOver: 'unreachable', isOnlyDocument: false }
+  const writer = { saveDocument: refuse, savePositions: refuse }
+  return { document: null, writer, passedOver: 'unreachable', isOnlyDocument: false }
 }
 
 function * checkMedia (mediaFiles, mayRemoveOrphans) {
@@ -33,7 +34,9 @@ export function * loadStoredData () {
   const document = stored ?? blankDocument({ seededDemo: Boolean(passedOver), seededSamples: Boolean(passedOver) })
   yield put(lifecycleActions.documentLoaded(document))
   // Damage is mentioned until the listener has started afresh; an update is worth a reminder every time.
-  if (passedOver && (!stored || passedOver === 'newer')) yield put(noticeActions.showError(WARNINGS[passedOver], { isSticky: true }))
+  if (passedOver && (!stored || passedOver === 'newer')) {
+    yield put(noticeActions.showError(WARNINGS[passedOver], { isSticky: true }))
+  }
   yield call(checkMedia, document.mediaFiles, isOnlyDocument)
   return { writer, savedState: yield select() }
 }

@@ -32,6 +32,8 @@ test('the frozen store of format 1 opens whole, paused at its latest positions',
   const app = await launchApp()
   expect(app.document).toEqual(changed(document => {
     delete document.saveId
+    Object.assign(document.settings, { padFolded: null, lastSleepMinutes: null })
+    document.mediaFiles.forEach(file => { file.readerVersion = 1 })
     Object.assign(document.tracks[1], { positionMs: 133000, currentItemIndex: 1 })
   }))
   expect([app.engine.positionMs('lesson'), app.engine.playingIds(), app.notices, storedMedia()]).toEqual([133000, [], [], FROZEN_MEDIA])

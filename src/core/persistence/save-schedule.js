@@ -1,4 +1,5 @@
 import { getIsInBackground, lifecycleActions } from '@core/lifecycle'
+import { getMeasureCount } from '@core/media'
 import { getPositionsMs } from '@core/positions'
 import { getIsSounding, getSoundingIds, transportActions } from '@core/transport'
 import { POSITION_INTERVAL_MS } from '@engine/constants'
@@ -11,7 +12,8 @@ const DRAG_GAP_MS = 500
 const EDITED_SLICES = ['scenes', 'tracks', 'settings', 'sleepTimer']
 const JUMPS = [transportActions.SEEK, transportActions.SKIP_ALL]
 
-export const hasEdits = (state, earlier) => EDITED_SLICES.some(slice => state[slice] !== earlier[slice])
+export const hasEdits = (state, earlier) =>
+  EDITED_SLICES.some(slice => state[slice] !== earlier[slice]) || getMeasureCount(state) !== getMeasureCount(earlier)
 
 const hasChanges = (state, earlier) => hasEdits(state, earlier) || getPositionsMs(state) !== getPositionsMs(earlier)
 const hasPaused = (state, earlier) => !getSoundingIds(earlier).isSubset(getSoundingIds(state))
@@ -34,7 +36,8 @@ export class SaveSchedule {
   // 0 to save now, a time to wait, or null if only a further action can make a save due.
   waitMs (state, actions) {
     const quietMs = msSince(this.actedAtMs)
-    const hasActed = hasEdits(state, this.seenState) || hasPaused(state, this.seenState) || actions.some(({ type }) => JUMPS.includes(type))
+    const hasJumped = actions.some(({ type }) => JUMPS.includes(type))
+    const hasActed = hasJumped || hasEdits(state, this.seenState) || hasPaused(state, this.seenState)
     this.seenState = state
     if (hasActed) Object.assign(this, { actedAtMs: Date.now(), hasActedSinceTry: true })
 

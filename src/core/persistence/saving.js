@@ -1,12 +1,12 @@
 // The only writer, so that two saves never cross.
 import { buffers } from 'redux-saga'
 import { actionChannel, call, delay, flush, put, race, select, take } from 'redux-saga/effects'
+import { attempt } from '@core/failures'
 import { lifecycleActions } from '@core/lifecycle'
-import { getMediaFiles, mediaActions, removeMedia } from '@core/media'
+import { discardMedia, getMediaFiles, mediaActions } from '@core/media'
 import { noticeActions } from '@core/notices'
 import { getPositionsMs } from '@core/positions'
 import { FAULTS } from '@platform/system/fault'
-import { SAVES_REACH_DISK_AT_ONCE } from '@platform/storage/values'
 import { persistenceActions } from './actions'
 import { hasEdits, SaveSchedule } from './save-schedule'
 import { getDocument } from './selectors'
@@ -20,7 +20,7 @@ function filesLeftOut (state, document) {
   return [...getMediaFiles(state).values()].filter(({ localPath }) => !keptPaths.has(localPath))
 }
 
-const removeFiles = files => removeMedia(files.map(({ localPath }) => localPath))
+const pathsOf = files => files.map(({ localPath }) => localPath)
 
 function * saveAll (writer, state) {
   const document = getDocument(state)
@@ -28,7 +28,7 @@ function * saveAll (writer, state) {
   if (document.mediaFiles.length === getMediaFiles(state).size) return
   const unused = filesLeftOut(state, document)
   yield put(mediaActions.forget(unused.map(({ id }) => id)))
-  yield call(removeFiles, unused)
+  yield call(discardMedia, pathsOf(unused))
 }
 
 // Returns whether it worked.
@@ -48,19 +48,23 @@ function * save (writer, schedule, isQuiet) {
 
 function * replace (writer, schedule, incoming) {
   const { settings: { lastPickerFolder, seededSamples }, sleepTimer } = yield select(getDocument)
-  const document = { ...incoming, settings: { ...incoming.settings, lastPickerFolder, seededSamples, seededDemo: true }, sleepTimer }
-  try {
-    yield call(writer.saveDocument, document)
-  } catch (error) {
-    return yield put(persistenceActions.replaceSettled(error))
-  }
+  const settings = { ...incoming.settings, lastPickerFolder, seededSamples, seededDemo: true }
+  const document = { ...incoming, settings, sleepTimer }
+  yield call(writer.saveDocument, document)
   const unused = filesLeftOut(yield select(), document)
   yield put(lifecycleActions.documentLoaded(document))
   schedule.tried(yield select())
   schedule.saved(yield select())
-  // Otherwise a crash could bring back the old library without its sounds, so they wait for the next launch to clear them.
-  if (SAVES_REACH_DISK_AT_ONCE) yield call(removeFiles, unused)
-  yield put(persistenceActions.replaceSettled())
+  yield call(discardMedia, pathsOf(unused))
+}
+
+function * answerReplace (writer, schedule, document) {
+  try {
+    yield call(replace, writer, schedule, document)
+    yield put(persistenceActions.replaceSettled())
+  } catch (error) {
+    yield put(persistenceActions.replaceSettled(error))
+  }
 }
 
 function * nextActions (actions, waitMs) {
@@ -74,18 +78,20 @@ export function * keepSaved ({ writer, savedState }) {
   const actions = yield actionChannel('*', buffers.expanding())
   const schedule = new SaveSchedule(savedState)
   let isFailing = false
-  let batch = []
 
-  while (true) {
+  // Returns how long to wait before looking again.
+  function * saveIfDue (batch) {
     for (const { type, payload } of batch) {
-      if (type === persistenceActions.REPLACE) yield call(replace, writer, schedule, payload.document)
+      if (type === persistenceActions.REPLACE) yield call(answerReplace, writer, schedule, payload.document)
     }
     const state = yield select()
     const waitMs = schedule.waitMs(state, batch)
-    if (waitMs === 0) {
-      // While saves go on failing, each edit is told of it, but not each five seconds of play.
-      isFailing = !(yield call(save, writer, schedule, isFailing && !hasEdits(state, schedule.triedState)))
-    }
-    batch = yield call(nextActions, actions, waitMs)
+    // While saves go on failing, each edit is told of it, but not each five seconds of play.
+    const isQuiet = isFailing && !hasEdits(state, schedule.triedState)
+    if (waitMs === 0) isFailing = !(yield call(save, writer, schedule, isQuiet))
+    return waitMs
   }
+
+  let batch = []
+  while (true) batch = yield call(nextActions, actions, yield call(attempt, saveIfDue, batch))
 }

@@ -1,13 +1,14 @@
 // A finished file waits in an outbox until the next one is made or the app is next launched.
 // It cannot go sooner: neither Android nor a browser says when it has been read.
-import { call, put, select, take } from 'redux-saga/effects'
-import { getIsInBackground, lifecycleActions } from '@core/lifecycle'
+import { call, put } from 'redux-saga/effects'
+import { getIsInBackground } from '@core/lifecycle'
 import { noticeActions } from '@core/notices'
 import { fault, FAULTS } from '@platform/system/fault'
 import { freeBytes, removeFile } from '@platform/storage/files'
 import { shareFile } from '@platform/system/share'
+import { waitUntil } from './wait-until'
 
-// What some file system refuses, and half an emoji.
+// Characters that some file system refuses in a name, and lone surrogates.
 // eslint-disable-next-line no-control-regex
 const UNSAFE_CHARACTER = /^[\x00-\x1f\x7f"*/:<>?\\|\ud800-\udfff]$/
 
@@ -20,7 +21,7 @@ export function outboxPath (outbox, title, ending) {
 
 export const fileNameOf = path => path.slice(path.lastIndexOf('/') + 1)
 
-// If it will not go now, it goes at the next launch.
+// A failure is ignored, since each launch clears temp/ too.
 export const clearOutbox = outbox => removeFile(`temp/${outbox}`).catch(() => {})
 
 // Says so at the start, not after minutes of work.
@@ -30,7 +31,7 @@ export async function requireSpace (sizeBytes) {
 
 export function * offerFile (path, type) {
   // A phone shows no share sheet for an app that is not in front.
-  while (yield select(getIsInBackground)) yield take(lifecycleActions.VISIBILITY_CHANGED)
+  yield call(waitUntil, state => !getIsInBackground(state))
   try {
     yield call(shareFile, path, type)
   } catch {

@@ -5,7 +5,7 @@ import { fault, FAULTS } from '@platform/system/fault'
 
 // Runs `work({ signal, onProgress })` to its end, even once `cancelOn` has come, so that nothing is still being written
 // when the caller tidies up. A cancelled task throws CANCELLED however it ended.
-export function * runTask (work, { cancelOn = () => false, progressed }) {
+export function * runTask (work, { cancelOn, progressed }) {
   const controller = new AbortController()
   const fractions = channel(buffers.sliding(1))
   let donePercent = 0

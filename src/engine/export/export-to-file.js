@@ -13,6 +13,7 @@ export async function exportToFile (scene, durationMs, outPath, job) {
   }
 
   async function onBlock (left, right) {
+    await job.pace?.()
     stopIfCancelled()
     await encoder.append(left, right)
     framesDone += left.length
@@ -20,7 +21,7 @@ export async function exportToFile (scene, durationMs, outPath, job) {
   }
 
   try {
-    await renderMix(scene, frameCount, { onBlock, onFailure: job.onFailure })
+    await renderMix(scene, frameCount, { onBlock })
     stopIfCancelled()
     await encoder.finish()
   } catch (error) {

@@ -1,6 +1,7 @@
 import { renderOffline } from '@platform/audio/offline-render'
 import { countFrames, silentPiece } from '@platform/audio/pcm-pieces'
 import { playedSpeed } from '@platform/audio/queue-source'
+import { fault } from '@platform/system/fault'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { LIMITER_LATENCY_FRAMES } from '../graph/limiter'
 import { Master } from '../graph/master'
@@ -16,9 +17,14 @@ import { TrackSettings } from '../track-settings'
 const READ_FRAMES = 4 * SAMPLE_RATE_HZ
 const FROM_SILENCE = { silent: true }
 
-function offlineTrack (settings, onFailure) {
+// Playback skips an item that it cannot read. An export that did so would pass for whole.
+function stopAtFailure (path, error) {
+  throw Object.assign(fault(error.code, error.message, error), { path })
+}
+
+function offlineTrack (settings) {
   const readers = new OpenReaders()
-  const stream = new QueueStream(settings, startOf(settings.files[0]), readers, onFailure)
+  const stream = new QueueStream(settings, startOf(settings.files[0]), readers, stopAtFailure)
   let suppliedFrames = 0
 
   // Gives the source enough to play until `outputFrames`.
@@ -33,11 +39,11 @@ function offlineTrack (settings, onFailure) {
 }
 
 // Plays a scene from its beginning through the same graph as playback, as fast as it can, into `onBlock(left, right)`.
-// Items that cannot be read are skipped, as in playback, and told to `onFailure(trackId, path, error)`.
-export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCount, { onBlock, onFailure = () => {} }) {
+// If a file cannot be read, it rejects with an error that has the file's `path`.
+export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCount, { onBlock }) {
   const table = new TrackSettings()
   sceneTracks.forEach(track => syncTrack(table, track))
-  const tracks = [...table.settings].map(([trackId, settings]) => offlineTrack(settings, (...failure) => onFailure(trackId, ...failure)))
+  const tracks = [...table.settings.values()].map(offlineTrack)
 
   function buildMix (context) {
     const factory = new NodeFactory(context)

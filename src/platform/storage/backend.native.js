@@ -6,8 +6,6 @@ import { Platform } from 'react-native'
 const PART_LENGTH = 500000
 const PARTS_MARK = 'parts:'
 
-export const SAVES_REACH_DISK_AT_ONCE = true
-
 const partKey = (key, index) => `${key}.${index}`
 const isLowSurrogate = character => character >= '\udc00' && character <= '\udfff'
 

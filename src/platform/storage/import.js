@@ -1,7 +1,7 @@
 import { fileHandle, rethrowWriteError } from './files'
 
 // Streams a source from the picker or the samples to `path`. After a failure the caller removes what is there.
-export async function copyIntoStorage (source, path, onProgress) {
+export async function copyIntoStorage (source, path, { signal, onProgress }) {
   const blob = await source.open()
   const handle = await fileHandle(path, { create: true })
   let copiedBytes = 0
@@ -12,5 +12,7 @@ export async function copyIntoStorage (source, path, onProgress) {
       controller.enqueue(chunk)
     }
   })
-  await handle.createWritable().then(writable => blob.stream().pipeThrough(counter).pipeTo(writable)).catch(rethrowWriteError)
+  await handle.createWritable()
+    .then(writable => blob.stream().pipeThrough(counter).pipeTo(writable, { signal }))
+    .catch(rethrowWriteError)
 }

@@ -3,8 +3,6 @@ import Storage from 'react-native-storage'
 import { rethrowWriteError } from './files'
 import { storageBackend } from './backend'
 
-export { SAVES_REACH_DISK_AT_ONCE } from './backend'
-
 // Keys only, never ids: with ids the library reuses live rows and hides failed writes.
 const storage = new Storage({ storageBackend, defaultExpires: null, enableCache: false })
 

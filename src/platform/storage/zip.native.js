@@ -1,7 +1,7 @@
 // Zip files on the phone: the same calls as zip.js. The library works on whole folders, so files pass through one.
 import RNFS from 'react-native-fs'
 import { cancel, listContents, NO_COMPRESSION, subscribe, unzip, zip } from 'react-native-zip-archive'
-import { fault, FAULTS } from '../system/fault'
+import { fault, FAULTS, stopIfCancelled } from '../system/fault'
 import { absolutePath, makeFolder, moveFile, openFile, removeFile, rethrowWriteError } from './files'
 import { copyIntoStorage } from './import'
 
@@ -12,15 +12,11 @@ const CONTENTS = `${WORK_FOLDER}/contents`
 const staged = name => `${CONTENTS}/${name}`
 const makeParentFolder = path => makeFolder(path.slice(0, path.lastIndexOf('/')))
 
-// If it will not go now, it goes before the next zip or at the next launch.
+// A failure is ignored, since the next zip and the next launch clear the folder too.
 const tidy = () => removeFile(WORK_FOLDER).catch(() => {})
 
 // The library's errors do not tell a damaged zip from a full disk.
 const unreadable = error => rethrowWriteError(fault(FAULTS.UNSUPPORTED, error.message, error))
-
-function stopIfCancelled (signal) {
-  if (signal.aborted) throw fault(FAULTS.CANCELLED, 'Cancelled')
-}
 
 // Given the signal itself, the library would reject while it was still writing.
 async function watched ({ signal, onProgress }, work) {
@@ -85,11 +81,11 @@ async function extract (files, task) {
   }
 }
 
-export async function openZip (source) {
+export async function openZip (source, task) {
   try {
     await removeFile(WORK_FOLDER)
     // Android's picker gives an address that the library cannot open.
-    await copyIntoStorage(source, ARCHIVE, () => {})
+    await copyIntoStorage(source, ARCHIVE, task)
     const listed = await listContents(absolutePath(ARCHIVE)).catch(unreadable)
     const entries = listed.map(({ path, size, isEncrypted }) => ({ name: path, sizeBytes: size, isEncrypted }))
     const { sizeBytes } = await openFile(ARCHIVE)

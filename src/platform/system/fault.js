@@ -9,3 +9,8 @@ export const FAULTS = {
 }
 
 export const fault = (code, message, cause) => Object.assign(new Error(message), { code, cause })
+
+// React Native's AbortSignal has no `throwIfAborted`.
+export function stopIfCancelled (signal) {
+  if (signal?.aborted) throw fault(FAULTS.CANCELLED, 'Cancelled')
+}

@@ -10,7 +10,14 @@ const locationOf = uri => uri.startsWith('file://') ? decodeURIComponent(uri.sli
 
 function toSource ({ uri, name, size }) {
   const location = locationOf(uri)
-  return { uri, name: name ?? location.split('/').pop(), sizeBytes: size, copyTo: target => RNFS.copyFile(location, target) }
+  return {
+    uri,
+    name: name ?? location.split('/').pop(),
+    sizeBytes: size,
+    // Where iOS shows the samples. Its picker puts /private before the path.
+    isInAppFolder: location.endsWith(`${RNFS.DocumentDirectoryPath}/${name}`),
+    copyTo: target => RNFS.copyFile(location, target)
+  }
 }
 
 // Resolves with `sources` for `copyIntoStorage` and the `folder` to start at next time, or rejects with CANCELLED.

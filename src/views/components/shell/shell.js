@@ -2,6 +2,7 @@ import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native'
 
 import ErrorBoundary from '@components/error-boundary'
 import Placeholder from '@components/placeholder'
+import RestoreDialog from '@components/restore-dialog'
 import ToastFrame from '@components/toast'
 import { ThemeContext } from '@styles'
 
@@ -12,7 +13,7 @@ export default function Shell ({ theme, status, children }) {
       <StatusBar barStyle='light-content' />
       <View testID={`app-${status}`} style={[styles.fill, { backgroundColor: theme.background }]}>
         <ToastFrame>
-          {status === 'ready' && <ErrorBoundary>{children}</ErrorBoundary>}
+          {status === 'ready' && <ErrorBoundary>{children}<RestoreDialog /></ErrorBoundary>}
           {status === 'loading' && <ActivityIndicator aria-label='Loading' color={theme.muted} style={styles.fill} />}
           {status === 'elsewhere' && (
             <Placeholder

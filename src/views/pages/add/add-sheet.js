@@ -10,7 +10,7 @@ import useGoBack from '@views/use-go-back'
 
 const SAMPLE_ICONS = { stream: 'waves', birds: 'bird', campfire: 'campfire', rain: 'weather-pouring' }
 
-export default function AddSheet ({ onPickFiles, onAddSample }) {
+export default function AddSheet ({ onPickFiles, onPickFilesToJoin, onAddSample }) {
   const leave = useGoBack()
   const thenClose = action => () => {
     action()
@@ -25,6 +25,14 @@ export default function AddSheet ({ onPickFiles, onAddSample }) {
           Audio or video that you own or are licensed to use. Each file becomes a track, and stays on this device.
         </Text>
       </Inset>
+      <ListRow
+        icon='playlist-plus'
+        title='Join files into one track'
+        label='Join files into one track'
+        detail='Parts of one work, played in name order'
+        trailing={<Icon name='plus' size={22} tone='accent' />}
+        onPress={thenClose(onPickFilesToJoin)}
+      />
       <SectionLabel>Samples</SectionLabel>
       {SAMPLES.map(({ id, name }) => (
         <ListRow

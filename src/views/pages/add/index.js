@@ -4,4 +4,8 @@ import { importActions } from '@core/importing'
 
 import AddSheet from './add-sheet'
 
-export default connect(null, { onPickFiles: importActions.pickFiles, onAddSample: importActions.addSample })(AddSheet)
+export default connect(null, {
+  onPickFiles: importActions.pickFiles,
+  onPickFilesToJoin: importActions.pickFilesToJoin,
+  onAddSample: importActions.addSample
+})(AddSheet)

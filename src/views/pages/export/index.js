@@ -1,6 +1,8 @@
 import { connect } from 'react-redux'
 
-import { exportActions, getCanExport, getExportJob, getExportSkipsFiles, getLongestTrackMs } from '@core/export'
+import {
+  exportActions, getExportJob, getExportSkipsFiles, getLongestTrackMs, getPausedTrackNames, getSilenceCause
+} from '@core/export'
 
 import ExportSheet from './export-sheet'
 
@@ -8,7 +10,8 @@ export default connect(
   state => ({
     job: getExportJob(state),
     longestMs: getLongestTrackMs(state),
-    canExport: getCanExport(state),
+    silenceCause: getSilenceCause(state),
+    pausedNames: getPausedTrackNames(state).join(', '),
     skipsFiles: getExportSkipsFiles(state)
   }),
   { onStart: exportActions.start, onCancel: exportActions.cancel, onShare: exportActions.share, onClear: exportActions.clear }

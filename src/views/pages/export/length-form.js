@@ -27,7 +27,7 @@ function Choice ({ title, isChosen, ...props }) {
   return <ListRow role='radio' aria-checked={isChosen} title={title} leading={mark} {...props} />
 }
 
-export default function LengthForm ({ job, length, longestMs, skipsFiles, onSubmit }) {
+export default function LengthForm ({ job, length, longestMs, onSubmit }) {
   const { isCustom, minutesText, durationMs, setWantsCustom, setMinutesText } = length
   return (
     <>
@@ -59,7 +59,6 @@ export default function LengthForm ({ job, length, longestMs, skipsFiles, onSubm
           {longestMs === null && 'Every track repeats, so choose a length. '}
           Tracks play from their start.
           {durationMs !== null && ` The m4a takes about ${formatMegabytes(durationMs)}.`}
-          {skipsFiles && ' Missing files are left out.'}
         </Text>
       </Inset>
     </>

@@ -1,0 +1,41 @@
+/* eslint-env jest */
+import { equaliserActions } from '@core/equaliser'
+import { exportActions, getExportJob } from '@core/export'
+import { importActions } from '@core/importing'
+import { mixTrackActions } from '@core/tracks'
+import { transportActions } from '@core/transport'
+import { launchApp, launchWithTracks, usePretendPhone } from '@test/support/app-store'
+import { SaveSchedule } from '../persistence/save-schedule'
+
+usePretendPhone()
+
+const bug = () => { throw new Error('A bug') }
+
+test.each([
+  ["a saga's worker", app => app.do(equaliserActions.setBands(app.trackIds[0], null))],
+  ['a reducer', app => app.do(mixTrackActions.edit(app.trackIds[0], null))],
+  ['the start of an import', app => app.do(importActions.addSample('no such sample'))],
+  ['the start of an export', app => app.do({ type: exportActions.START })],
+  ['the engine', app => {
+    jest.spyOn(app.engine, 'setSpeed').mockImplementation(bug)
+    return app.do(mixTrackActions.edit(app.trackIds[0], { speed: 2 }))
+  }],
+  ['the saver', app => {
+    jest.spyOn(SaveSchedule.prototype, 'waitMs').mockImplementationOnce(bug)
+    return app.do(mixTrackActions.edit(app.trackIds[0], { speed: 2 }))
+  }]
+])('after a throw in %s it says so, and pause, import, export and saving still work', async (_, cause) => {
+  const app = await launchWithTracks({}, {})
+  await app.do(transportActions.playAll())
+  console.error.mockImplementation(() => {})
+  for (let round = 0; round < 2; round++) await cause(app)
+  expect([app.notices, app.engine.playingIds()]).toEqual([['Something went wrong'], app.trackIds])
+
+  await app.do(exportActions.start(1))
+  await app.do(transportActions.pauseAll())
+  expect([app.get(getExportJob).state, app.engine.playingIds()]).toEqual(['done', []])
+  await app.do(importActions.addSample('rain'))
+  await app.wait()
+  expect((await launchApp()).tracks).toHaveLength(3)
+  console.error.mockClear()
+})

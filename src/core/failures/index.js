@@ -1,0 +1,1 @@
+export { attempt, failureNotice, isolateForks, keepRunning } from './sagas'

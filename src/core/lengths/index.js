@@ -1,0 +1,1 @@
+export { lengthSagas } from './sagas'

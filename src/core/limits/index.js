@@ -1,0 +1,2 @@
+export { getLimitProblem } from './limits'
+export { refusePastLimits } from './middleware'
