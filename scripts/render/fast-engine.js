@@ -38,7 +38,7 @@ export async function createFastEngine ({ longestSec }) {
   const messagesRead = followWorkletMessages()
   const output = { context, intervalMs: Infinity, resume: async () => {}, suspend () {}, close () {} }
   output.setTickInterval = intervalMs => { output.intervalMs = intervalMs }
-  const engine = new AudioEngine({ openOutput: ({ onTick }) => Object.assign(output, { onTick }) })
+  const engine = new AudioEngine({ isRealTime: false, openOutput: ({ onTick }) => Object.assign(output, { onTick }) })
   const blocks = []
   let rendering = null
   let frame = 0

@@ -4,7 +4,7 @@ import { QUANTUM_FRAMES, SAMPLE_RATE_HZ } from '@engine/constants'
 
 // The real engine on its real output, with the rig for a sound card. `run(frames)` gives the next frames, as [left, right].
 export async function createFastEngine () {
-  const engine = new AudioEngine()
+  const engine = new AudioEngine({ isRealTime: false })
   let frame = 0
 
   async function run (frames) {

@@ -1,4 +1,5 @@
 import { openOutput } from '@platform/audio/output'
+import { watchInterruptions } from '@platform/system/audio-session'
 import { watchDisconnect, watchYaw } from '@platform/system/headphones'
 import { POSITION_INTERVAL_MS } from './constants'
 import { exportToFile } from './export/export-to-file'
@@ -6,6 +7,7 @@ import { Meters } from './playback/meters'
 import { Mixer } from './playback/mixer'
 import { Scheduler } from './playback/scheduler'
 import { Player } from './playback/player'
+import { sleepFadeFor } from './playback/sleep-deadline'
 import { probeFile } from './reader'
 import { TrackSettings } from './track-settings'
 
@@ -18,17 +20,24 @@ export class AudioEngine extends TrackSettings {
   sleepDeadline = null // on the wall clock
   sleepFade = null // the same on the audio clock, which stops while all is paused
   reportAtSec = 0
+  isSilencedBySystem = false // by a call or unplugged headphones, since the last play
 
-  // `options.openOutput` lets a tool drive the engine faster than real time.
+  // A tool that moves the audio clock itself gives `isRealTime: false`, and may give its own `openOutput`.
   constructor (options) {
     super()
-    this.scheduler = new Scheduler(options?.openOutput ?? openOutput, {
+    this.scheduler = new Scheduler({ openOutput, isRealTime: true, ...options }, {
       step: context => this.step(context),
+      onOutputLost: () => this.forgetGraph(),
+      mayReopen: () => this.playingIds().length > 0 && !this.isSilencedBySystem,
       onStopped: error => this.giveUp(error)
     })
     this.meters = new Meters(() => this.scheduler.soon())
     this.unsubscribers = [
-      watchDisconnect(() => this.emitter.emit('routeChanged')),
+      watchDisconnect(() => {
+        this.isSilencedBySystem = true
+        this.emitter.emit('routeChanged')
+      }),
+      watchInterruptions(step => { this.isSilencedBySystem ||= step === 'began' }),
       watchYaw(yawRad => this.emitter.emit('headYaw', yawRad))
     ]
   }
@@ -41,7 +50,7 @@ export class AudioEngine extends TrackSettings {
     super.load(trackId, files)
     if (this.players.has(trackId)) return this.report([trackId])
     this.players.set(trackId, new Player(this.settings.get(trackId), {
-      clock: () => this.scheduler.nowSec,
+      clock: this.scheduler,
       onRead: () => this.scheduler.soon(),
       onFailure: (path, error) => this.reportFailure(trackId, path, error),
       onEnded: () => Promise.resolve().then(() => {
@@ -66,6 +75,7 @@ export class AudioEngine extends TrackSettings {
     if (!this.playingIds().length) this.sleepFade = null
     if (this.sleepDeadline?.endsAtMs <= Date.now() && !this.sleepFade) this.sleepDeadline = null
     this.withPlayer(trackId, player => {
+      this.isSilencedBySystem = false
       player.play()
       this.scheduler.start()
     })
@@ -139,6 +149,14 @@ export class AudioEngine extends TrackSettings {
     if (playingIds.length) this.emitter.emit('outputRefused', { message })
   }
 
+  // Each track keeps its place, and the next context gets a new graph.
+  forgetGraph () {
+    this.players.forEach(player => player.forgetVoices())
+    this.meters.forgetGraph()
+    this.mixer = this.sleepFade = null
+    this.reportAtSec = 0
+  }
+
   withPlayer (trackId, act) {
     if (!this.players.has(trackId)) return
     act(this.players.get(trackId))
@@ -162,10 +180,9 @@ export class AudioEngine extends TrackSettings {
   }
 
   followSleepDeadline (nowSec) {
-    const { endsAtMs, fadeSec } = this.sleepDeadline
     const playingIds = this.playingIds()
     if (!playingIds.length) return
-    this.sleepFade ??= { endSec: nowSec + (endsAtMs - Date.now()) / 1000, fadeSec }
+    this.sleepFade = sleepFadeFor(this.sleepDeadline, this.sleepFade, nowSec)
     if (nowSec < this.sleepFade.endSec) return
     this.sleepDeadline = this.sleepFade = null
     playingIds.forEach(trackId => this.pause(trackId))

@@ -3,11 +3,11 @@ import { LIMITER_LATENCY_FRAMES } from '../graph/limiter'
 import { Master } from '../graph/master'
 import { TrackChain } from '../graph/track-chain'
 import { NodeFactory } from '../graph/node-factory'
+import { CommonStart } from './common-start'
 import { METER_INTERVAL_MS } from './meters'
 import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './scheduler'
+import { recoverFromUnderruns } from './underruns'
 
-// Tracks that start together wait for each other, but not for ever for one slow file.
-const LONGEST_START_WAIT_SEC = 1.5
 // With a fifth of a step's budget spent, the rest of the phone's queues have room for this many.
 const MOST_STARTS_PER_STEP = 32
 // For the last sound to leave the filters, the limiter and the device's buffer.
@@ -17,7 +17,7 @@ const DRAIN_SEC = 0.2
 export class Mixer {
   strips = new Map() // player > { chain, quietAtSec }
   quietAtSec = 0
-  cuedAtSec = null
+  commonStart = new CommonStart()
 
   constructor (context, meters, onStarted) {
     Object.assign(this, { context, meters, onStarted })
@@ -30,9 +30,11 @@ export class Mixer {
     return this.factory.editCount < EDITS_PER_STEP
   }
 
-  step ({ players, masterGain, sleepFade, yawRad }) {
+  step ({ players, masterGain, sleepFade, yawRad, scheduler }) {
     const { factory, context } = this
     const playing = [...players.values()].filter(player => player.isPlaying)
+    factory.leadSec = scheduler.leadSec
+    recoverFromUnderruns(playing, scheduler.turnSec)
     const silent = context.currentTime >= this.quietAtSec
     // While the sound is stopping the master stays as it is: a sleep fade must not open again on the last moments.
     let isBusy = playing.length > 0 && this.master.follow({ gain: masterGain, sleepFade }, { silent })
@@ -72,12 +74,10 @@ export class Mixer {
   }
 
   startCued (cued) {
-    const nowSec = this.context.currentTime
-    this.cuedAtSec = cued.length ? this.cuedAtSec ?? nowSec : null
-    const ready = cued.filter(player => this.strips.get(player).chain && player.earliestStartSec() !== null)
+    const ready = cued.filter(player => this.strips.get(player).chain && player.isNextReady())
+    const verdict = this.commonStart.judge(cued, ready, this.context.currentTime)
     const hasRoom = this.factory.editCount <= EDITS_PER_STEP / 5
-    const isOverdue = nowSec >= this.cuedAtSec + LONGEST_START_WAIT_SEC
-    if (!ready.length || !(isOverdue || (hasRoom && ready.length === cued.length))) return
+    if (verdict === 'waiting' || (verdict === 'together' && !hasRoom)) return
 
     const starting = ready.slice(0, hasRoom ? MOST_STARTS_PER_STEP : 1)
     starting.forEach(player => player.buildNext(this.factory, this.strips.get(player).chain.input))

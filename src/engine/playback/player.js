@@ -1,8 +1,12 @@
-import { SCHEDULING_LEAD_SEC, quantumAfter } from '../graph/fade'
+import { quantumAfter } from '../graph/fade'
+import { isFault } from '../reader'
 import { OpenReaders } from './open-readers'
 import { QueueStream } from './queue-stream'
 import { carryCursor, cursorAt, itemIndexOf, positionOf, startOf, totalMs } from './timeline'
 import { Voice } from './voice'
+
+// Shorter trouble with the disk is not heard, so it is not worth a notice.
+const REPORT_FAILING_AFTER_SEC = 5
 
 // One track's transport: where it is, and which voice should be heard. Its calls only take note;
 // the graph is touched in `step`, `buildNext` and `begin`, which the mixer runs.
@@ -13,21 +17,26 @@ export class Player {
   isFollowingVoice = false // otherwise the place is `cursor`, and any voice is on its way out
   next = null // { voice, takesOverFromSec }: reading its first samples
   fading = []
+  reportFailingAtSec = null
 
+  // `clock` is the scheduler.
   constructor (settings, { clock, onRead, onFailure, onEnded }) {
     Object.assign(this, { settings, clock, onRead, onFailure, onEnded })
     this.cursor = startOf(settings.files[0])
   }
 
-  get place () {
-    const heard = this.isFollowingVoice && this.voice.cursorAt(this.clock())
+  placeAt (atSec) {
+    const heard = this.isFollowingVoice && this.voice.cursorAt(atSec)
     return heard && itemIndexOf(this.settings.files, heard) >= 0 ? heard : this.cursor
   }
 
+  // The present, or the moment at which its voice ran out.
+  get heardUntilSec () { return Math.min(this.clock.turnSec, this.voice?.underrunSec ?? Infinity) }
+  get place () { return this.placeAt(this.heardUntilSec) }
   get positionMs () { return positionOf(this.settings.files, this.place) }
   get itemIndex () { return itemIndexOf(this.settings.files, this.place) }
   get isSounding () { return Boolean(this.voice) || this.fading.length > 0 }
-  get reads () { return [this.voice?.reading, this.next?.voice.reading].filter(Boolean) }
+  get reads () { return [this.voice, this.next?.voice].map(voice => voice?.readAhead.reading).filter(Boolean) }
 
   // It is to start afresh, rather than take over from itself.
   get isCued () { return this.isPlaying && !this.isFollowingVoice }
@@ -37,7 +46,7 @@ export class Player {
     this.settings = settings
     if (['files', 'speed', 'repeat'].every(field => settings[field] === old[field])) return
     const carried = carryCursor(place, old.files, settings.files)
-    if (carried === place && this.isFollowingVoice) this.prepare(place, this.clock())
+    if (carried === place && this.isFollowingVoice) this.prepare(place, this.heardUntilSec)
     else this.moveTo(carried)
   }
 
@@ -62,6 +71,17 @@ export class Player {
     this.prepare(cursor)
   }
 
+  // For a voice that has fallen behind the clock: another takes over where it ought to be.
+  catchUp () {
+    if (!this.next) this.prepare(this.place, this.heardUntilSec)
+  }
+
+  // Their context has gone.
+  forgetVoices () {
+    this.moveTo(this.place)
+    Object.assign(this, { voice: null, fading: [], reportFailingAtSec: null })
+  }
+
   prepare (cursor, takesOverFromSec) {
     this.cursor = cursor
     this.next?.voice.stream.cancel()
@@ -69,20 +89,34 @@ export class Player {
     if (!this.isFollowingVoice) this.voice?.stream.cancel()
     if (!this.isPlaying) return
 
-    const voice = new Voice(new QueueStream(this.settings, cursor, this.readers, this.onFailure), this.settings.speed, this.onRead)
+    const { settings, clock } = this
+    const stream = new QueueStream(settings, cursor, this.readers, (path, error) => this.noteFailure(path, error))
+    const voice = new Voice(stream, { speed: settings.speed, clock, onRead: pieces => this.noteRead(pieces) })
     this.next = { voice, takesOverFromSec }
     // Not before the caller has finished: a track is often given several settings in a row.
     Promise.resolve().then(() => voice.prepare())
   }
 
-  // The earliest time at which the next voice could be heard; null while it is still reading, or the last change is unfinished.
-  earliestStartSec () {
-    const nowSec = this.clock()
-    if (!this.next?.voice.prepare() || this.voice?.steadyAtSec > nowSec + SCHEDULING_LEAD_SEC) return null
-    return this.nextStartSec
+  noteRead (pieces) {
+    if (pieces.length) this.reportFailingAtSec = null
+    this.onRead()
   }
 
-  get nextStartSec () { return quantumAfter(this.clock() + SCHEDULING_LEAD_SEC + this.next.voice.leadSec) }
+  noteFailure (path, error) {
+    if (isFault(error)) return this.onFailure(path, error)
+    this.reportFailingAtSec ??= this.clock.nowSec + REPORT_FAILING_AFTER_SEC
+    if (this.clock.nowSec < this.reportFailingAtSec) return
+    this.reportFailingAtSec = Infinity
+    this.onFailure(path, error)
+  }
+
+  // False while the next voice is still reading, or the last change is unfinished.
+  isNextReady () {
+    return this.next.voice.prepare() && !(this.voice?.steadyAtSec > this.bookableSec)
+  }
+
+  get bookableSec () { return this.clock.nowSec + this.clock.leadSec }
+  get nextStartSec () { return quantumAfter(this.bookableSec + this.next.voice.leadSec) }
 
   buildNext (factory, input, skippedFrames = 0) {
     // A fade would blunt the file's own beginning.
@@ -91,9 +125,9 @@ export class Player {
 
   begin (atSec) {
     const { voice } = this.next
-    voice.start(atSec)
-    this.retireVoice(voice.startSec)
+    this.retireVoice(voice.start(atSec))
     Object.assign(this, { voice, next: null, isFollowingVoice: true })
+    if (voice.isLate) this.catchUp()
   }
 
   retireVoice (atSec) {
@@ -106,17 +140,17 @@ export class Player {
 
   // Says whether it needs calling again soon.
   step (factory, input) {
-    while (this.fading[0]?.goneAtSec <= this.clock()) this.fading.shift().dispose()
+    while (this.fading[0]?.goneAtSec <= this.clock.nowSec) this.fading.shift().dispose()
     if (this.isFollowingVoice && this.next) this.takeOver(factory, input)
     if (this.isFollowingVoice) this.keepPlaying()
-    if (this.voice && !this.isPlaying) this.retireVoice(Math.max(this.clock() + SCHEDULING_LEAD_SEC, this.voice.steadyAtSec))
-    return Boolean(this.next) || this.fading.length > 0
+    if (this.voice && !this.isPlaying) this.retireVoice(Math.max(this.bookableSec, this.voice.steadyAtSec))
+    return Boolean(this.next && !this.next.voice.readAhead.isWaitingToRetry) || this.fading.length > 0
   }
 
   // The new voice skips what the old one plays until they cross.
   takeOver (factory, input) {
-    const atSec = this.earliestStartSec()
-    if (atSec === null) return
+    if (!this.isNextReady()) return
+    const atSec = this.nextStartSec
     const skippedFrames = this.voice.playedFrames(atSec) - this.voice.playedFrames(this.next.takesOverFromSec)
     if (!this.next.voice.prepare(skippedFrames)) return
     this.buildNext(factory, input, skippedFrames)
@@ -124,9 +158,8 @@ export class Player {
   }
 
   keepPlaying () {
-    const state = this.voice.keepFed(this.clock())
-    if (state === 'starved') this.moveTo(this.place)
-    if (state !== 'ended' || this.next) return
+    this.voice.keepFed()
+    if (!this.voice.hasEnded || this.next) return
 
     // A file that failed under the listener keeps its place, in case it can be read again.
     const hasFailed = this.voice.stream.failedPaths.has(this.settings.files[this.itemIndex].path)

@@ -1,8 +1,13 @@
+import { isFault } from '../reader'
 import { itemIndexOf } from './timeline'
 
-// A queue's samples from a cursor onwards: item after item, lap after lap, with unreadable items skipped.
+const TRIES_PER_READ = 4
+
+// A queue's samples from a cursor onwards: item after item, lap after lap, with missing and unplayable items skipped.
+// `onFailure(path, error)` hears of those, and of a read that the disk has failed at every try.
 export class QueueStream {
   isEnded = false
+  isBlocked = false // the disk cut the last read short, and the next goes on from the same frame
   failedPaths = new Set()
   emptyItemsInARow = 0
 
@@ -12,11 +17,12 @@ export class QueueStream {
     this.frame = cursor.frame
   }
 
-  // Resolves with pieces, { itemId, frame, left, right }, of about `wantedFrames` in all; fewer at the end.
+  // Resolves with pieces, { itemId, frame, left, right }, of about `wantedFrames` in all; fewer if it ends or is blocked.
   read (wantedFrames) {
     return this.readers.inTurn(async () => {
       const pieces = []
-      for (let frames = 0; frames < wantedFrames / 2 && !this.isEnded;) {
+      this.isBlocked = false
+      for (let frames = 0; frames < wantedFrames / 2 && !this.isEnded && !this.isBlocked;) {
         const piece = await this.readPiece(wantedFrames - frames)
         if (!piece) continue
         pieces.push(piece)
@@ -26,7 +32,7 @@ export class QueueStream {
     })
   }
 
-  async readPiece (wantedFrames) {
+  async readPiece (wantedFrames, triesLeft = TRIES_PER_READ) {
     const { id: itemId, path } = this.files[this.index]
     const { frame } = this
     if (this.failedPaths.has(path)) return this.nextItem()
@@ -38,7 +44,9 @@ export class QueueStream {
       this.emptyItemsInARow = -1
       return { itemId, frame, left, right }
     } catch (error) {
-      this.failedPaths.add(path)
+      if (isFault(error)) this.failedPaths.add(path)
+      else if (triesLeft > 1) return this.readPiece(wantedFrames, triesLeft - 1)
+      else this.isBlocked = true
       this.readers.forget(path)
       this.onFailure(path, error)
     }

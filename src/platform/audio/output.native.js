@@ -1,5 +1,10 @@
 import { AudioContext } from 'react-native-audio-api'
 
+// The library resumes, suspends and closes on a pool of threads, so that a later call could overtake an earlier one.
+// One line serves every context, because on iOS they share the system's engine.
+let lastCall = Promise.resolve()
+const inTurn = call => (lastCall = lastCall.then(call, call))
+
 // Android stops JavaScript timers in the background, but still delivers a playing source's position.
 function startTicker (context, onTick) {
   const node = context.createBufferSource()
@@ -15,9 +20,6 @@ function startTicker (context, onTick) {
 export function openOutput ({ sampleRate, onTick }) {
   const context = new AudioContext({ sampleRate })
   let ticker = null
-  // The library runs these on a pool of threads, so that a later call could overtake an earlier one.
-  let lastCall = Promise.resolve()
-  const inTurn = call => (lastCall = lastCall.then(call, call))
 
   return {
     context,
@@ -26,7 +28,10 @@ export function openOutput ({ sampleRate, onTick }) {
       ticker ??= startTicker(context, onTick)
     }),
     suspend: () => inTurn(() => context.suspend()),
-    close: () => inTurn(() => context.close()),
+    close: () => inTurn(() => {
+      if (ticker) ticker.onPositionChanged = null
+      return context.close()
+    }),
     setTickInterval: intervalMs => { ticker.onPositionChangedInterval = intervalMs }
   }
 }
