@@ -1,21 +1,24 @@
 /* eslint-env jest */
 import fc from 'fast-check'
+import { FAULTS, fault } from '@platform/system/fault'
 import { QueueStream } from './queue-stream'
 import { carryCursor, cursorAt, positionOf, totalMs } from './timeline'
 
 const SEEDED = { seed: 7, numRuns: 200 }
 const queueOf = lengths => lengths.map((length, index) => ({ id: `item ${index}`, path: String(index), durationMs: length }))
 
-// Sample `frame` of file `n` is 1000 n + frame. A length of -1 is a file that cannot be opened.
-const readersOf = (lengths, longestRead) => ({
+// Sample `frame` of file `n` is 1000 n + frame. A length of -1 is a file that is missing.
+// `failings` says, for each read in turn, whether the disk fails it.
+const readersOf = (lengths, longestRead, failings) => ({
   inTurn: job => job(),
   forget () {},
   async use (path) {
     const frameCount = lengths[path]
-    if (frameCount < 0) throw new Error('Missing')
+    if (frameCount < 0) throw fault(FAULTS.MISSING, 'Missing')
     return {
       frameCount,
       async read (from) {
+        if (failings.shift()) throw new Error('EIO')
         const left = Float32Array.from({ length: Math.min(longestRead, frameCount - from) }, (_, frame) => 1000 * path + from + frame)
         return { left, right: left }
       }
@@ -23,13 +26,16 @@ const readersOf = (lengths, longestRead) => ({
   }
 })
 
-test('a stream gives every readable frame in order, however the reads fall, and ends unless it can repeat', () => fc.assert(fc.asyncProperty(
+test('a stream gives every readable frame in order, however the reads fall or fail, and ends unless it can repeat', () => fc.assert(fc.asyncProperty(
   fc.array(fc.integer({ min: -1, max: 12 }), { minLength: 1, maxLength: 6 }), fc.boolean(), fc.nat(), fc.integer({ min: 1, max: 15 }),
-  async (lengths, repeat, pick, longestRead) => {
+  fc.array(fc.constantFrom(true, true, false), { maxLength: 40, size: 'max' }),
+  async (lengths, repeat, pick, longestRead, failings) => {
     const index = pick % lengths.length
     const frame = pick % 14
     const failures = []
-    const stream = new QueueStream({ files: queueOf(lengths), repeat }, { itemId: `item ${index}`, frame }, readersOf(lengths, longestRead), path => failures.push(path))
+    const readers = readersOf(lengths, longestRead, [...failings])
+    const onFailure = (path, { code }) => code && failures.push(path)
+    const stream = new QueueStream({ files: queueOf(lengths), repeat }, { itemId: `item ${index}`, frame }, readers, onFailure)
     const heard = []
     while (!stream.isEnded && heard.length < 200) (await stream.read(9)).forEach(({ left }) => heard.push(...left))
 

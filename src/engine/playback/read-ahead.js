@@ -1,5 +1,4 @@
 import { countFrames } from '@platform/audio/pcm-pieces'
-import { SAMPLE_RATE_HZ } from '../constants'
 
 // In seconds of listening. Each grows with the time that reads have been taking.
 const READY_SEC = { min: 0.2, max: 2 }

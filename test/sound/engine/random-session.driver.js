@@ -20,6 +20,8 @@ import { bridgeSagas, getActiveMix } from '@core/bridge'
 // Between actions: mostly a frame of a drag or nothing at all, now and then time for a change to be heard.
 const GAPS_MS = [0, 0, 0, 0, 0, 0, 16, 16, 16, 16, 16, 50, 250]
 const CHECK_EVERY = 20
+// Built in one step, this many equalised tracks would overflow the phone's queues.
+const CROWD_COUNT = 32
 
 function openStore (engine, onError) {
   const sagas = createSagaMiddleware({ context: { engine }, onError })
@@ -59,12 +61,12 @@ async function addFiles (store, engine, paths) {
   return files
 }
 
-// One plain track at the far right, in a scene of its own, on whatever parts of the graph the session has left behind.
-function playOnTheRight (store, file) {
+// On whatever parts of the graph the session has left behind.
+function playInNewScene (store, file, trackCount, fields) {
   store.dispatch(sleepTimerActions.cancel())
   store.dispatch(sceneActions.create())
-  const fields = { x: 1, volume: 0.5, repeat: true }
-  store.dispatch(mixTrackActions.insert([newTrack({ sceneId: getActiveSceneId(store.getState()), file, neighbours: [], fields })]))
+  const addTrack = () => newTrack({ sceneId: getActiveSceneId(store.getState()), file, neighbours: [], fields })
+  store.dispatch(mixTrackActions.insert(Array.from({ length: trackCount }, addTrack)))
   store.dispatch(transportActions.playAll())
 }
 
@@ -92,16 +94,19 @@ export async function runSession ({ paths, seed, actionCount, mostTracks }) {
     checks.push(compare(store.getState(), engine))
   }
 
-  playOnTheRight(store, files[0])
+  // Every chain ever built is either in use or spare.
+  const { strips, factory } = engine.mixer
+  const chainCount = strips.size + factory.spares.get('track').length
+  playInNewScene(store, files[0], CROWD_COUNT, { mode: 'spatial', eq: [3, 0, -3, 0, 3] })
+  await run(300)
+  playInNewScene(store, files[0], 1, { x: 1, volume: 0.5, repeat: true })
   await run(2000)
   const ending = await run(500)
   getScenes(store.getState()).forEach(({ id }) => store.dispatch(sceneActions.remove(id)))
   await run(2000)
   const { tracks, positions } = store.getState()
-  const { strips, factory } = engine.mixer
   const leftOver = { tracks: tracks.byId.size, positions: positions.size, players: engine.players.size, strips: strips.size, isAwake: engine.scheduler.isAwake }
-  const spareChains = factory.spares.get('track').length
   await driver.finish()
 
-  return { errors, checks, editPeaks, leftOver, spareChains, peak: peakOf(blocks.flat().map(peakOf)), endingPeaks: ending.map(peakOf) }
+  return { errors, checks, editPeaks, leftOver, chainCount, peak: peakOf(blocks.flat().map(peakOf)), endingPeaks: ending.map(peakOf) }
 }

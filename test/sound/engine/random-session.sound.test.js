@@ -52,6 +52,6 @@ describe('through 2,000 random actions', () => {
   test('nothing is left once every scene is deleted', () => {
     expect(session.leftOver).toEqual({ tracks: 0, positions: 0, players: 0, strips: 0, isAwake: false })
     // Those of one scene that is fading out, and of the next.
-    expect(session.spareChains).toBeLessThanOrEqual(2 * MOST_TRACKS)
+    expect(session.chainCount).toBeLessThanOrEqual(2 * MOST_TRACKS)
   })
 })

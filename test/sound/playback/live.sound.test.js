@@ -1,5 +1,7 @@
 /* eslint-env jest */
 import path from 'path'
+import { BAND_FREQUENCIES_HZ } from '@engine/equaliser'
+import { toDb } from '@test/support/measure'
 import { tone, useWavs } from '@test/support/signals'
 import { openHost } from '../../../scripts/host'
 import { mountScene } from '../../../scripts/render/renderer'
@@ -60,6 +62,12 @@ test('the context rests once all is paused, and settings made meanwhile are hear
   const { levels, levelAt } = await run('playSteps', loop, [[0, 'play', ID], [1, 'pause', ID], [1], ...moves, [0, 'play', ID], [1]])
   expect(Math.max(...levels(1.5, 3))).toBeLessThan(0.501)
   expect(levelAt(2.5)).toBeCloseTo(0.5, 2)
+})
+
+test('setEq moves one band, and leaves the others as they were', async () => {
+  const steps = [[0, 'play', ID], [0, 'setEq', ID, 2, 6], [1, 'setEq', ID, 0, -12], [1, 'setEq', ID, 2, -6], [1]]
+  const { levelAt } = await run('playSteps', { files: [wav(tone(BAND_FREQUENCIES_HZ[2], 4))] }, steps)
+  expect([0.5, 1.6, 2.6].map(sec => Math.round(toDb(levelAt(sec))))).toEqual([6, 6, -6])
 })
 
 test('the meters show the spectrum while watched, and the limiter as it comes and goes', async () => {

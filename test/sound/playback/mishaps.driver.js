@@ -1,0 +1,160 @@
+// What befalls playback on a real phone. Each gives what was heard, as { left, right }.
+import { DeviceEventEmitter } from 'react-native'
+import { rig } from 'react-native-audio-api'
+import { syncTrack } from '@engine'
+import { onFaultyPhone } from './faulty-phone'
+
+const playing = (setup, act) => onFaultyPhone(setup, async phone => {
+  phone.toAll(id => phone.engine.play(id))
+  return { ...await act(phone), ...phone.clock.take() }
+})
+
+// Until every start and crossfade is over, however long that takes this machine.
+async function steady ({ engine, clock }) {
+  const isChanging = player => player.next || player.fading.length || player.isPlaying !== player.isSounding
+  do await clock.wait(0.05)
+  while ([...engine.players.values()].some(isChanging))
+}
+
+async function listen (phone) {
+  await steady(phone)
+  phone.clock.take()
+  await phone.clock.wait(0.1)
+  return phone.clock.take()
+}
+
+export const failReads = (setup, { every, lengthSec }) => playing(setup, async ({ clock, disk }) => {
+  let callCount = 0
+  disk.fails = name => name !== 'decodeAudioData' && callCount++ % every === 0
+  await clock.wait(lengthSec)
+  return { failureCount: Math.ceil(callCount / every) }
+})
+
+// The files of the first `trackCount` tracks cannot be read for a while.
+export const loseDisk = (setup, { trackCount, outageSec }) => playing(setup, async phone => {
+  const { clock, disk, tracks } = phone
+  await clock.wait(1)
+  const lostFiles = tracks.slice(0, trackCount).flatMap(({ files }) => files)
+  disk.fails = (name, path) => name === 'read' && lostFiles.some(file => path.endsWith(file.path))
+  await clock.wait(outageSec)
+  disk.fails = () => false
+  await clock.wait(2)
+})
+
+export const slowDisk = (setup, { callSec, lengthSec }) => playing(setup, async ({ clock, disk }) => {
+  disk.delaySec = () => callSec
+  await clock.wait(lengthSec)
+})
+
+// Each call to the engine takes `callSec`. Gives a moment of the sound after each pause or skip.
+export const moveTogether = (setup, { pauses, skipsMs, callSec }) => playing(setup, async phone => {
+  const { engine, clock, toAll } = phone
+  const slowlyToAll = call => toAll(id => {
+    call(id)
+    clock.stall(callSec)
+  })
+  const moments = [await listen(phone)]
+  for (let count = 0; count < pauses; count++) {
+    slowlyToAll(id => engine.pause(id))
+    await clock.wait(count % 2 ? 0.6 : 0.02)
+    slowlyToAll(id => engine.play(id))
+    moments.push(await listen(phone))
+  }
+  for (const byMs of skipsMs) {
+    slowlyToAll(id => engine.seek(id, engine.positionMs(id) + byMs))
+    moments.push(await listen(phone))
+  }
+  return { moments }
+})
+
+export const stallJavaScript = (setup, { stallSec }) => playing(setup, async phone => {
+  await steady(phone)
+  await phone.clock.wait(0.5)
+  phone.clock.stall(stallSec)
+  await phone.clock.wait(0.3)
+  await steady(phone)
+  await phone.clock.wait(1)
+})
+
+// JavaScript is held up after it has started the first track, and before the others.
+export const stallInStart = setup => playing(setup, async phone => {
+  const sources = Object.getPrototypeOf(phone.engine.scheduler.output.context.createBufferQueueSource())
+  const { start } = sources
+  sources.start = function (...args) {
+    sources.start = start
+    this.start(...args)
+    phone.clock.stall(0.2)
+  }
+  await steady(phone)
+  await phone.clock.wait(1)
+})
+
+export const drag = (setup, changes) => playing(setup, async phone => {
+  let [track] = phone.tracks
+  await listen(phone)
+  await phone.clock.wait(0.25)
+  for (const change of changes) {
+    syncTrack(phone.engine, { ...track, ...change }, track)
+    track = { ...track, ...change }
+    await phone.clock.delay(1 / 60)
+  }
+  await phone.clock.wait(0.4)
+})
+
+// The wall clock keeps step with the sound, but for one jump.
+export const jumpWallClock = (setup, { timerSec, fadeSec, jumpSec, lengthSec }) => playing(setup, async phone => {
+  const { engine, clock } = phone
+  const { now } = Date
+  await listen(phone)
+  let offsetSec = -clock.nowSec
+  Date.now = () => 1000 * (clock.nowSec + offsetSec)
+  try {
+    engine.setSleepFade({ endsAtMs: 1000 * timerSec, fadeSec })
+    await clock.wait(1)
+    offsetSec += jumpSec
+    await clock.wait(lengthSec)
+  } finally {
+    Date.now = now
+  }
+})
+
+// The stream dies, as Oboe's does: nothing says so, and the context will not resume.
+function killStream ({ engine, clock }) {
+  const { context } = engine.scheduler.output
+  clock.stop()
+  context.resume = () => Promise.reject(new Error('Failed to resume audio context.'))
+}
+
+export const loseStream = (setup, { whilePaused }) => playing(setup, async phone => {
+  const { engine, clock, toAll } = phone
+  let spectrumCount = 0
+  engine.meters.watchSpectrum(phone.tracks[0].id, () => spectrumCount++)
+  await steady(phone)
+  await clock.wait(0.5)
+  if (whilePaused) {
+    toAll(id => engine.pause(id))
+    while (engine.scheduler.isAwake) await clock.wait(0.1)
+  }
+  killStream(phone)
+  if (whilePaused) toAll(id => engine.play(id))
+  await steady(phone)
+  spectrumCount = 0
+  await clock.wait(1)
+  return { spectrumCount }
+})
+
+const NEWS = {
+  'a call': () => rig.emit('interruption', { type: 'began' }),
+  unplugging: () => DeviceEventEmitter.emit('becomingNoisy')
+}
+
+// No store is here to pause the tracks.
+export const loseStreamAfter = (setup, news) => playing(setup, async phone => {
+  const { engine, clock } = phone
+  await steady(phone)
+  const { output } = engine.scheduler
+  NEWS[news]()
+  killStream(phone)
+  while (engine.scheduler.output === output) await clock.delay(0.05)
+  return { hasOutput: Boolean(engine.scheduler.output), playingIds: engine.playingIds() }
+})
