@@ -55,6 +55,7 @@ export async function playScene (scene) {
     for (const { atMs, track: index, set } of changes) {
       await runTo(startFrame + toFrames(atMs))
       if (set.masterVolume !== undefined) engine.setMasterGain(set.masterVolume)
+      if (set.yawDeg !== undefined) engine.setListenerYaw(set.yawDeg * Math.PI / 180)
       if (index === undefined) continue
       const previous = tracks[index]
       tracks[index] = { ...previous, ...set }

@@ -22,8 +22,6 @@ export class TrackSettings extends EngineEvents {
   setMode (trackId, mode) { this.change(trackId, { mode }) }
   setSwapLR (trackId, swapLR) { this.change(trackId, { swapLR }) }
   setRepeat (trackId, repeat) { this.change(trackId, { repeat }) }
-
-  // Distance is heard through the gain alone.
   setSpatial (trackId, azimuthRad, distance) { this.change(trackId, { azimuthRad, distance }) }
 
   setEq (trackId, band, db) {

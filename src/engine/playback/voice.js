@@ -31,8 +31,8 @@ export class Voice {
   build (factory, destination, { skippedFrames, fadesIn }) {
     Object.assign(this, { factory, destination, fadesIn: fadesIn || startsAbruptly(this.speed) })
     this.source = factory.counted(createQueueSource(factory.context, this.speed), 'source')
-    this.gate = factory.gain(this.fadesIn ? 0 : 1, STEREO)
-    factory.chain(this.source.node, this.gate, destination)
+    this.fader = factory.gain(this.fadesIn ? 0 : 1, STEREO)
+    factory.chain(this.source.node, this.fader, destination)
     this.enqueue(this.readAhead.take(skippedFrames))
   }
 
@@ -43,7 +43,7 @@ export class Voice {
     const atSec = earliestSec() > dueSec ? quantumAfter(earliestSec() + this.factory.leadSec) : dueSec
     this.source.start(atSec)
     // The earliest time at which it can fade out.
-    this.steadyAtSec = this.fadesIn ? fade(this.factory, this.gate, { from: 0, to: 1, atSec }) : atSec
+    this.steadyAtSec = this.fadesIn ? fade(this.factory, this.fader, { from: 0, to: 1, atSec }) : atSec
     this.startSec = dueSec
     this.isLate = earliestSec() > dueSec
     return atSec
@@ -92,13 +92,13 @@ export class Voice {
   }
 
   fadeOut (atSec) {
-    const stopSec = fade(this.factory, this.gate, { from: 1, to: 0, atSec }) + 4 * QUANTUM_SEC
+    const stopSec = fade(this.factory, this.fader, { from: 1, to: 0, atSec }) + 4 * QUANTUM_SEC
     this.factory.counted(this.source.stop(stopSec), 'event')
     this.goneAtSec = stopSec + 2 * QUANTUM_SEC
   }
 
   dispose () {
     this.factory.counted(this.source.dispose(), 'node')
-    this.factory.disconnect(this.gate, this.destination)
+    this.factory.disconnect(this.fader, this.destination)
   }
 }

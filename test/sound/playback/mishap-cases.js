@@ -59,7 +59,7 @@ export function testMishaps ({ run, stems, wav }) {
 
   test.each(['a.wav', 'a.mp3', 'a.m4a', 'a.webm'])('failed reads of %s are retried, with no gap and no error', async name => {
     const file = media.make(name, { seconds: 14 })
-    const { left, events, failureCount } = await run('failReads', [{ files: [file] }], { every: 5, lengthSec: 12 })
+    const { left, events, failureCount } = await run('failReads', [{ files: [file] }], { lengthSec: 12 })
     expect(failureCount).toBeGreaterThan(1)
     expect(events).toEqual([])
     expect(firstSoundSec(left)).toBeLessThan(1)

@@ -23,11 +23,12 @@ async function listen (phone) {
   return phone.clock.take()
 }
 
-export const failReads = (setup, { every, lengthSec }) => playing(setup, async ({ clock, disk }) => {
+// The 1st, 4th, 9th, 16th call to the disk fail, and so on.
+export const failReads = (setup, { lengthSec }) => playing(setup, async ({ clock, disk }) => {
   let callCount = 0
-  disk.fails = name => name !== 'decodeAudioData' && callCount++ % every === 0
+  disk.fails = name => name !== 'decodeAudioData' && Number.isInteger(Math.sqrt(++callCount))
   await clock.wait(lengthSec)
-  return { failureCount: Math.ceil(callCount / every) }
+  return { failureCount: Math.floor(Math.sqrt(callCount)) }
 })
 
 // The files of the first `trackCount` tracks cannot be read for a while.
