@@ -115,8 +115,7 @@ export class AudioEngine extends TrackSettings {
     this.exportJob = {
       pace,
       isCancelled: false,
-      onProgress: fraction => this.emitter.emit('exportProgress', fraction),
-      onFailure: (...failure) => this.reportFailure(...failure)
+      onProgress: fraction => this.emitter.emit('exportProgress', fraction)
     }
     await exportToFile(scene, durationMs, outPath, this.exportJob)
   }
