@@ -5,7 +5,7 @@ const path = require('path')
 const { createTransformer } = require('babel-jest')
 const esbuild = require('esbuild')
 
-const ROOT = path.resolve(__dirname, '..')
+const LIBRARY_FOLDER = path.resolve(__dirname, '../node_modules')
 const FLOW_LIBRARIES = /node_modules[\\/](react-native|@react-native)[\\/]/
 // Under jest these run as in a browser, where their own worklets are plain functions.
 const PLAIN_WORKLET_LIBRARIES = /node_modules[\\/](react-native-(reanimated|worklets)|@shopify)[\\/]/
@@ -22,7 +22,8 @@ const needsBabel = (source, file) =>
   (/['"]worklet['"]|react-native-(reanimated|gesture-handler)/.test(source) && !PLAIN_WORKLET_LIBRARIES.test(file))
 
 module.exports = {
-  getCacheKey: (source, file, { instrument }) => hashOf(SETUP_HASH, path.relative(ROOT, file), source, instrument),
+  // Checkouts share compiled libraries. Our own files they cannot share, as Babel writes full paths into them.
+  getCacheKey: (source, file, { instrument }) => hashOf(SETUP_HASH, file.replace(LIBRARY_FOLDER, ''), source, instrument),
 
   process: (source, file, options) => needsBabel(source, file)
     ? babel.process(source, file, { ...options, instrument: false })
