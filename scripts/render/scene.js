@@ -1,19 +1,21 @@
 const v = require('valibot')
+const { requireSource } = require('../require-source')
+
+const { BAND_LIMIT_DB } = requireSource('@engine/equaliser/bands')
+const { mapSoundFields } = requireSource('@engine/track-fields')
 
 const between = (low, high) => v.pipe(v.number(), v.minValue(low), v.maxValue(high))
 const LONGEST_MS = 180 * 60 * 1000
 
+// Where the app brings a value into range, a scene file is refused.
+function ruleFor ({ initial, range, choices }) {
+  if (range) return between(range.min, range.max)
+  return choices ? v.picklist(choices) : v.pipe(v.array(between(-BAND_LIMIT_DB, BAND_LIMIT_DB)), v.length(initial.length))
+}
+
 // Each setting's rule and default.
 const SETTINGS = {
-  volume: [between(0, 2), 1],
-  speed: [between(0.25, 2), 1],
-  eq: [v.pipe(v.array(between(-12, 12)), v.length(5)), [0, 0, 0, 0, 0]],
-  repeat: [v.boolean(), false],
-  swapLR: [v.boolean(), false],
-  mode: [v.picklist(['stereo', 'spatial']), 'stereo'],
-  x: [between(-1, 1), 0],
-  y: [between(-1, 1), 0],
-  distance: [between(0.2, 5), 1],
+  ...mapSoundFields(field => [ruleFor(field), field.initial]),
   positionMs: [between(0, Infinity), 0],
   playing: [v.boolean(), true]
 }
@@ -26,7 +28,11 @@ const Scene = v.strictObject({
   changes: v.optional(v.array(v.strictObject({
     atMs: between(0, Infinity),
     track: v.optional(v.pipe(v.number(), v.integer())),
-    set: v.strictObject({ ...settings(rule => v.optional(rule)), masterVolume: v.optional(between(0, 1)) })
+    set: v.strictObject({
+      ...settings(rule => v.optional(rule)),
+      masterVolume: v.optional(between(0, 1)),
+      yawDeg: v.optional(v.number())
+    })
   })), [])
 })
 
@@ -34,7 +40,7 @@ const Scene = v.strictObject({
 function parseScene (data) {
   const { success, output, issues } = v.safeParse(Scene, data)
   if (!success) throw new Error(`Bad scene: ${v.getDotPath(issues[0]) ?? 'the whole file'}: ${issues[0].message}`)
-  output.changes.forEach(({ track, set: { masterVolume, ...set } }, index) => {
+  output.changes.forEach(({ track, set: { masterVolume, yawDeg, ...set } }, index) => {
     if (Object.keys(set).length && !output.tracks[track]) throw new Error(`Bad scene: changes.${index}.track: there is no track ${track}`)
   })
   return output
