@@ -34,4 +34,9 @@ test('head tracking is greyed out with its reason, and the notices are there', a
   for (const words of ['Pause on headphone disconnect', 'Headphones are recommended', 'own or are licensed to use', 'MIT Media Lab']) {
     expect(await app.page.getByText(words).count()).toBe(1)
   }
+
+  await app.press('Licences')
+  await app.press('FFmpeg')
+  await app.page.getByText('GNU LESSER GENERAL PUBLIC LICENSE').waitFor()
+  await app.screenshot('licences')
 })

@@ -2,6 +2,7 @@ import { Route, Routes } from 'react-router-native'
 
 import AddSheet from '@pages/add'
 import ExportSheet from '@pages/export'
+import LicencesPage from '@pages/licences'
 import QueueEditor from '@pages/queue'
 import ScenePage from '@pages/scene'
 import SceneList from '@pages/scenes'
@@ -18,6 +19,7 @@ export default function AppRoutes () {
         <Route path='export' element={<ExportSheet />} />
         <Route path='scenes' element={<SceneList />} />
         <Route path='settings' element={<Preferences />} />
+        <Route path='settings/licences' element={<LicencesPage />} />
         <Route path='timer' element={<TimerSheet />} />
         <Route path='track/:trackId' element={<TrackPage />} />
         <Route path='track/:trackId/queue' element={<QueueEditor />} />

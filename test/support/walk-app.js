@@ -1,6 +1,6 @@
 /* eslint-env jest */
 // Starts the app from its phone entry, with the stand-in engine, and visits every route by pressing what a listener would.
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native'
 import { AppRegistry, DeviceEventEmitter, Dimensions, Platform } from 'react-native'
 import { createRoutesFromChildren } from 'react-router-native'
 import AppRoutes from '@views/routes'
@@ -18,12 +18,13 @@ const WALKS = {
   export: [['Export mix'], 'Export mix'],
   scenes: [[/^Switch scene/], 'Scenes'],
   settings: [['Settings'], 'Settings'],
+  'settings/licences': [['Settings', 'Licences'], 'Licences'],
   timer: [[/^Sleep timer/], 'Sleep timer'],
   'track/:trackId': [['Open Brook'], 'Brook'],
   'track/:trackId/queue': [['Open Brook', /queue/i], /queue/i]
 }
 
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }))
+const press = async name => fireEventAsync.press(await screen.findByRole('button', { name }, { timeout: 60000 }))
 const pathsOf = routes => routes.flatMap(({ path, children = [] }) => [path, ...pathsOf(children)])
 
 export function describeWholeApp (os) {

@@ -1,4 +1,7 @@
+import { useNavigate } from 'react-router-native'
+
 import BackupControls from '@components/backup-controls'
+import Icon from '@components/icon'
 import Inset from '@components/inset'
 import ListRow from '@components/list-row'
 import SectionLabel from '@components/section-label'
@@ -11,6 +14,7 @@ import Credits from './credits'
 import ThemeChoice from './theme-choice'
 
 export default function Preferences ({ settings, headTracking, mixingNote, missingFeaturesNote, onChange }) {
+  const navigate = useNavigate()
   return (
     <Page title='Settings'>
       {missingFeaturesNote && <Inset><Text variant='caption' tone='danger'>{missingFeaturesNote}</Text></Inset>}
@@ -41,10 +45,22 @@ export default function Preferences ({ settings, headTracking, mixingNote, missi
       <SectionLabel>About</SectionLabel>
       <ListRow icon='headphones' title='Headphones are recommended' detail='Speakers cannot place a sound round your head.' />
       <ListRow icon='scale-balance' title='Licensed files' detail='Play only files that you own or are licensed to use.' />
-      <ListRow icon='shield-check-outline' title='Privacy' detail='No data is collected, and audio never leaves this device unless you share it.' />
+      <ListRow
+        icon='shield-check-outline'
+        title='Privacy'
+        detail='No data is collected, and audio never leaves this device unless you share it.'
+      />
 
       <SectionLabel>Credits</SectionLabel>
       <Credits />
+      <ListRow
+        icon='file-document-outline'
+        title='Licences'
+        label='Licences'
+        detail='The full terms of the libraries and fonts in this app.'
+        trailing={<Icon name='chevron-right' size={22} tone='muted' />}
+        onPress={() => navigate('/settings/licences')}
+      />
     </Page>
   )
 }
