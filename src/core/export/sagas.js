@@ -1,4 +1,4 @@
-import { call, getContext, put, select, takeLatest, takeLeading } from 'redux-saga/effects'
+import { call, fork, getContext, put, select, take, takeLatest } from 'redux-saga/effects'
 import { attempt } from '@core/failures'
 import { getMediaFiles, mediaActions, whileRetaining } from '@core/media'
 import { noticeActions } from '@core/notices'
@@ -33,6 +33,7 @@ function failureText ({ code, path }, mediaFiles) {
   return FAILURE_TEXTS[code] ?? "Can't export the mix"
 }
 
+// Returns the notice's action, if it fails.
 function * exportScene ({ payload: { minutes } }) {
   const durationMs = exportDurationMs(minutes, yield select(getLongestTrackMs))
   if (!durationMs || (yield select(getSilenceCause))) return
@@ -49,10 +50,12 @@ function * exportScene ({ payload: { minutes } }) {
     yield call(whileRetaining, mediaPaths, call(runTask, work, CANCELLABLE))
   } catch (error) {
     yield call(clearOutbox, OUTBOX)
-    if (error.code === FAULTS.CANCELLED) return yield put(exportActions.cancelled())
+    if (error.code === FAULTS.CANCELLED) {
+      yield put(exportActions.cancelled())
+      return
+    }
     if (error.code === FAULTS.MISSING && error.path) yield put(mediaActions.markMissing([error.path]))
     yield put(exportActions.failed(error.code ?? null))
-    // It stays, since the listener may have looked away from a long job.
     return yield put(noticeActions.showError(failureText(error, mediaFiles), { isSticky: true }))
   }
   yield put(exportActions.done(path))
@@ -64,7 +67,14 @@ function * shareExport () {
   if (outputPath) yield call(offerFile, outputPath, 'audio/mp4')
 }
 
-export const exportSagas = [
-  takeLeading(exportActions.START, attempt, exportScene),
-  takeLatest(exportActions.SHARE, shareExport)
-]
+// One at a time. A failure stays on show until the next, since the listener may have looked away from a long job.
+function * watchExports () {
+  let failure = null
+  while (true) {
+    const action = yield take(exportActions.START)
+    if (failure) yield put(noticeActions.dismiss(failure.payload.id))
+    failure = yield call(attempt, exportScene, action)
+  }
+}
+
+export const exportSagas = [fork(watchExports), takeLatest(exportActions.SHARE, shareExport)]

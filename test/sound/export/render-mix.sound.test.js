@@ -3,6 +3,7 @@ import { between, differenceDb, peakDb } from '@test/support/measure'
 import { useMediaFolder } from '@test/support/media'
 import { useRenderer } from '@test/support/render'
 import { noise, tone, useWavs } from '@test/support/signals'
+import { openHost } from '../../../scripts/host'
 
 const renderer = useRenderer()
 const wav = useWavs()
@@ -38,4 +39,14 @@ test('32 equalised tracks are all exported', async () => {
   const one = await renderer.exportSamples({ durationMs: 1000, tracks: [track] })
   const all = await renderer.exportSamples({ durationMs: 1000, tracks: Array(32).fill(track) })
   expect(differenceDb(all.right, one.right.map(sample => 32 * sample))).toBeLessThan(-90)
+})
+
+test('a file that vanishes part-way stops the render, which gives its path', async () => {
+  const host = await openHost({ entry: require.resolve('./lost-file.driver') })
+  try {
+    const paths = [await host.mount(wav(noise(1))), await host.mount(wav(tone(220, 120)))]
+    expect(await host.call('renderLosingLast', paths)).toEqual({ code: 'missing', path: paths[1] })
+  } finally {
+    await host.close()
+  }
 })
