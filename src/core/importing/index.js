@@ -1,5 +1,6 @@
 export { importActions } from './actions'
 export { addAsTracks } from './add-files'
+export { inNaturalOrder } from './file-names'
 export { importingReducer } from './reducer'
 export { refusalNotice } from './refusal-notice'
 export { importingSagas } from './sagas'
