@@ -4,7 +4,7 @@ import path from 'path'
 import { pitchHz, rmsDb } from '@test/support/measure'
 import { signal, tone, useWavs } from '@test/support/signals'
 
-import { eventually, pointOn, replaceDemo, useApp } from './support'
+import { eventually, pointOn, useApp } from './support'
 import { renamed } from './support/files'
 import { addToQueue, openQueue, queueNames, queueRows } from './support/queue'
 import { admitNoRoom, leaveRoom, storedFiles } from './support/storage'
@@ -16,18 +16,19 @@ const wav = (name, samples) => renamed(`${name}.wav`, writeWav(samples))
 const handle = (app, name) => app.slider(`Place of ${name}.wav`)
 const expectOrder = (app, names) => eventually(async () => expect(await queueNames(app)).toEqual(names.map(name => `${name}.wav`)))
 
-async function openWithQueue ([first, ...others]) {
-  const app = await openApp()
-  await replaceDemo(app, [first])
-  await openQueue(app, path.basename(first, '.wav'))
-  if (others.length) await addToQueue(app, others, others.length + 1)
+async function openWithQueue (files, fields) {
+  const name = path.basename(files[0], '.wav')
+  const app = await openApp({ tracks: [{ name, files, ...fields }] })
+  await openQueue(app, name)
   return app
 }
 
 test('files picked as 10, 2, 1 are queued as 1, 2, 10, and a handle moves one by touch, mouse or key', async () => {
-  const app = await openWithQueue(['intro', '10', '2', '1'].map(name => wav(name, tone(440, 20))))
+  const [intro, ...parts] = ['intro', '10', '2', '1'].map(name => wav(name, tone(440, 2)))
+  const app = await openWithQueue([intro])
+  await addToQueue(app, parts, 4)
   await expectOrder(app, ['intro', '1', '2', '10'])
-  await app.page.getByText('4 files · 1:20 in total').waitFor()
+  await app.page.getByText('4 files · 0:08 in total').waitFor()
 
   await app.touch.drag(handle(app, 'intro'), handle(app, '2'))
   await expectOrder(app, ['1', '2', 'intro', '10'])
@@ -53,9 +54,8 @@ test('files picked as 10, 2, 1 are queued as 1, 2, 10, and a handle moves one by
 test('moving, adding and removing other items leaves the playing one where it was', async () => {
   // Its pitch is a clock: 500 Hz at the start, and 5 Hz more each second.
   const sweep = signal(150, sec => 0.1 * Math.sin(2 * Math.PI * (500 + 2.5 * sec) * sec))
-  const app = await openWithQueue([wav('sweep', sweep), wav('a', tone(200, 30)), wav('b', tone(200, 30))])
+  const app = await openWithQueue([wav('sweep', sweep), wav('a', tone(200, 30)), wav('b', tone(200, 30))], { positionMs: 21000 })
   await app.press('Back')
-  await app.slide('Progress', 0.1)
   await app.press('Play sweep')
   await app.press('Open queue')
   await queueRows(app).filter({ hasText: 'sweep.wav' }).getByText('Playing').waitFor()
@@ -90,17 +90,14 @@ test('removing the last item asks whether to delete the track', async () => {
 })
 
 test('a missing item is marked and skipped, and the rest of its queue and the other tracks play', async () => {
-  const app = await openApp()
-  await replaceDemo(app, [wav('lost', tone(300, 100)), wav('other', tone(2000, 100))])
-  await openQueue(app, 'lost')
-  await addToQueue(app, [wav('next', tone(700, 99))], 2)
-  await app.relaunch()
-  await app.page.evaluate(`(async () => {
-    const { mediaFiles } = JSON.parse(window.localStorage.getItem('document-1')).rawData
-    const { localPath } = mediaFiles.find(({ originalName }) => originalName === 'lost.wav')
-    await (await (await navigator.storage.getDirectory()).getDirectoryHandle('media')).removeEntry(localPath.split('/')[1])
-  })()`)
-  await app.relaunch()
+  const app = await openApp({
+    tracks: [
+      { name: 'lost', files: [wav('lost', tone(300, 1)), wav('next', tone(700, 99))] },
+      { name: 'other', files: [wav('other', tone(2000, 100))] }
+    ]
+  })
+  await app.page.evaluate(async () => (await (await navigator.storage.getDirectory()).getDirectoryHandle('media')).removeEntry('file0'))
+  await app.page.reload()
 
   await app.press('Play all')
   await openQueue(app, 'lost')
@@ -130,8 +127,10 @@ test.each([
   expect(await storedFiles(app)).toEqual(mediaBefore)
 })
 
-test('a queue of 200 scrolls, and is reordered at its far end', async () => {
-  const app = await openWithQueue(Array.from({ length: 200 }, (_, index) => wav(index + 1, tone(440, 0.3))))
+test('a queue of 200 scrolls, is reordered at its far end, and opens on the part that was tapped', async () => {
+  const [first, ...others] = Array.from({ length: 200 }, (_, index) => wav(index + 1, tone(440, 0.3)))
+  const app = await openWithQueue([first])
+  await addToQueue(app, others, 200)
   await app.page.getByText('200 files · 1:00 in total').waitFor()
   expect(await queueRows(app).count()).toBeLessThan(100)
 
@@ -140,6 +139,8 @@ test('a queue of 200 scrolls, and is reordered at its far end', async () => {
   await app.touch.tap(handle(app, '9'))
   await app.touch.drag(await pointOn(list, 0.5, 0.8), await pointOn(list, 0.5, 0.3))
   await eventually(async () => expect(await list.evaluate(node => node.scrollTop)).toBeGreaterThan(200))
+  // The scroll began on a part, and was no tap.
+  expect(await queueRows(app).first().textContent()).toContain('Paused')
   await app.touch.drag(handle(app, '9'), handle(app, '11'))
   await eventually(async () => expect(await handle(app, '9').getAttribute('aria-valuenow')).toBe('11'))
 
@@ -152,6 +153,14 @@ test('a queue of 200 scrolls, and is reordered at its far end', async () => {
   await eventually(async () => {
     await list.evaluate(node => { node.scrollTop = node.scrollHeight })
     expect(await handle(app, '200').count()).toBe(1)
+  })
+
+  await app.press('Go to 197.wav')
+  await app.press('Back')
+  await app.press('Open queue')
+  await eventually(async () => {
+    const [frame, row] = await Promise.all([list, queueRows(app).filter({ hasText: /Paused.*Part 197/ })].map(view => view.boundingBox()))
+    expect([row.y >= frame.y, row.y + row.height <= frame.y + frame.height]).toEqual([true, true])
   })
 
   await app.touch.drag(handle(app, '199'), handle(app, '196'))

@@ -1,9 +1,10 @@
 /* eslint-env jest */
 import { eventually, positionMs, useApp, waitUntilHeard } from './support'
+import { storedValue, storeValue } from './support/stored-values'
 
 const openApp = useApp()
 
-const openList = app => app.page.getByRole('button', { name: /^Switch scene: / }).tap()
+const openList = app => app.press(/^Switch scene: /)
 const nameField = app => app.control('textbox', 'Scene name')
 const sceneNames = app => app.page.getByTestId('scene-row').getByRole('radio').evaluateAll(rows => rows.map(row => row.getAttribute('aria-label')))
 
@@ -39,21 +40,21 @@ test('scenes are made, renamed, duplicated and switched, and each keeps its own 
   expect(await app.trackRows().count()).toBe(0)
 
   await openList(app)
-  await app.control('radio', 'Camp').tap()
+  await app.press('Camp', 'radio')
   await app.press('Play all')
   await waitUntilHeard(app, 'Brook')
   await openList(app)
-  await app.control('radio', 'Camp copy').tap()
+  await app.press('Camp copy', 'radio')
   await app.button('Play all').waitFor()
   await eventually(async () => expect(await app.audio.isRunning()).toBe(false))
   expect(await positionMs(app, 'Brook')).toBe(0)
-  await app.deleteAllTracks()
+  for (const button of ['Open Brook', 'Delete track', 'Delete']) await app.press(button)
 
   await app.relaunch()
   await openList(app)
   expect(await sceneNames(app)).toEqual(['Camp', 'Camp copy', longest])
   expect(await app.control('radio', 'Camp copy').isChecked()).toBe(true)
-  await app.control('radio', 'Camp').tap()
+  await app.press('Camp', 'radio')
   expect(await positionMs(app, 'Brook')).toBeGreaterThan(0)
   await app.press('Play all')
   await waitUntilHeard(app, 'Brook')
@@ -80,12 +81,11 @@ test('deleting every scene leaves the empty state, the demo never returns, and t
 
 test('the last of 100 scenes can be reached, renamed and opened', async () => {
   const app = await openApp()
-  await app.context.addInitScript(() => {
-    const stored = JSON.parse(window.localStorage.getItem('document-1'))
-    const { scenes } = stored.rawData
-    while (scenes.length < 100) scenes.push({ ...scenes[0], id: `s${scenes.length}`, name: `Scene ${scenes.length + 1}`, isActive: false })
-    window.localStorage.setItem('document-1', JSON.stringify(stored))
-  })
+  await eventually(async () => expect(await storedValue(app)).toBeDefined())
+  const stored = await storedValue(app)
+  const { scenes } = stored
+  while (scenes.length < 100) scenes.push({ ...scenes[0], id: `s${scenes.length}`, name: `Scene ${scenes.length + 1}`, isActive: false })
+  await storeValue(app, stored)
   await app.page.reload()
   await openList(app)
   await eventually(async () => {
@@ -101,6 +101,6 @@ test('the last of 100 scenes can be reached, renamed and opened', async () => {
   await app.press('Rename Scene 100')
   await nameField(app).fill('Zzz')
   await app.press('Save')
-  await app.control('radio', 'Zzz').tap()
+  await app.press('Zzz', 'radio')
   await app.button('Switch scene: Zzz').waitFor()
 })

@@ -1,14 +1,23 @@
 /* eslint-env jest */
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { picker } from '@react-native-documents/picker'
+import path from 'path'
 import { rig } from 'react-native-audio-api'
+import RNFS from 'react-native-fs'
+import { backupActions } from '@core/backup'
 import { exportActions, getIsExporting } from '@core/export'
+import { importActions } from '@core/importing'
+import { getIsAnyJobRunning } from '@core/jobs'
 import { getCurrentNotice } from '@core/notices'
+import { sceneActions } from '@core/scenes'
 import { getSleepTimer, sleepTimerActions } from '@core/sleep-timer'
 import { getHeadTracking } from '@core/system'
 import { transportActions } from '@core/transport'
 import { expectAbout, expectPlaying } from './expectations'
 
 const ALL = ['A', 'B', 'C']
+const BACKUP = path.resolve(__dirname, '../fixtures/backup-format-1-phone.zip')
+const SOUND = path.resolve(__dirname, '../../assets/samples/rain.m4a')
 
 export function describeBackground (os, launch) {
   describe('in the background', () => {
@@ -68,6 +77,28 @@ export function describeBackground (os, launch) {
       expect(app.select(getIsExporting)).toBe(false)
       expect(app.system.device.isKeptAlive).toBe(false)
       expect(app.system.lockScreen).toBeNull()
+    })
+
+    test.each([
+      ['Adding files', [importActions.pickFiles()], SOUND],
+      ['Backing up', [backupActions.backUp()], null],
+      ['Restoring', [backupActions.restore(), backupActions.confirm()], BACKUP]
+    ])('so does "%s", even with no scene', async (subtitle, actions, picked) => {
+      const app = await launch()
+      if (picked) picker.choose([picked])
+      for (const action of [sceneActions.remove('scene'), ...actions.slice(0, -1)]) await app.after(action)
+
+      const { mkdir } = RNFS
+      let freeDisk
+      const diskIsFree = new Promise(resolve => { freeDisk = resolve })
+      jest.spyOn(RNFS, 'mkdir').mockImplementation((...args) => diskIsFree.then(() => mkdir(...args)))
+      await app.after(actions.at(-1))
+      expect([app.system.device.isKeptAlive, app.system.lockScreen?.subtitle]).toEqual([true, subtitle])
+
+      freeDisk()
+      await app.until(state => !getIsAnyJobRunning(state))
+      await app.run(1)
+      expect([app.system.device.isKeptAlive, app.system.lockScreen]).toEqual([false, null])
     })
   })
 

@@ -5,11 +5,12 @@ import { setImmediate } from 'timers'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { device } from 'react-native-fs'
 import { getIsReady } from '@core/lifecycle'
-import { DOCUMENT_VERSION, parseDocument } from '@core/persistence'
+import { parseDocument } from '@core/persistence'
 import { openDocumentStore } from '@core/persistence/document-store'
 import { getPositionMs } from '@core/positions'
 import { createAppStore } from '@core/store'
 import { getSoundingIds } from '@core/transport'
+import { READER_VERSION } from '@engine/reader/version'
 import { absolutePath, makeFolder } from '@platform/storage/files'
 import { PhoneSystem } from './phone-system'
 
@@ -22,11 +23,11 @@ const byId = valueOf => Object.fromEntries(IDS.map(id => [id, valueOf(id)]))
 const nextTurn = () => new Promise(resolve => setImmediate(resolve))
 
 const sceneDocument = (settings, tracks) => parseDocument({
-  schemaVersion: DOCUMENT_VERSION,
+  schemaVersion: 1,
   scenes: [{ id: 'scene', name: 'Three tones', isActive: true }],
   tracks: IDS.map((id, order) => ({ id, sceneId: 'scene', order, name: id, ...tracks[id] })),
   queueItems: IDS.map(id => ({ id, trackId: id, fileId: id, durationMs: LENGTH_MS })),
-  mediaFiles: IDS.map(id => ({ id, localPath: pathOf(id), durationMs: LENGTH_MS })),
+  mediaFiles: IDS.map(id => ({ id, localPath: pathOf(id), durationMs: LENGTH_MS, readerVersion: READER_VERSION })),
   settings: { seededDemo: true, seededSamples: true, ...settings }
 })
 

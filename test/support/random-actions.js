@@ -1,7 +1,7 @@
 import { getQueueItems, queueActions } from '@core/queue'
 import { getActiveSceneId, getScenes, sceneActions } from '@core/scenes'
 import { sleepTimerActions } from '@core/sleep-timer'
-import { getActiveTracks, mixTrackActions, newTrack } from '@core/tracks'
+import { getActiveTracks, mixTrackActions, newQueueItem, newTrack } from '@core/tracks'
 import { transportActions } from '@core/transport'
 
 const MOST_SCENES = 4
@@ -37,13 +37,17 @@ export function randomAction (state, { files, mostTracks }, { between, next, one
     [9, () => transportActions.seek(track.id, between(-500, 6000))],
     [2, () => transportActions.skipAll(oneOf([-10000, 30000]))],
     [7, () => transportActions.toggleOne(track.id)],
+    [2, () => transportActions.toggleSolo(track.id)],
+    [1, () => transportActions.skip(track.id, oneOf([-10000, 30000]))],
+    [1, () => oneOf([transportActions.previousItem, transportActions.nextItem])(track.id)],
+    [1, transportActions.restartAll],
     [4, transportActions.playAll],
     [1, transportActions.pauseAll],
     [1, () => oneOf([transportActions.interrupt, transportActions.endInterruption])()],
     [3, () => transportActions.setListenerYaw(between(-3, 3))],
     [2, () => sceneActions.setMasterVolume(sceneId, between(0, 1))],
     [1, () => oneOf([sleepTimerActions.start(15, 30), sleepTimerActions.cancel()])],
-    [2, () => queueActions.append(track.id, oneOf(files))],
+    [2, () => mixTrackActions.replaceQueue(track.id, [...track.queue, newQueueItem(oneOf(files))])],
     [2, () => queueActions.moveItem(track.id, oneOf(items).index, oneOf(items).index)],
     [2, () => queueActions.removeItem(track.id, oneOf(items).id)],
     [hasRoom ? 4 : 0, add],

@@ -15,20 +15,26 @@ export class EngineFollower {
     this.reportPosition = reportPosition
   }
 
+  // Pausing comes first and playing last, so that nothing is heard with another scene's level or a lifted fade.
+  // A call that throws is not made again, and those after it are made at the next action.
   follow (state) {
     const { engine, told } = this
-    const { masterVolume, tracks } = getLiveMix(state)
-    const wanted = { masterVolume, tracks, soundingIds: getSoundingIds(state), sleepFade: getSleepFade(state), yawRad: getListenerYawRad(state) }
-    const changed = field => wanted[field] !== told[field]
-    this.told = wanted
+    const soundingIds = getSoundingIds(state)
+    this.pauseAllBut(soundingIds)
 
-    // Pausing comes first and playing last, so that nothing is heard with another scene's level or a lifted fade.
-    if (changed('soundingIds')) this.pauseAllBut(wanted.soundingIds)
-    if (changed('tracks')) this.followTracks(tracks, state)
-    if (changed('masterVolume')) engine.setMasterGain(masterVolume)
-    if (changed('yawRad')) engine.setListenerYaw(wanted.yawRad)
-    if (changed('sleepFade')) engine.setSleepFade(wanted.sleepFade)
-    if (changed('soundingIds')) wanted.soundingIds.forEach(trackId => { this.play(trackId) })
+    const { masterVolume, tracks } = getLiveMix(state)
+    if (tracks !== told.tracks) this.followTracks(tracks, state)
+    told.tracks = tracks
+    this.tell('masterVolume', masterVolume, gain => engine.setMasterGain(gain))
+    this.tell('yawRad', getListenerYawRad(state), yawRad => engine.setListenerYaw(yawRad))
+    this.tell('sleepFade', getSleepFade(state), fade => engine.setSleepFade(fade))
+    for (const trackId of soundingIds) this.play(trackId)
+  }
+
+  tell (field, value, send) {
+    if (value === this.told[field]) return
+    this.told[field] = value
+    send(value)
   }
 
   followTracks (tracks, state) {
@@ -84,6 +90,6 @@ export class EngineFollower {
     for (const trackId of this.tracks.keys()) this.engine.unload(trackId)
     this.tracks.clear()
     this.playingIds.clear()
-    this.told = { ...this.told, tracks: null }
+    this.told.tracks = null
   }
 }

@@ -1,10 +1,6 @@
 export const queueActions = {
-  APPEND: 'queue/APPEND',
   MOVE_ITEM: 'queue/MOVE_ITEM',
   REMOVE_ITEM: 'queue/REMOVE_ITEM',
-
-  // Of a file that is already in storage. The listener's files come through `importActions`.
-  append: (trackId, file) => ({ type: queueActions.APPEND, payload: { trackId, file } }),
 
   moveItem: (trackId, fromIndex, toIndex) =>
     ({ type: queueActions.MOVE_ITEM, payload: { trackId, fromIndex, toIndex } }),

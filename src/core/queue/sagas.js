@@ -1,11 +1,9 @@
 import { fork, put, select, takeEvery } from 'redux-saga/effects'
-import { getMixTrack, mixTrackActions, newQueueItem } from '@core/tracks'
+import { getMixTrack, mixTrackActions } from '@core/tracks'
 import { clamp } from '@core/utils'
 import { queueActions } from './actions'
 
 const EDITS = {
-  [queueActions.APPEND]: (queue, { file }) => [...queue, newQueueItem(file)],
-
   [queueActions.REMOVE_ITEM]: (queue, { itemId }) => queue.filter(({ id }) => id !== itemId),
 
   [queueActions.MOVE_ITEM]: (queue, { fromIndex, toIndex }) => {

@@ -1,8 +1,8 @@
 import { buffers, eventChannel } from 'redux-saga'
 import { call, select, take } from 'redux-saga/effects'
 
-// A refusal by the system costs that one feature. Thrown, it would end every saga, and saving with them.
-function * attempt (worker, value) {
+// A refusal by the system costs that one feature, and the listener is not troubled with it.
+function * tolerate (worker, value) {
   try {
     yield call(worker, value)
   } catch (error) {
@@ -19,7 +19,7 @@ export function * follow (selector, worker) {
       yield take('*')
     } else {
       applied = value
-      yield call(attempt, worker, value)
+      yield call(tolerate, worker, value)
     }
   }
 }
@@ -28,7 +28,7 @@ export function * follow (selector, worker) {
 export function * listen (watch, worker) {
   const events = eventChannel(emit => watch(event => emit({ event })), buffers.expanding())
   try {
-    while (true) yield call(attempt, worker, (yield take(events)).event)
+    while (true) yield call(tolerate, worker, (yield take(events)).event)
   } finally {
     events.close()
   }

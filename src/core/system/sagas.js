@@ -11,7 +11,9 @@ import { keepAlive } from '@platform/system/keep-alive'
 import { showOnLockScreen, watchLockScreen } from '@platform/system/lock-screen'
 import { systemActions } from './actions'
 import { follow, listen } from './effects'
-import { getLockScreen, getMissingFeaturesNote, getSession, getShouldTrackYaw, getWantsHeadTracking, getWork } from './selectors'
+import {
+  getLockScreen, getMissingFeaturesNote, getSession, getShouldTrackYaw, getWantsHeadTracking, getWork
+} from './selectors'
 
 const COMMAND_ACTIONS = {
   play: transportActions.playAll(),

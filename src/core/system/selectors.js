@@ -1,5 +1,5 @@
 import { createSelector, createStructuredSelector } from 'reselect'
-import { getIsExporting } from '@core/export'
+import { getIsAnyJobRunning, getJobTitle } from '@core/jobs'
 import { getActiveSceneName } from '@core/scenes'
 import { getSettings } from '@core/settings'
 import { getActiveTrackIds } from '@core/tracks'
@@ -43,14 +43,17 @@ export const getSession = createStructuredSelector({
   activity: state => getIsSounding(state) ? 'playing' : getIsInterrupted(state) ? 'interrupted' : 'resting'
 })
 
-export const getWork = createStructuredSelector({ isPlaying: getIsSounding, isExporting: getIsExporting })
+export const getWork = createStructuredSelector({ isPlaying: getIsSounding, hasJob: getIsAnyJobRunning })
 
-// Shown during an export too: on Android an app with no notification is frozen in the background.
+const getWantsControls = state => state.system.wantsControls
+const getTrackCount = state => getActiveTrackIds(state).length
+
+// Shown during a job too, even with no scene: on Android an app with no notification is frozen in the background.
 export const getLockScreen = createSelector(
-  [state => state.system.wantsControls, getActiveSceneName, state => getActiveTrackIds(state).length, getWork, getMixWithOthers],
-  (wantsControls, title, trackCount, { isPlaying, isExporting }, mixWithOthers) => {
-    if (!trackCount || !(wantsControls || isExporting)) return null
-    const subtitle = isExporting ? 'Exporting the mix' : `${trackCount} ${trackCount === 1 ? 'track' : 'tracks'}`
-    return { title, subtitle, isPlaying, mixWithOthers }
+  [getWantsControls, getActiveSceneName, getTrackCount, getIsSounding, getJobTitle, getMixWithOthers],
+  (wantsControls, sceneName, trackCount, isPlaying, jobTitle, mixWithOthers) => {
+    if (!jobTitle && !(wantsControls && trackCount)) return null
+    const subtitle = jobTitle ?? `${trackCount} ${trackCount === 1 ? 'track' : 'tracks'}`
+    return { title: sceneName ?? 'No scene', subtitle, isPlaying, mixWithOthers }
   }
 )

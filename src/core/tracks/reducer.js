@@ -1,5 +1,6 @@
 import { Map, Record } from 'immutable'
 import { lifecycleActions } from '@core/lifecycle'
+import { mediaActions } from '@core/media'
 import { sceneActions } from '@core/scenes'
 import { cleanFields } from '@core/utils'
 import { mixTrackActions } from './actions'
@@ -28,6 +29,12 @@ function load ({ tracks, queueItems }) {
 function change (state, trackId, fields) {
   const track = state.byId.get(trackId)
   return track ? state.setIn(['byId', trackId], track.merge(fields)) : state
+}
+
+function withLengths (track, files) {
+  const lengthOf = item => files[item.fileId]?.durationMs ?? item.durationMs
+  if (track.queue.every(item => lengthOf(item) === item.durationMs)) return track
+  return track.set('queue', track.queue.map(item => ({ ...item, durationMs: lengthOf(item) })))
 }
 
 function remove (state, trackId) {
@@ -61,6 +68,9 @@ export function mixTracksReducer (state = MixTracks(), { type, payload }) {
 
     case mixTrackActions.REMOVE:
       return remove(state, payload.trackId)
+
+    case mediaActions.MEASURED:
+      return state.set('byId', state.byId.map(track => withLengths(track, payload.files)))
 
     case sceneActions.REMOVE:
       return removeScene(state, payload.sceneId)

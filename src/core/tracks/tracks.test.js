@@ -62,6 +62,15 @@ describe('a track', () => {
     expect(storedMedia()).toEqual([app.get(getQueueItems, b)[0].path])
   })
 
+  test('has copies that each have a name and a place of their own, and sound the same', async () => {
+    await app.do(edit(a, { x: 0.4 }), duplicate(a), duplicate(a))
+    await app.do(duplicate(app.trackIds[2]))
+    const family = app.tracks.filter(({ id }) => id !== b)
+    expect(family.map(({ name }) => name)).toEqual(['a', 'a copy', 'a copy 2', 'a copy 3'])
+    expect(new Set(family.map(({ y }) => y)).size).toBe(4)
+    for (const { id } of family) expect(app.engine.settings.get(id)).toMatchObject({ mode: 'stereo', pan: 0.4, gain: 1 })
+  })
+
   test('being dragged reaches the engine for that track alone, and changes nothing that another row selects', async () => {
     const selectAll = () => [getActiveTrackIds, getMixTrack, getQueueItems, getCurrentItem].map(selector => app.get(selector, b))
     const before = [...selectAll(), app.get(getActiveMix).tracks[1]]
@@ -114,8 +123,14 @@ describe('a scene', () => {
 
   test('has a name of 1 to 40 characters', async () => {
     const id = app.get(getActiveSceneId)
-    await app.do(sceneActions.rename(id, '🌧'.repeat(50)), sceneActions.rename(id, '  '), sceneActions.duplicate(id))
+    await app.do(sceneActions.rename(id, '🌧'.repeat(50)), sceneActions.rename(id, ' \u200b '), sceneActions.duplicate(id))
     expect(app.get(getScenes).map(({ name }) => name)).toEqual(['🌧'.repeat(40), `${'🌧'.repeat(35)} copy`])
+  })
+
+  test('never takes the name of another', async () => {
+    const id = app.get(getActiveSceneId)
+    await app.do(sceneActions.duplicate(id), sceneActions.duplicate(id), sceneActions.create('test'), sceneActions.rename(id, 'Test copy'))
+    expect(app.get(getScenes).map(({ name }) => name)).toEqual(['Test copy 3', 'Test copy', 'Test copy 2', 'test 2'])
   })
 
   test('is duplicated with tracks of its own, which outlive the original', async () => {

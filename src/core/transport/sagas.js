@@ -4,6 +4,7 @@ import { sceneActions } from '@core/scenes'
 import { mixTrackActions } from '@core/tracks'
 import { transportActions } from './actions'
 import { admitNewTracks, dropAbsentTracks, rejoinIfLengthened, rejoinIfRepeating, rejoinIfRewound } from './joining'
+import { retryAll, retryOne } from './missing-files'
 import {
   leaveMix, playAll, playOne, restartAll, resumeAfterInterruption, toggleAll, toggleOne, toggleSolo
 } from './playing'
@@ -17,6 +18,8 @@ function * watchTransport () {
   yield takeEvery(transportActions.TOGGLE_ALL, toggleAll)
   yield takeEvery(transportActions.RESTART_ALL, restartAll)
   yield takeEvery(transportActions.PLAY_ONE, playOne)
+  yield takeEvery([transportActions.PLAY_ALL, transportActions.RESTART_ALL], retryAll)
+  yield takeEvery(transportActions.PLAY_ONE, retryOne)
   yield takeEvery(transportActions.PAUSE_ONE, leaveMix)
   yield takeEvery(transportActions.TOGGLE_ONE, toggleOne)
   yield takeEvery(transportActions.TOGGLE_SOLO, toggleSolo)

@@ -23,10 +23,12 @@ export const getListenerYawRad = state => state.transport.listenerYawRad
 export const getIsTrackFinished = (state, trackId) =>
   getMixTrack(state, trackId)?.repeat === false && !getIsTrackSounding(state, trackId) && getIsAtEnd(state, trackId)
 
+const hasPlayable = (state, tracks) => tracks.some(({ id }) => getIsTrackPlayable(state, id))
+
 // The flagged tracks, or all if none of those can be played. Some may have lost their files.
 export function getWantedTracks (state) {
   const flagged = getActiveTracks(state).filter(({ playing }) => playing)
-  return flagged.some(({ id }) => getIsTrackPlayable(state, id)) ? flagged : getActiveTracks(state)
+  return hasPlayable(state, flagged) ? flagged : getActiveTracks(state)
 }
 
 // What is heard when the mix plays from its beginning, whatever is soloed.
@@ -34,10 +36,9 @@ export const getTracksInMix = state => getWantedTracks(state).filter(({ id }) =>
 
 // Finished tracks are left out of a plain pause and play, unless nothing else would be heard.
 export function getTracksToResume (state) {
-  const wanted = getWantedTracks(state)
-  const unfinished = wanted.filter(({ id, playing }) => !playing || !getIsTrackFinished(state, id))
-  const carriesOn = state.transport.startedSceneId && unfinished.some(({ id }) => getIsTrackPlayable(state, id))
-  return carriesOn ? unfinished : wanted
+  const staysFinished = trackId => state.transport.startedSceneId && getIsTrackFinished(state, trackId)
+  const tracks = getActiveTracks(state).filter(({ id, playing }) => playing && !staysFinished(id))
+  return getSolo(state) || hasPlayable(state, tracks) ? tracks : getWantedTracks(state)
 }
 
 // The queue item whose picture is to be shown now, or null.

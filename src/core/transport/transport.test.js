@@ -1,12 +1,15 @@
 /* eslint-env jest */
 import fs from 'fs'
+import { getMediaFiles } from '@core/media'
 import { getCurrentNotice } from '@core/notices'
-import { getCurrentItem, getPositionMs } from '@core/positions'
+import { getCurrentItem } from '@core/positions'
 import { getHasMissingFile, getIsTrackPlayable, getQueueItems } from '@core/queue'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { mixTrackActions } from '@core/tracks'
-import { launchApp, launchWithTracks, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
-import { getIsSounding, getPictureItem, getSoundingIds, transportActions } from '.'
+import { launchApp, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
+import { randomAction, seededRandom } from '@test/support/random-actions'
+import { flagsIn, launchThreeTracks, playingIn, positionsIn } from '@test/support/three-tracks'
+import { getIsSounding, getPictureItem, transportActions } from '.'
 
 const { endInterruption, pauseAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne } = transportActions
 
@@ -14,18 +17,13 @@ usePretendPhone()
 
 let app, a, b, c
 
-// The store and the engine must say the same.
-function heard () {
-  expect([...app.get(getSoundingIds)].sort()).toEqual(app.engine.playingIds().sort())
-  return app.engine.playingIds()
-}
-
-const flags = () => app.tracks.map(({ playing }) => playing)
-const positions = () => app.trackIds.map(id => app.get(getPositionMs, id))
+const heard = () => playingIn(app)
+const flags = () => flagsIn(app)
+const positions = () => positionsIn(app)
 const pathOf = (trackId, index = 0) => app.get(getQueueItems, trackId)[index].path
 
 beforeEach(async () => {
-  app = await launchWithTracks({ durationMs: 60000 }, { durationMs: 20000 }, { durationMs: 5000 })
+  app = await launchThreeTracks()
   ;[a, b, c] = app.trackIds
 })
 
@@ -48,7 +46,7 @@ test("a row's play during master pause makes that track the whole mix", async ()
   expect(heard()).toEqual([b])
 })
 
-test('a track that ends stops while the others go on, and only its own button starts it again', async () => {
+test('a track that ends stops while the others go on, and its own button starts it again', async () => {
   await app.do(playAll())
   await app.play(6000)
   expect([heard(), positions()]).toEqual([[a, b], [6000, 6000, 5000]])
@@ -162,4 +160,24 @@ test('the picture shows only while a video item sounds and is not hidden', async
   expect(picture()).toBeUndefined()
   await app.do(mixTrackActions.edit(c, { hidePicture: false }), pauseAll())
   expect(picture()).toBeUndefined()
+})
+
+test('a duplicate made during play waits outside the mix', async () => {
+  await app.do(playAll(), mixTrackActions.duplicate(a), pauseAll(), playAll())
+  expect([heard(), flags()]).toEqual([[a, b, c], [true, true, true, false]])
+})
+
+test.each([1, 2, 3])('whatever the listener has done, a pause and play brings back just what was playing (seed %i)', seed => {
+  const random = seededRandom(seed)
+  const files = [...app.get(getMediaFiles).values()]
+  for (let step = 0; step < 250; step++) {
+    const action = randomAction(app.store.getState(), { files, mostTracks: 4 }, random)
+    app.store.dispatch(action)
+    app.engine.advance(random.oneOf([250, 3000]))
+    if (!heard().length || random.next() < 0.5) continue
+    const before = [action, heard(), flags()]
+    app.store.dispatch(pauseAll())
+    app.store.dispatch(playAll())
+    expect([action, heard(), flags()]).toEqual(before)
+  }
 })

@@ -5,6 +5,6 @@ import { nativeModule } from './native-module'
 AppRegistry.registerHeadlessTask('keepAlive', () => () => new Promise(() => {}))
 
 // On iOS sound keeps the app running by itself.
-export function keepAlive ({ isPlaying, isExporting }) {
-  nativeModule()?.setKeepAlive(isExporting || (isPlaying && Platform.OS === 'android'))
+export function keepAlive ({ isPlaying, hasJob }) {
+  nativeModule()?.setKeepAlive(hasJob || (isPlaying && Platform.OS === 'android'))
 }

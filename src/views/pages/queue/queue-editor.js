@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import Button from '@components/button'
 import DeleteTrackDialog from '@components/delete-track-dialog'
-import ImportStatus from '@components/import-status'
+import JobStatus from '@components/job-status'
 import Text from '@components/text'
 import Page from '@layouts/page'
 import { SPACE } from '@styles'
@@ -26,7 +26,7 @@ export default function QueueEditor ({ trackName, items, durationMs, onAdd, onRe
 
   return (
     <Page title='Queue' scrolls={false} toolbar={summary} footer={footer}>
-      <ImportStatus />
+      <JobStatus />
       <QueueList {...listProps} items={items} onRemove={items.length > 1 ? onRemove : ask} />
       <DeleteTrackDialog
         isOpen={isAsking}
