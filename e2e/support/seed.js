@@ -5,6 +5,7 @@ import fs from 'fs'
 import path from 'path'
 
 import { TRACK_COLOURS } from '@core/tracks/track'
+import { READER_VERSION } from '@engine/reader/version'
 
 const DEFAULT_FILE = path.resolve(__dirname, '../../assets/samples/rain.m4a')
 
@@ -19,6 +20,7 @@ function mediaFileOf (file, index) {
     kind: isVideo ? 'video' : 'audio',
     durationMs: Math.round(format.duration * 1000),
     channels: streams.find(({ channels }) => channels).channels,
+    readerVersion: READER_VERSION,
     sizeBytes: fs.statSync(file).size
   }
 }

@@ -7,6 +7,7 @@ const { BY_FILE, BY_LICENCE_ID } = require('./native-libraries')
 
 const ROOT = path.resolve(__dirname, '../..')
 const COPYRIGHT_BLANK = /^Copyright.*<year>.*\n+/m
+const LICENCES_ONLY_LINKED = { '@soundtouchjs/core': 'MPL-2.0', 'base-64': 'MIT', 'fb-dotslash': 'MIT' }
 
 const standardText = (id, holders) =>
   `Copyright ${holders}\n\n${standardLicences[id].licenseText.replace(COPYRIGHT_BLANK, '')}`
@@ -18,11 +19,12 @@ function textIn (file) {
 
 async function packageNotices () {
   const licences = await getProjectLicenses(path.join(ROOT, 'package.json'), { omitVersions: true })
-  // For a package that has no licence file, the tool gives only the licence's id.
-  return licences.map(({ dependencies, content }) => ({
-    names: [...new Set(dependencies)].join(', '),
-    text: Object.hasOwn(standardLicences, content) ? standardText(content, "the packages' authors") : content
-  }))
+  return licences.map(({ dependencies, content }) => {
+    // For a package that has no licence file, the tool gives only the licence's id.
+    const id = dependencies.map(name => LICENCES_ONLY_LINKED[name]).find(Boolean) ?? content
+    const text = Object.hasOwn(standardLicences, id) ? standardText(id, "the packages' authors") : content
+    return { names: [...new Set(dependencies)].join(', '), text }
+  })
 }
 
 async function main () {
