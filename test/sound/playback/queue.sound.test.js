@@ -1,8 +1,9 @@
 /* eslint-env jest */
 import { between, clickDb, differenceDb, lastSoundSec, peakDb } from '@test/support/measure'
-import { decodeWithFfmpeg, useMediaFolder } from '@test/support/media'
+import { useMediaFolder } from '@test/support/media'
 import { useRenderer } from '@test/support/render'
-import { RATE_HZ, noise, tone, useWavs } from '@test/support/signals'
+import { noise, tone, useWavs } from '@test/support/signals'
+import { testLaps } from './lap-cases'
 
 const renderer = useRenderer()
 const wav = useWavs()
@@ -10,20 +11,7 @@ const media = useMediaFolder()
 const play = (durationMs, track, changes) => renderer.render({ durationMs, tracks: [track], changes })
 const named = (events, wanted) => events.filter(({ name }) => name === wanted)
 
-test('a 1 s WAV repeated 100 times is 4,410,000 frames with no step', async () => {
-  const lap = tone(440, 1)
-  const { left } = await play(100000, { files: [wav(lap)], repeat: true })
-  expect(left).toHaveLength(4410000)
-  expect(differenceDb(left, left.map((_, frame) => lap[frame % RATE_HZ]))).toBeLessThan(-120)
-})
-
-test.each(['loop.mp3', 'loop.m4a'])('a 1 s %s loses its padding, lap after lap', async name => {
-  const file = media.make(name, { seconds: 1, channels: ['0.1*sin(2*PI*440*t)'], options: ['-b:a', '192k'] })
-  const lap = decodeWithFfmpeg(file, { isMono: true }).left
-  const { left } = await play(100000, { files: [file], repeat: true })
-  expect(differenceDb(left, left.map((_, frame) => lap[frame % RATE_HZ]))).toBeLessThan(-80)
-  expect(differenceDb(left, tone(440, 100))).toBeLessThan(-35)
-})
+testLaps(renderer, 12)
 
 test('a tone cut across formats and rates is joined to the sample', async () => {
   const parts = [['a.wav', 44100], ['b.flac', 48000], ['c.aiff', 22050], ['d.wav', 96000], ['e.flac', 44100]]
