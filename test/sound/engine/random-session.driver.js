@@ -15,7 +15,8 @@ import { TrackSettings } from '@engine/track-settings'
 import { gaugeEdits } from '@test/support/edit-gauge'
 import { randomAction, seededRandom } from '@test/support/random-actions'
 import { createFastEngine } from '../../../scripts/render/fast-engine'
-import { bridgeSagas, getActiveMix } from '@core/bridge'
+import { bridgeSagas } from '@core/bridge'
+import { getLiveMix } from '@core/bridge/selectors'
 
 // Between actions: mostly a frame of a drag or nothing at all, now and then time for a change to be heard.
 const GAPS_MS = [0, 0, 0, 0, 0, 0, 16, 16, 16, 16, 16, 50, 250]
@@ -34,7 +35,7 @@ function openStore (engine, onError) {
 
 // The engine beside a new one that has been told the whole state at once.
 function compare (state, engine) {
-  const { masterVolume, tracks } = getActiveMix(state)
+  const { masterVolume, tracks } = getLiveMix(state)
   const fresh = new TrackSettings()
   tracks.forEach(track => syncTrack(fresh, track))
   const pausedIds = tracks.map(({ id }) => id).filter(id => !getSoundingIds(state).has(id))
