@@ -1,24 +1,28 @@
-import { List, Map } from 'immutable'
+import { Map, Record } from 'immutable'
 import { lifecycleActions } from '@core/lifecycle'
 import { mixTrackActions } from '@core/tracks'
 import { equaliserActions } from './actions'
 
-const MAX_UNDO_STEPS = 50
+// All of it lasts only until the app closes. The maps are by track, and the latest preset comes first.
+const EqualiserState = Record({ histories: Map(), comparedIds: Map(), recentPresetIds: [] })
 
-// Each track's earlier settings, oldest first. They last until the app closes.
-export function equaliserReducer (state = Map(), { type, payload }) {
+export function equaliserReducer (state = EqualiserState(), { type, payload }) {
   switch (type) {
-    case equaliserActions.REMEMBER:
-      return state.update(payload.trackId, List(), earlier => earlier.push(payload.setting).takeLast(MAX_UNDO_STEPS))
+    case equaliserActions.SET_HISTORY:
+      return state.setIn(['histories', payload.trackId], payload.history)
 
-    case equaliserActions.FORGET_LATEST:
-      return state.update(payload.trackId, List(), earlier => earlier.pop())
+    case equaliserActions.COMPARE:
+      return state.setIn(['comparedIds', payload.trackId], payload.otherId)
+
+    case equaliserActions.CHOOSE_PRESET:
+    case equaliserActions.PRESET_SAVED:
+      return state.update('recentPresetIds', ids => [...new Set([payload.presetId, ...ids])])
 
     case mixTrackActions.REMOVE:
-      return state.delete(payload.trackId)
+      return state.deleteIn(['histories', payload.trackId]).deleteIn(['comparedIds', payload.trackId])
 
     case lifecycleActions.DOCUMENT_LOADED:
-      return Map()
+      return EqualiserState()
 
     default:
       return state

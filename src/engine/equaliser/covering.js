@@ -3,8 +3,8 @@ import { COLUMNS_HZ, powerOf } from './columns'
 
 // This far under its own peak, a sound has nothing worth covering: a voice has no deep bass.
 const CONTENT_RANGE_DB = 35
-// A mark comes this far above equal levels and goes this far below, so that it does not flicker.
-const HYSTERESIS_DB = 1.5
+// A band stays marked until it is this much quieter, for even a long average of speech wavers.
+const CLEARS_AT_DB = -3
 
 const BAND_OF_COLUMN = COLUMNS_HZ.map(frequencyHz => BAND_EDGES_HZ.filter(edgeHz => edgeHz < frequencyHz).length)
 
@@ -17,6 +17,6 @@ export function coveredBands (ownDb, otherDb, coveredBefore) {
     totals[band].own += powerOf(ownDb[column])
     totals[band].other += powerOf(otherDb[column])
   })
-  const marginDb = band => coveredBefore.includes(band) ? -HYSTERESIS_DB : HYSTERESIS_DB
+  const marginDb = band => coveredBefore.includes(band) ? CLEARS_AT_DB : 0
   return totals.filter(({ band, own, other }) => own > other * powerOf(marginDb(band))).map(({ band }) => band)
 }

@@ -6,7 +6,7 @@ import { probeTracks } from '../../../scripts/render/play-scene'
 
 // Every node and connection passes through the factory.
 const size = { filters: 0, otherNodes: 0, connections: 0 }
-const { counted, cut } = NodeFactory.prototype
+const { counted, disconnect } = NodeFactory.prototype
 Object.assign(NodeFactory.prototype, {
   counted (made, kind = 'node') {
     const field = { biquad: 'filters', node: 'otherNodes', connection: 'connections' }[kind]
@@ -15,7 +15,7 @@ Object.assign(NodeFactory.prototype, {
   },
   disconnect (source, target) {
     size.connections -= 2 // the cut itself is counted as one
-    cut.call(this, source, target)
+    disconnect.call(this, source, target)
   }
 })
 

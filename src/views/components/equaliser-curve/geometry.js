@@ -1,17 +1,9 @@
-import { BAND_LIMIT_DB, responseAt } from '@core/equaliser'
+import { BAND_LIMIT_DB, frequencyAt, responseAt } from '@core/equaliser'
 
-const LOWEST_HZ = 20
-const HIGHEST_HZ = 20000
-
-// A little more than the sliders' range, so that a thumb at its end stays inside.
+// A little more than the sliders' range, so that a handle at its end stays inside.
 export const EDGE_DB = BAND_LIMIT_DB + 3
 
-// Across the log axis, from 0 to 1.
-export const shareOfAxis = frequencyHz => Math.log(frequencyHz / LOWEST_HZ) / Math.log(HIGHEST_HZ / LOWEST_HZ)
-
-export const frequencyAt = share => LOWEST_HZ * (HIGHEST_HZ / LOWEST_HZ) ** share
-
-export const CURVE_FREQUENCIES_HZ = Array.from({ length: 121 }, (_, index) => frequencyAt(index / 120))
+const CURVE_FREQUENCIES_HZ = Array.from({ length: 121 }, (_, index) => frequencyAt(index / 120))
 
 // The response of the filters that the engine runs, at CURVE_FREQUENCIES_HZ.
 export const curveOf = responseAt(CURVE_FREQUENCIES_HZ)

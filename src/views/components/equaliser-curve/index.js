@@ -6,7 +6,7 @@ import { withAlpha } from '@styles'
 
 import { curveOf, curvePath } from './geometry'
 
-export { CURVE_FREQUENCIES_HZ, EDGE_DB, curveOf, curvePath, frequencyAt, shareOfAxis, yOfDb } from './geometry'
+export { EDGE_DB, curveOf, curvePath, yOfDb } from './geometry'
 
 // A setting's curve at the size of an icon. It is SVG because a browser allows only a few WebGL canvases.
 function EqualiserCurve ({ bands, colour, width = 26, height = 16 }) {

@@ -1,9 +1,10 @@
 /* eslint-env jest */
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { View } from 'react-native'
+import { PointerType } from 'react-native-gesture-handler'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import { equaliserActions } from '@core/equaliser'
+import { equaliserActions, getOwnPresets } from '@core/equaliser'
 import { transportActions } from '@core/transport'
 import { launchWithTracks, usePretendPhone } from '@test/support/app-store'
 import { adjust, press, showApp } from '@test/support/show-app'
@@ -29,16 +30,17 @@ async function openTrack () {
 const spokenValue = name => screen.getByRole('adjustable', { name }).props.accessibilityValue.text
 const wait = (app, durationMs) => act(() => app.wait(durationMs))
 
-// The finger goes down at 500 and is reported at each height, with no frame in between.
-function startDrag (band) {
+// The finger goes down at 500 and is reported at each height, with no time in between.
+function startDrag (band, pointerType = PointerType.TOUCH) {
   const { onBegin, onStart, onUpdate, onEnd } = getByGestureTestId(`band-drag-${band}`).handlers
   act(() => {
     onBegin({ absoluteY: 500 })
     onStart({ absoluteY: 500 })
   })
   return {
-    moveTo: (...heights) => act(async () => heights.forEach(absoluteY => onUpdate({ absoluteY }))),
-    lift: () => act(async () => onEnd({}))
+    moveTo: (...heights) => act(async () => heights.forEach(absoluteY => onUpdate({ absoluteY, pointerType }))),
+    lift: () => act(async () => onEnd({ pointerType }, true)),
+    cancel: () => act(async () => onEnd({ pointerType }, false))
   }
 }
 
@@ -56,13 +58,13 @@ test('a screen reader hears the band, the unit and the state, and can step it', 
   expect(screen.getByRole('switch', { name: 'Bypass equaliser' })).toBeChecked()
 })
 
-test('a drag with two fingers reaches the engine once a frame, redraws no row and is one undo step', async () => {
+test('a drag of two bands reaches the engine once a frame, redraws no row and is one undo step', async () => {
   const app = await openTrack()
   const setEqBands = jest.spyOn(app.engine, 'setEqBands')
   expect(mockRowRenders).toHaveBeenCalled()
   mockRowRenders.mockClear()
 
-  const [bass, treble] = [startDrag(0), startDrag(4)]
+  const [bass, treble] = [0, 4].map(band => startDrag(band, PointerType.MOUSE))
   await bass.moveTo(490, 480, 475)
   await treble.moveTo(520, 700)
   expect(setEqBands).not.toHaveBeenCalled()
@@ -77,6 +79,73 @@ test('a drag with two fingers reaches the engine once a frame, redraws no row an
   await press('Undo equaliser change')
   expect(app.tracks[0].eq).toEqual([0, 0, 0, 0, 0])
   expect(screen.getByRole('button', { name: 'Undo equaliser change' })).toBeDisabled()
+})
+
+test('a flick is never heard, a fast drag is once it stops, and a drag that the system takes away is put back', async () => {
+  const app = await openTrack()
+  const setEqBands = jest.spyOn(app.engine, 'setEqBands')
+  const flick = startDrag(0)
+  await flick.moveTo(450, 300)
+  await wait(app, 40)
+  await flick.lift()
+  await wait(app, 500)
+  expect(setEqBands).not.toHaveBeenCalled()
+
+  const drag = startDrag(0)
+  await drag.moveTo(450, 300)
+  await wait(app, 150)
+  expect(app.tracks[0].eq[0]).toBe(12)
+  await drag.cancel()
+  expect(app.tracks[0].eq[0]).toBe(0)
+  expect(screen.getByRole('button', { name: 'Undo equaliser change' })).toBeDisabled()
+})
+
+test('the step buttons act on the band last touched', async () => {
+  const app = await openTrack()
+  await startDrag(3).lift()
+  for (const name of ['Lower Clarity', 'Lower Clarity', 'Lower Clarity', 'Raise Clarity']) await press(name)
+  expect(app.tracks[0].eq).toEqual([0, 0, 0, -1, 0])
+})
+
+test('saving under the name of an own preset offers to replace it', async () => {
+  const app = await openTrack()
+  for (const [preset, name, button] of [['Cut rumble', 'Night', 'Save'], ['Sleep', 'night', 'Replace']]) {
+    await press(preset, 'radio')
+    await press('Save preset')
+    fireEvent.changeText(screen.getByLabelText('Preset name'), name)
+    await press(button)
+  }
+  expect(app.get(getOwnPresets)).toMatchObject([{ name: 'night', eq: app.tracks[0].eq }])
+  expect(screen.getByRole('radio', { name: 'night' })).toBeChecked()
+  expect(screen.getByRole('radio', { name: 'Sleep' })).not.toBeChecked()
+})
+
+test('a comparison is put in words, which answer to a cut without a new reading', async () => {
+  const app = await openTrack()
+  const [trackId, otherId] = app.trackIds
+  const toneAt910Hz = db => new Float32Array(2048).fill(-Infinity).fill(db, 84, 86)
+  await act(() => app.do(transportActions.playOne(trackId)))
+  await press('Compare with another track')
+  await press('b, track 2', 'radio')
+  expect(screen.getByText('Play b too, to compare')).toBeTruthy()
+
+  await act(() => app.do(transportActions.playOne(otherId)))
+  expect(screen.getByText('Listening to b')).toBeTruthy()
+  act(() => {
+    for (let reading = 0; reading < 30; reading++) {
+      app.engine.sendSpectrum(otherId, toneAt910Hz(-40), toneAt910Hz(-Infinity))
+      app.engine.sendSpectrum(trackId, toneAt910Hz(-36), toneAt910Hz(-Infinity))
+    }
+  })
+  expect(screen.getByText('Covers b in Middle')).toBeTruthy()
+  expect(spokenValue('Middle, 910 hertz')).toBe('0 decibels, covers b')
+  await press('Room for voice', 'radio')
+  expect(screen.getByText('Does not cover b')).toBeTruthy()
+  await press('Bypass equaliser', 'switch')
+  expect(screen.getByText('Covers b in Middle')).toBeTruthy()
+
+  await press('Back')
+  expect(app.engine.emitter.eventNames().filter(name => /spectrum|limiter/.test(name))).toEqual([])
 })
 
 test('the spectrum is watched only while its track plays and the graph can be seen', async () => {

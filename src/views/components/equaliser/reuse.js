@@ -2,47 +2,24 @@ import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@components/button'
-import Icon from '@components/icon'
-import ListRow from '@components/list-row'
 import { SPACE } from '@styles'
 
-import PresetNameDialog from './preset-name-dialog'
+import PresetNameDialog from './presets/preset-name-dialog'
+import { CopyDialog } from './track-dialogs'
 
-// The two ways to use a setting again: keep it as a preset, or hand it to another track of the scene.
-function Reuse ({ ownPresets, otherTracks, canSave, commands: { copyTo, savePreset } }) {
-  const [isNaming, setNaming] = useState(false)
-  const [isCopying, setCopying] = useState(false)
-
-  function choose (targetId) {
-    copyTo(targetId)
-    setCopying(false)
-  }
+// The two ways to use a setting again: keep it as a preset, or hand it to other tracks of the scene.
+function Reuse ({ trackId, ownPresets, canSave, canCopy, commands: { copyTo, savePreset } }) {
+  const [dialog, setDialog] = useState(null)
+  const close = () => setDialog(null)
 
   return (
     <>
       <View style={styles.buttons}>
-        <Button kind='plain' icon='plus' title='Save preset' isDisabled={!canSave} onPress={() => setNaming(true)} />
-        {otherTracks.length > 0 && (
-          <Button
-            kind='plain'
-            icon={isCopying ? 'chevron-up' : 'content-copy'}
-            title='Copy to track'
-            aria-expanded={isCopying}
-            onPress={() => setCopying(!isCopying)}
-          />
-        )}
+        <Button kind='plain' icon='plus' title='Save preset' isDisabled={!canSave} onPress={() => setDialog('save')} />
+        {canCopy && <Button kind='plain' icon='content-copy' title='Copy to track' onPress={() => setDialog('copy')} />}
       </View>
-      {isCopying && otherTracks.map(({ id, name, color }) => (
-        <ListRow
-          key={id}
-          title={name}
-          titleLines={1}
-          label={`Copy equaliser to ${name}`}
-          leading={<Icon name='circle-medium' size={22} colour={color} />}
-          onPress={() => choose(id)}
-        />
-      ))}
-      {isNaming && <PresetNameDialog ownPresets={ownPresets} onDone={savePreset} onClose={() => setNaming(false)} />}
+      {dialog === 'save' && <PresetNameDialog ownPresets={ownPresets} onDone={savePreset} onClose={close} />}
+      {dialog === 'copy' && <CopyDialog trackId={trackId} onCopy={copyTo} onClose={close} />}
     </>
   )
 }

@@ -1,20 +1,18 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import IconButton from '@components/icon-button'
 import Pill from '@components/pill'
 import SectionLabel from '@components/section-label'
 import { SPACE } from '@styles'
 
 import LimiterCue from './limiter-cue'
 
-function Toolbar ({ isBypassed, isMixLive, canReset, canUndo, commands: { reset, setBypassed, undo } }) {
+function Toolbar ({ isBypassed, isMetering, canReset, commands: { reset, setBypassed } }) {
   return (
     <View style={styles.bar}>
       <SectionLabel style={styles.title}>Equaliser</SectionLabel>
-      <View style={styles.cue}>{isMixLive && <LimiterCue />}</View>
+      <View style={styles.cue}>{isMetering && <LimiterCue />}</View>
       <View style={styles.buttons}>
-        <IconButton icon='undo' label='Undo equaliser change' size={20} tone='muted' isDisabled={!canUndo} onPress={undo} />
         <Pill title='Reset' label='Reset equaliser' isDisabled={!canReset} onPress={reset} />
         <Pill
           role='switch'

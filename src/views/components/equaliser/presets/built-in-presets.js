@@ -7,7 +7,7 @@ import Touchable from '@components/touchable'
 import { BUILT_IN_PRESETS } from '@core/equaliser'
 import { RADIUS, SPACE, themedStyles, useTheme } from '@styles'
 
-function Presets ({ currentId, onChoose }) {
+function BuiltInPresets ({ currentId, onChoose }) {
   const styles = useStyles()
   const theme = useTheme()
   return (
@@ -15,7 +15,14 @@ function Presets ({ currentId, onChoose }) {
       {BUILT_IN_PRESETS.map(({ id, name, eq }) => {
         const isCurrent = id === currentId
         return (
-          <Touchable key={id} role='radio' label={name} aria-checked={isCurrent} onPress={() => onChoose(eq)} style={[styles.preset, isCurrent && styles.current]}>
+          <Touchable
+            key={id}
+            role='radio'
+            label={name}
+            aria-checked={isCurrent}
+            onPress={() => onChoose({ id, eq })}
+            style={[styles.preset, isCurrent && styles.current]}
+          >
             <EqualiserCurve bands={eq} width={52} height={22} colour={isCurrent ? theme.accent : theme.muted} />
             <Text variant='label' tone={isCurrent ? 'accent' : 'text'} style={styles.name}>{name}</Text>
           </Touchable>
@@ -25,10 +32,10 @@ function Presets ({ currentId, onChoose }) {
   )
 }
 
-export default memo(Presets)
+export default memo(BuiltInPresets)
 
 const useStyles = themedStyles(theme => ({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.sm, paddingHorizontal: SPACE.lg },
   preset: {
     flexBasis: '30%',
     flexGrow: 1,
@@ -38,7 +45,7 @@ const useStyles = themedStyles(theme => ({
     paddingTop: SPACE.xs,
     paddingBottom: 6,
     borderWidth: 1,
-    borderColor: theme.rail,
+    borderColor: theme.faint,
     borderRadius: RADIUS.control
   },
   current: { borderColor: theme.accent, backgroundColor: theme.tint },

@@ -11,8 +11,10 @@ import PresetNameDialog from './preset-name-dialog'
 function OwnPreset ({ preset, ownPresets, isCurrent, commands }) {
   const theme = useTheme()
   const [question, setQuestion] = useState(null)
-  const close = () => setQuestion(null)
+  const ask = question => () => setQuestion(question)
+  const close = ask(null)
   const { id, name, eq } = preset
+  const rename = newName => commands.renamePreset(id, newName)
 
   return (
     <>
@@ -24,16 +26,16 @@ function OwnPreset ({ preset, ownPresets, isCurrent, commands }) {
         titleLines={2}
         tone={isCurrent ? 'accent' : 'text'}
         leading={<EqualiserCurve bands={eq} width={22} colour={isCurrent ? theme.accent : theme.muted} />}
-        onPress={() => commands.setBands(eq)}
+        onPress={() => commands.choosePreset(preset)}
         actions={(
           <>
-            <IconButton icon='pencil-outline' size={20} tone='muted' label={`Rename ${name}`} onPress={() => setQuestion('rename')} />
-            <IconButton icon='trash-can-outline' size={20} tone='muted' label={`Delete ${name}`} onPress={() => setQuestion('delete')} />
+            <IconButton icon='pencil-outline' size={20} tone='muted' label={`Rename ${name}`} onPress={ask('rename')} />
+            <IconButton icon='trash-can-outline' size={20} tone='muted' label={`Delete ${name}`} onPress={ask('delete')} />
           </>
         )}
       />
       {question === 'rename' && (
-        <PresetNameDialog preset={preset} ownPresets={ownPresets} onDone={newName => commands.renamePreset(id, newName)} onClose={close} />
+        <PresetNameDialog preset={preset} ownPresets={ownPresets} onDone={rename} onClose={close} />
       )}
       <ConfirmDialog
         isOpen={question === 'delete'}
@@ -48,10 +50,10 @@ function OwnPreset ({ preset, ownPresets, isCurrent, commands }) {
   )
 }
 
-const OwnPresetRow = memo(OwnPreset)
-
-export default function OwnPresets ({ ownPresets, isCurrent, commands }) {
+function OwnPresets ({ ownPresets, currentId, commands }) {
   return ownPresets.map(preset => (
-    <OwnPresetRow key={preset.id} preset={preset} ownPresets={ownPresets} isCurrent={isCurrent(preset)} commands={commands} />
+    <OwnPreset key={preset.id} isCurrent={preset.id === currentId} {...{ preset, ownPresets, commands }} />
   ))
 }
+
+export default memo(OwnPresets)

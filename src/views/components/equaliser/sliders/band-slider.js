@@ -1,67 +1,69 @@
 import { memo, useEffect } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
 import { yOfDb } from '@components/equaliser-curve'
-import Text from '@components/text'
-import { BAND_LIMIT_DB, BAND_STEP_DB } from '@core/equaliser'
+import { BAND_LIMIT_DB } from '@core/equaliser'
 import { adjustableProps } from '@platform/ui/access'
-import { RADIUS, SPACE, themedStyles, withAlpha } from '@styles'
+import { RADIUS, TARGET_SIZE, themedStyles, withAlpha } from '@styles'
 
-import { BANDS, formatDb, speakDb } from './band-words'
-import { snapToBand } from './drag'
-import { GLIDE, PLOT_HEIGHT } from './plot'
+import { BANDS, speakDb } from '../band-words'
+import { GLIDE, PLOT_HEIGHT } from '../plot'
 import useBandGesture from './use-band-gesture'
 
-const HALO_SIZE = 40
-const THUMB_SIZE = 20
-
-// The thumb follows the finger on the UI thread, and the store otherwise.
-function BandSlider ({ band, db, colour, isHeld, layout, changes }) {
-  const styles = useStyles()
-  const { name, shownFrequency, label } = BANDS[band]
-  const { centres, columnWidth, top, textOfSize } = layout
-
-  const shownDb = useSharedValue(db)
-  useEffect(() => { if (!isHeld) shownDb.set(withTiming(db, GLIDE)) }, [db, isHeld, shownDb])
-  const thumbPlace = useAnimatedStyle(() => ({ transform: [{ translateY: yOfDb(shownDb.get(), PLOT_HEIGHT) - HALO_SIZE / 2 }] }))
-  const gesture = useBandGesture(band, shownDb, changes)
-
-  const onStep = steps => changes.set(band, snapToBand(db + steps * BAND_STEP_DB))
-
+// Apart from the handle, because a detector configures its handlers afresh whenever it is rendered.
+const Grip = memo(function Grip ({ gesture }) {
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        {...adjustableProps({ label, value: db, min: -BAND_LIMIT_DB, max: BAND_LIMIT_DB, valueText: speakDb(db), onStep })}
-        aria-orientation='vertical'
-        collapsable={false}
-        style={[styles.column, { left: centres[band] - columnWidth / 2, width: columnWidth }]}
-      >
-        <View aria-hidden style={styles.drawing}>
-          <View style={[styles.value, { height: top }]}>
-            <Text variant='value' tone={db === 0 ? 'muted' : 'text'} allowFontScaling={false} style={textOfSize(14)}>{formatDb(db, 1)}</Text>
-          </View>
-          <View style={styles.travel}>
-            <Animated.View style={[styles.halo, isHeld && { backgroundColor: withAlpha(colour, 0.25) }, thumbPlace]}>
-              <View style={[styles.thumb, { borderColor: colour }, db !== 0 && { backgroundColor: colour }]} />
-            </Animated.View>
-          </View>
-          <Text variant='label' allowFontScaling={false} style={textOfSize(12)}>{name}</Text>
-          <Text variant='caption' tone='muted' allowFontScaling={false} style={textOfSize(11)}>{shownFrequency}</Text>
-        </View>
-      </View>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
+  )
+})
+
+// A band's handle, the only part of the graph that takes a drag. It follows the finger on the UI thread,
+// and the store otherwise. `note` is read out after the value.
+function BandSlider ({ band, db, note, colour, isHeld, isSelected, layout: { centres, top }, changes }) {
+  const styles = useStyles()
+  const storedDb = useSharedValue(db)
+  const shownDb = useSharedValue(db)
+  const gesture = useBandGesture(band, storedDb, shownDb, changes)
+  const height = useAnimatedStyle(() => ({ transform: [{ translateY: yOfDb(shownDb.get(), PLOT_HEIGHT) }] }))
+
+  useEffect(() => {
+    if (isHeld) return
+    storedDb.set(db)
+    shownDb.set(withTiming(db, GLIDE))
+  }, [db, isHeld, shownDb, storedDb])
+
+  const access = adjustableProps({
+    label: BANDS[band].label,
+    value: db,
+    min: -BAND_LIMIT_DB,
+    max: BAND_LIMIT_DB,
+    valueText: note ? `${speakDb(db)}, ${note}` : speakDb(db),
+    onStep: steps => changes.step(band, steps)
+  })
+  const place = { left: centres[band] - TARGET_SIZE / 2, top: top - TARGET_SIZE / 2 }
+  const glow = { backgroundColor: withAlpha(colour, 0.3) }
+
+  return (
+    <Animated.View {...access} aria-orientation='vertical' style={[styles.handle, place, height]}>
+      <View style={[styles.ring, isSelected && { borderColor: colour }, isHeld && glow]}>
+        <View style={[styles.knob, { borderColor: colour }, db !== 0 && { backgroundColor: colour }]} />
+      </View>
+      <Grip gesture={gesture} />
+    </Animated.View>
   )
 }
 
 export default memo(BandSlider)
 
+const circle = size =>
+  ({ width: size, height: size, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' })
+
 const useStyles = themedStyles(theme => ({
-  column: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.control, cursor: 'pointer' },
-  drawing: { pointerEvents: 'none' },
-  value: { justifyContent: 'center' },
-  travel: { height: PLOT_HEIGHT, alignItems: 'center', marginBottom: SPACE.sm },
-  halo: { width: HALO_SIZE, height: HALO_SIZE, borderRadius: HALO_SIZE / 2, alignItems: 'center', justifyContent: 'center' },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2, borderWidth: 2.5, backgroundColor: theme.well }
+  handle: { ...circle(TARGET_SIZE), position: 'absolute', cursor: 'pointer' },
+  ring: { ...circle(34), borderWidth: 1.5, borderColor: 'transparent' },
+  knob: { ...circle(22), borderWidth: 2.5, backgroundColor: theme.well }
 }))

@@ -1,19 +1,19 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useMemo } from 'react'
 import { View } from 'react-native'
 import { useSharedValue, withTiming } from 'react-native-reanimated'
 
 import { curveOf, yOfDb } from '@components/equaliser-curve'
 import Text from '@components/text'
 import { FLAT_BANDS } from '@core/equaliser'
-import { RADIUS, SPACE, themedStyles, useScreen, useTheme } from '@styles'
+import { RADIUS, SPACE, themedStyles, useTheme } from '@styles'
 
+import { formatDb } from '../band-words'
+import { GLIDE, PLOT_HEIGHT } from '../plot'
+import BandColumn from './band-column'
 import BandSlider from './band-slider'
-import { formatDb } from './band-words'
-import Drawing from './drawing'
+import Curve from './curve'
 import Grid, { GRID_DB } from './grid'
-import { GLIDE, PLOT_HEIGHT, layOutPlot } from './plot'
 import useBandChanges from './use-band-changes'
-import useSpectrum from './use-spectrum'
 
 const FLAT_CURVE = curveOf(FLAT_BANDS)
 const SCALE_TEXT = { fontSize: 11, lineHeight: 16 }
@@ -35,42 +35,38 @@ const Scale = memo(function Scale ({ layout: { left, top } }) {
   ))
 })
 
-export default function Graph ({ trackId, bands, colour, isBypassed, isLive, onChange }) {
+// `covered` are the bands in which the track covers the one called `otherName`, if that is known.
+export default function Sliders ({ track, covered, otherName, selectedBand, layout, commands, onSelect }) {
   const styles = useStyles()
   const theme = useTheme()
-  const viewRef = useRef()
-  const { textScale, isWide, sideWidth, width: screenWidth } = useScreen()
-  const [width, setWidth] = useState(isWide ? sideWidth : screenWidth)
-  const layout = useMemo(() => layOutPlot(width, textScale), [width, textScale])
-  const { heldBands, changes } = useBandChanges(onChange)
-  const spectrum = useSpectrum(trackId, isLive, viewRef)
+  const { eq, eqBypassed, color } = track
+  const { heldBands, changes } = useBandChanges(commands, onSelect)
 
-  const ownCurveDb = useMemo(() => curveOf(bands), [bands])
-  const heardCurveDb = isBypassed ? FLAT_CURVE : ownCurveDb
+  const ownCurveDb = useMemo(() => curveOf(eq), [eq])
+  const heardCurveDb = eqBypassed ? FLAT_CURVE : ownCurveDb
   const isDragging = heldBands.length > 0
   const curveDb = useSharedValue(heardCurveDb)
-  useEffect(() => { curveDb.set(isDragging ? heardCurveDb : withTiming(heardCurveDb, GLIDE)) }, [curveDb, heardCurveDb, isDragging])
+  useEffect(() => {
+    curveDb.set(isDragging ? heardCurveDb : withTiming(heardCurveDb, GLIDE))
+  }, [curveDb, heardCurveDb, isDragging])
 
   return (
-    <View
-      ref={viewRef}
-      testID='equaliser-graph'
-      // A page that is hidden measures zero.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-      style={[styles.graph, { height: layout.height }]}
-    >
+    <View testID='equaliser-graph' style={[styles.graph, { height: layout.height }]}>
       <Scale layout={layout} />
       <View aria-hidden style={[styles.well, { left: layout.left, top: layout.top }]}>
-        <Grid width={layout.plotWidth} bypassedCurveDb={isBypassed && ownCurveDb} />
-        <Drawing width={layout.plotWidth} colour={colour} curveDb={curveDb} spectrum={spectrum} />
+        <Grid width={layout.plotWidth} bypassedCurveDb={eqBypassed && ownCurveDb} />
+        <Curve width={layout.plotWidth} colour={color} curveDb={curveDb} />
       </View>
-      {bands.map((db, band) => (
+      {eq.map((db, band) => <BandColumn key={band} band={band} db={db} layout={layout} onSelect={onSelect} />)}
+      {eq.map((db, band) => (
         <BandSlider
           key={band}
           band={band}
           db={db}
-          colour={isBypassed ? theme.outline : colour}
+          note={covered?.includes(band) ? `covers ${otherName}` : undefined}
+          colour={eqBypassed ? theme.outline : color}
           isHeld={heldBands.includes(band)}
+          isSelected={band === selectedBand}
           layout={layout}
           changes={changes}
         />
@@ -80,7 +76,13 @@ export default function Graph ({ trackId, bands, colour, isBypassed, isLive, onC
 }
 
 const useStyles = themedStyles(theme => ({
-  graph: { marginBottom: SPACE.sm },
-  well: { position: 'absolute', borderRadius: RADIUS.control, overflow: 'hidden', backgroundColor: theme.well, pointerEvents: 'none' },
+  graph: { marginBottom: SPACE.xs },
+  well: {
+    position: 'absolute',
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    backgroundColor: theme.well,
+    pointerEvents: 'none'
+  },
   mark: { ...SCALE_TEXT, position: 'absolute', textAlign: 'right' }
 }))

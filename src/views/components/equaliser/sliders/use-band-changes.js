@@ -1,42 +1,60 @@
 /* global cancelAnimationFrame, requestAnimationFrame */
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
+
+import { REST_MS } from './drag'
 
 // Gathers the moves of every finger into one change a frame.
-function gatherChanges (onChange, setHeldBands) {
+function gatherChanges ({ dragBands, finishRun, stepBand }, select, setHeldBands) {
+  const held = new Set()
+  const delays = new Map()
   let waiting = null
   let frame
-  let continuesDrag = false
 
   function flush () {
-    if (!waiting) return
     cancelAnimationFrame(frame)
-    onChange(waiting, { continuesDrag })
+    if (waiting) dragBands(waiting)
     waiting = null
-    continuesDrag = true
+  }
+
+  // What may be a flick is not heard until the finger slows or stops, so that a flick is never heard at all.
+  function move (band, db, mayBeFlick) {
+    clearTimeout(delays.get(band))
+    if (mayBeFlick) {
+      delays.set(band, setTimeout(() => move(band, db), REST_MS))
+    } else {
+      if (!waiting) frame = requestAnimationFrame(flush)
+      waiting = { ...waiting, [band]: db }
+    }
   }
 
   return {
+    select,
+    move,
     hold (band) {
-      continuesDrag = false
-      setHeldBands(held => [...held, band])
+      setHeldBands([...held.add(band)])
     },
-    move (band, db) {
-      if (!waiting) frame = requestAnimationFrame(flush)
-      waiting = { ...waiting, [band]: db }
-    },
-    release (band) {
+    release (band, db) {
+      move(band, db)
       flush()
-      setHeldBands(held => held.filter(other => other !== band))
+      held.delete(band)
+      if (!held.size) finishRun()
+      setHeldBands([...held])
     },
-    set (band, db) {
+    step (band, steps) {
+      select(band)
+      stepBand(band, steps)
+    },
+    close () {
+      delays.forEach(timer => clearTimeout(timer))
       flush()
-      onChange({ [band]: db })
+      finishRun()
     }
   }
 }
 
-export default function useBandChanges (onChange) {
+export default function useBandChanges (commands, onSelect) {
   const [heldBands, setHeldBands] = useState([])
-  const changes = useMemo(() => gatherChanges(onChange, setHeldBands), [onChange])
+  const changes = useMemo(() => gatherChanges(commands, onSelect, setHeldBands), [commands, onSelect])
+  useEffect(() => changes.close, [changes])
   return { heldBands, changes }
 }

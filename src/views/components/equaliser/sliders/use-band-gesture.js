@@ -1,42 +1,54 @@
 import { useMemo } from 'react'
-import { Gesture } from 'react-native-gesture-handler'
+import { Gesture, PointerType } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { EDGE_DB } from '@components/equaliser-curve'
+import { touchTimeMs } from '@platform/ui/touch-time'
 
-import { draggedDb, snapToBand } from './drag'
-import { PLOT_HEIGHT } from './plot'
+import { beginDrag, liftedDb, moveDrag } from './drag'
 
-const DB_PER_POINT = 2 * EDGE_DB / PLOT_HEIGHT
-// Less than a scroll view's, so the slider claims the finger first.
-const DRAG_SLOP = 2
-const TAP_SLOP = 16
+// More than a tap slips, and less than a scroll view's, so that the handle claims the finger first.
+const DRAG_SLOP = 4
+const DOUBLE_TAP = { slop: 16, gapMs: 300 }
+const { MOUSE } = PointerType
 
-// A drag anywhere in the column moves the slider from where it stands. A touch alone changes nothing,
-// because a jump of 12 dB is unpleasant in headphones.
-export default function useBandGesture (band, shownDb, { hold, move, release, set }) {
-  const start = useSharedValue({ y: 0, db: 0 })
+// `storedDb` and `shownDb` are shared values: the band's setting, and where its handle is drawn.
+export default function useBandGesture (band, storedDb, shownDb, { hold, move, release, select }) {
+  const drag = useSharedValue(null)
 
   return useMemo(() => {
-    const follow = ({ absoluteY }) => {
+    const follow = ({ absoluteY, pointerType }) => {
       'worklet'
-      const db = draggedDb(start.get().db, (start.get().y - absoluteY) * DB_PER_POINT)
-      if (db === shownDb.get()) return
-      shownDb.set(db)
-      scheduleOnRN(move, band, db)
+      const before = drag.get()
+      const after = moveDrag(before, absoluteY, touchTimeMs())
+      if (after === before) return
+      drag.set(after)
+      shownDb.set(after.db)
+      // A mouse neither rolls nor scrolls by dragging, so it is taken at its word.
+      const mayBeFlick = after.isFast && pointerType !== MOUSE
+      if (after.db !== before.db || before.isFast) scheduleOnRN(move, band, after.db, mayBeFlick)
     }
-    const drag = Gesture.Pan().withTestId(`band-drag-${band}`).minDistance(DRAG_SLOP)
-      .onBegin(({ absoluteY }) => start.set({ y: absoluteY, db: snapToBand(shownDb.get()) }))
+    const pan = Gesture.Pan().withTestId(`band-drag-${band}`).activeOffsetY([-DRAG_SLOP, DRAG_SLOP]).maxPointers(1)
+      .onBegin(({ absoluteY }) => {
+        drag.set(beginDrag(storedDb.get(), absoluteY, touchTimeMs()))
+        scheduleOnRN(select, band)
+      })
       .onStart(event => {
         scheduleOnRN(hold, band)
         follow(event)
       })
       .onUpdate(follow)
-      .onEnd(() => scheduleOnRN(release, band))
-    const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(TAP_SLOP)
-      .onStart(() => scheduleOnRN(set, band, 0))
-    // Together, so that a double tap still counts when the finger slips a little.
-    return Gesture.Simultaneous(drag, doubleTap)
-  }, [band, hold, move, release, set, shownDb, start])
+      .onEnd(({ pointerType }, hasLifted) => {
+        const last = drag.get()
+        const endDb = pointerType === MOUSE ? last.db : liftedDb(last, touchTimeMs())
+        const db = hasLifted ? endDb : last.startDb
+        // The next drag may begin before the store has answered.
+        storedDb.set(db)
+        scheduleOnRN(release, band, db)
+      })
+    const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(DOUBLE_TAP.slop).maxDelay(DOUBLE_TAP.gapMs)
+      .onStart(() => scheduleOnRN(release, band, 0))
+    // A touch that has moved the band is no tap.
+    return Gesture.Race(pan, doubleTap)
+  }, [band, drag, hold, move, release, select, shownDb, storedDb])
 }

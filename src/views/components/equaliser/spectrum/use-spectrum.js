@@ -1,47 +1,50 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
+import { shallowEqual } from 'react-redux'
 
-import { useScreen } from '@styles'
+import { SpectrumAnalysis } from '@core/equaliser'
 import { useMeters } from '@views/meters'
 
-import { SILENT_SPECTRUM, nextSpectrum } from './spectrum'
+import { NO_LINES, linesOf } from './lines'
 
-const LOOK_INTERVAL_MS = 500
-
-// React Native tells a view nothing when it is scrolled away, so it has to look.
-function useIsInWindow (viewRef, isLooking) {
-  const [isInWindow, setInWindow] = useState(true)
-  const { height: windowHeight } = useScreen()
-
-  useEffect(() => {
-    if (!isLooking) return
-    const look = () => viewRef.current?.measureInWindow((x, y, width, height) => setInWindow(y + height > 0 && y < windowHeight))
-    look()
-    const timer = setInterval(look, LOOK_INTERVAL_MS)
-    return () => clearInterval(timer)
-  }, [viewRef, isLooking, windowHeight])
-
-  return isInWindow
-}
-
-// A shared value, so that a reading repaints the canvas without a render.
-export default function useSpectrum (trackId, isLive, viewRef) {
+// Listens to `track` and `other`, either of which may be null. While not `isMetering` it keeps what it has heard.
+// `lines` is a shared value, so that a reading repaints the canvas without a render.
+export default function useSpectrum (track, other, isMetering) {
   const meters = useMeters()
-  const spectrum = useSharedValue(SILENT_SPECTRUM)
-  const isWatched = useIsInWindow(viewRef, isLive) && isLive
+  const lines = useSharedValue(NO_LINES)
+  const [covered, setCovered] = useState(null)
+  const [trackId, otherId] = [track?.id, other?.id]
+
+  const { analysis, show } = useMemo(() => {
+    const analysis = new SpectrumAnalysis({ isComparing: Boolean(otherId) })
+    let lastCovered
+    function show () {
+      const { covered = null, ...levels } = trackId ? analysis.read() : {}
+      lines.set(trackId ? linesOf(levels) : NO_LINES)
+      if (!shallowEqual(covered, lastCovered)) setCovered(covered)
+      lastCovered = covered
+    }
+    return { analysis, show }
+  }, [lines, trackId, otherId])
 
   useEffect(() => {
-    if (!isWatched) return
-    let heights = SILENT_SPECTRUM
-    const stop = meters.watchSpectrum(trackId, binsDb => {
-      heights = nextSpectrum(heights, binsDb)
-      spectrum.set(heights)
-    })
-    return () => {
-      stop()
-      spectrum.set(SILENT_SPECTRUM)
-    }
-  }, [isWatched, meters, spectrum, trackId])
+    if (track) analysis.own.follow(track)
+    if (other) analysis.other.follow(other)
+    show()
+  }, [analysis, show, track, other])
 
-  return spectrum
+  useEffect(() => {
+    if (!isMetering || !otherId) return
+    return meters.watchSpectrum(otherId, (midDb, sideDb) => analysis.other.hear(midDb, sideDb))
+  }, [analysis, isMetering, meters, otherId])
+
+  useEffect(() => {
+    if (!isMetering || !trackId) return
+    return meters.watchSpectrum(trackId, (midDb, sideDb) => {
+      analysis.own.hear(midDb, sideDb)
+      show()
+    })
+  }, [analysis, isMetering, meters, show, trackId])
+
+  return { lines, covered }
 }

@@ -1,0 +1,2 @@
+// React Native hands an app no keyboard shortcuts.
+export const watchUndoKeys = () => () => {}
