@@ -12,11 +12,11 @@ test('each of four themes repaints the app, and the settings survive a relaunch'
   await app.press('Settings')
   const grounds = []
   for (const name of THEME_NAMES) {
-    await app.control('radio', name).tap()
+    await app.press(name, 'radio')
     grounds.push(await groundColour(app))
   }
   expect(new Set(grounds).size).toBe(4)
-  await app.control('switch', 'Play alongside other apps').tap()
+  await app.press('Play alongside other apps', 'switch')
 
   await app.relaunch()
   expect(await groundColour(app)).toBe(grounds[3])

@@ -1,56 +1,14 @@
 /* eslint-env jest */
-import { between, lastSoundSec, peakDb, rmsDb } from '@test/support/measure'
-import { RATE_HZ, tone, useWavs } from '@test/support/signals'
+import { tone, useWavs } from '@test/support/signals'
 
-import { eventually, positionMs, pressKeys, replaceDemo, useApp, waitUntilHeard } from './support'
-import { renamed } from './support/files'
-
-const WINDOW_SEC = 0.05
+import { eventually, pressKeys, useApp } from './support'
+import { expectMinuteTimer, timerChip as chip, typeMinutes } from './support/sleep-timer'
 
 const openApp = useApp()
 const writeWav = useWavs()
 
-const chip = app => app.page.getByRole('button', { name: /^Sleep timer: / })
-
-async function typeMinutes (app, text) {
-  await app.control('radio', 'Custom').tap()
-  await app.control('textbox', 'Custom length').fill(text)
-}
-
 test('acceptance 8: a 1 minute timer fades from 50 s, pauses at 60 s, and the volume comes back', async () => {
-  const app = await openApp()
-  await replaceDemo(app, [renamed('hum.wav', writeWav(tone(400, 180)))])
-  await app.press('Play all')
-  await waitUntilHeard(app, 'hum')
-  await app.press('Sleep timer')
-  await typeMinutes(app, '1')
-  await pressKeys(app, 'Fade length', ['Home'])
-
-  await app.button('Start timer').evaluate(button => button.addEventListener('click', () => window.audioTap.start()))
-  await app.press('Start timer')
-  await chip(app).waitFor()
-  await app.button('Play all').waitFor({ timeout: 90000 })
-  await eventually(async () => expect(await app.audio.isRunning()).toBe(false))
-  const { left } = await app.audio.stop()
-
-  // Times are counted back from the end, so that the moment the tap took to arrive is allowed for only once.
-  const endSec = lastSoundSec(left, 0)
-  expect(endSec).toBeCloseTo(60, 0)
-  expect(left.length / RATE_HZ).toBeGreaterThan(endSec + WINDOW_SEC)
-  expect(peakDb(between(left, endSec + 1 / RATE_HZ))).toBe(-Infinity)
-  const fullDb = rmsDb(between(left, 1, 2))
-  const levelAt = sec => 10 ** ((rmsDb(between(left, sec, sec + WINDOW_SEC)) - fullDb) / 20)
-  for (let sec = 1; sec < endSec - 10.1; sec += WINDOW_SEC) expect(levelAt(sec)).toBeCloseTo(1, 2)
-  for (let sec = endSec - 10; sec < endSec - WINDOW_SEC; sec += WINDOW_SEC) {
-    expect(levelAt(sec)).toBeCloseTo((endSec - sec - WINDOW_SEC / 2) / 10, 2)
-    expect(levelAt(sec + WINDOW_SEC)).toBeLessThan(levelAt(sec))
-  }
-
-  await app.button('Sleep timer').waitFor()
-  expect(await app.sliderValue('Master volume')).toBe(1)
-  expect(await positionMs(app, 'hum')).toBeGreaterThan(59000)
-  await app.press('Play all')
-  await eventually(async () => expect(rmsDb((await app.audio.record(500, { settleMs: 300 })).left)).toBeCloseTo(fullDb, 1))
+  await expectMinuteTimer(await openApp({ tracks: [{ name: 'Hum', files: [writeWav(tone(400, 120))] }] }), 47)
 })
 
 test('a preset runs on through a relaunch until it is cancelled, and a bad length is refused beside its field', async () => {
@@ -67,7 +25,7 @@ test('a preset runs on through a relaunch until it is cancelled, and a bad lengt
   expect(await chip(app).textContent()).toMatch(/^(8:00:00|7:59:\d\d)$/)
 
   await chip(app).tap()
-  await app.control('radio', '45 minutes').tap()
+  await app.press('45 minutes', 'radio')
   await pressKeys(app, 'Fade length', ['End'])
   await app.press('Restart timer')
   await app.relaunch()

@@ -51,7 +51,8 @@
 
   window.audioTap = {
     isRunning: () => [...taps.keys()].some(context => context.state === 'running'),
-    recordedFrames: () => recording.batches.reduce((sum, batch) => sum + batch.frames, 0),
+    clockSec: () => [...taps.keys()].at(-1).currentTime,
+    recordedFrames: () => recording?.batches.reduce((sum, batch) => sum + batch.frames, 0),
     start () {
       recording = { batches: [], startsSec: new Map([...taps.keys()].map(context => [context, context.currentTime])) }
     },

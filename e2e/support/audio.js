@@ -1,4 +1,6 @@
-const SAMPLE_RATE_HZ = 44100
+import { SAMPLE_RATE_HZ } from '@engine/constants'
+
+import { eventually } from './wait'
 
 function joinSamples (batches) {
   const bytes = Buffer.concat(batches.map(batch => Buffer.from(batch, 'base64')))
@@ -24,5 +26,14 @@ export function audioOutput (page) {
     return { left: left.slice(from, to), right: right.slice(from, to) }
   }
 
-  return { start, stop, record, isRunning: () => page.evaluate('audioTap.isRunning()') }
+  // Waits for a change to arrive, which `hasArrived` tells from a moment of sound, and then records once.
+  // There is no second try, so a gap or a click in that recording shows.
+  async function recordOnce (hasArrived, durationMs = 500) {
+    await eventually(async () => {
+      if (!hasArrived(await record(100))) throw new Error('The change was never heard')
+    })
+    return record(durationMs, { settleMs: 100 })
+  }
+
+  return { start, stop, record, recordOnce, isRunning: () => page.evaluate('audioTap.isRunning()') }
 }

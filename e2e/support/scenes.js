@@ -24,3 +24,11 @@ export async function waitUntilHeard (app, name) {
 export async function pressKeys (app, sliderName, keys) {
   for (const key of keys) await app.slider(sliderName).press(key)
 }
+
+// From Track detail.
+export async function goToTime (app, minutes, seconds) {
+  await app.press(/^Go to a time/)
+  await app.control('textbox', 'Minutes').fill(String(minutes))
+  await app.control('textbox', 'Seconds').fill(String(seconds))
+  await app.press('Go')
+}
