@@ -14,7 +14,7 @@ const bug = () => { throw new Error('A bug') }
 test.each([
   ["a saga's worker", app => app.do(equaliserActions.setBands(app.trackIds[0], null))],
   ['a reducer', app => app.do(mixTrackActions.edit(app.trackIds[0], null))],
-  ['the start of an import', app => app.do(importActions.addSample('no such sample'))],
+  ['the start of an import', app => app.do({ type: importActions.ADD_SAMPLE })],
   ['the start of an export', app => app.do({ type: exportActions.START })],
   ['the engine', app => {
     jest.spyOn(app.engine, 'setSpeed').mockImplementation(bug)

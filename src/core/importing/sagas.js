@@ -8,6 +8,7 @@ import { getSettings, settingsActions } from '@core/settings'
 import { Batch, waitUntil } from '@core/transfer'
 import { sampleSource } from '@platform/storage/samples'
 import { FAULTS } from '@platform/system/fault'
+import { untilHeavyWorkIsSafe } from '@platform/system/heavy-work'
 import { pickFiles, releaseFiles } from '@platform/system/picker'
 import { importActions } from './actions'
 import { addFiles, getIsTargetGone } from './add-files'
@@ -29,6 +30,7 @@ function * storeWithProgress (sources, index, signal) {
   const place = { name: sources[index].name, fileNumber: index + 1, fileCount: sources.length }
   const report = fraction => put(importActions.progressed({ ...place, fraction }))
   if (index % Math.ceil(sources.length / MOST_REPORTED_FILES) === 0) yield report(0)
+  yield call(untilHeavyWorkIsSafe, signal)
 
   const fractions = channel(buffers.sliding(1))
   let reportedAtMs = Date.now()
