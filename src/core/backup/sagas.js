@@ -31,7 +31,8 @@ function * backUp () {
     yield call(clearOutbox, OUTBOX)
     throw error
   }
-  if (missingCount) yield put(noticeActions.show(`Backed up without ${missingCount} missing ${missingCount === 1 ? 'file' : 'files'}`))
+  const noun = missingCount === 1 ? 'file' : 'files'
+  if (missingCount) yield put(noticeActions.show(`Backed up without ${missingCount} missing ${noun}`))
   // Not waited for: Android does not always say that its share sheet has closed.
   yield spawn(offerFile, path, 'application/zip')
 }
@@ -101,7 +102,9 @@ function * watchJobs () {
     try {
       yield call(run)
     } catch (error) {
-      if (error.code !== FAULTS.CANCELLED) failure = yield put(noticeActions.showError(failureText(error, verb), { isSticky: true }))
+      if (error.code !== FAULTS.CANCELLED) {
+        failure = yield put(noticeActions.showError(failureText(error, verb), { isSticky: true }))
+      }
     }
     yield put(backupActions.stepped('idle'))
   }

@@ -12,7 +12,8 @@ const sizeOnDisk = path => openFile(path).then(({ sizeBytes }) => sizeBytes, err
 })
 
 // Writes the stored document and its media to a zip at `path`. Resolves with how many files were missing.
-export async function writeBackup ({ sleepTimer, settings: { lastPickerFolder, ...settings }, ...document }, path, task) {
+export async function writeBackup (stored, path, task) {
+  const { sleepTimer, settings: { lastPickerFolder, ...settings }, ...document } = stored
   const sizes = await Promise.all(document.mediaFiles.map(({ localPath }) => sizeOnDisk(localPath)))
   const mediaFiles = document.mediaFiles.map((file, index) => ({ ...file, sizeBytes: sizes[index] ?? file.sizeBytes }))
   const missingFileIds = mediaFiles.filter((file, index) => sizes[index] === null).map(({ id }) => id)

@@ -8,7 +8,9 @@ const MINUTE_MS = 60000
 const SIZE_MARGIN = 1.02
 
 // Never saved. `state` is 'idle', 'rendering', 'done', 'failed' or 'cancelled'; `failure` is one of FAULTS, if known.
-export const ExportJob = Record({ sceneId: null, durationMs: 0, progress: 0, state: 'idle', outputPath: null, failure: null })
+export const ExportJob = Record({
+  sceneId: null, durationMs: 0, progress: 0, state: 'idle', outputPath: null, failure: null
+})
 
 export const exportSizeBytes = durationMs => Math.ceil(durationMs / 1000 * AAC_BITS_PER_SECOND / 8 * SIZE_MARGIN)
 

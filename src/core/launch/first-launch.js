@@ -24,8 +24,8 @@ async function storeDemoFiles (engine) {
 function * createDemo () {
   const files = yield call(storeDemoFiles, yield getContext('engine'))
   yield put(sceneActions.create(DEMO_NAME))
-  const fieldsOf = index => ({ ...DEMO_TRACKS[index], mode: 'spatial', repeat: true })
-  yield call(addAsTracks, yield select(getActiveSceneId), files.map((file, index) => ({ file, fields: fieldsOf(index) })))
+  const entryOf = (file, index) => ({ file, fields: { ...DEMO_TRACKS[index], mode: 'spatial', repeat: true } })
+  yield call(addAsTracks, yield select(getActiveSceneId), files.map(entryOf))
 }
 
 // A step that fails leaves its flag unset, and is tried at the next launch.

@@ -6,9 +6,9 @@ const LIMITS = { filesInPick: 2000, itemsInQueue: 2000, tracksInScene: 1000, sce
 
 export const countItems = tracks => tracks.reduce((sum, { queue }) => sum + queue.length, 0)
 
-// The limit that would be passed, in the listener's words, or null. It is given the new `scenes`, the `tracks` for
-// the scene `sceneId`, the queue `items`, and those of them `queued` in one track: `trackId`, or a new one.
-export function getLimitProblem (state, { sceneId, trackId, scenes = 0, tracks = 0, items = 0, queued = 0, picked = 0 }) {
+// The limit that an addition would pass, in the listener's words, or null. Each count is optional: files `picked`,
+// files `queued` in one track (`trackId`, or a new one), `tracks` for `sceneId`, `scenes`, and queue `items` in all.
+export function getLimitProblem (state, { sceneId, trackId, picked, queued, tracks, scenes, items }) {
   const queueLength = getMixTrack(state, trackId)?.queue.length ?? 0
   const checks = [
     [picked, 0, LIMITS.filesInPick, 'files at a time'],

@@ -97,7 +97,8 @@ const documentSchema = v.pipe(
 export function parseDocument (data) {
   const version = data?.schemaVersion
   if (typeof version === 'number' && version !== DOCUMENT_VERSION) {
-    throw Object.assign(fault(FAULTS.UNSUPPORTED, `Format ${version} is unknown to this app`), { unknownVersion: version })
+    const error = fault(FAULTS.UNSUPPORTED, `Format ${version} is unknown to this app`)
+    throw Object.assign(error, { unknownVersion: version })
   }
   const { success, output } = v.safeParse(documentSchema, data, { abortEarly: true })
   if (!success) throw fault(FAULTS.UNSUPPORTED, 'The data is damaged')

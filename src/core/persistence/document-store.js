@@ -37,7 +37,9 @@ function writerFor (number, saveId) {
 // `isOnlyDocument` says that no other key can refer to the stored media. Rejects if the storage itself fails.
 export async function openDocumentStore (number = 1, passedOver = null) {
   const stored = await loadValue(documentKey(number))
-  if (stored === undefined) return { document: null, writer: writerFor(number), passedOver, isOnlyDocument: !passedOver }
+  if (stored === undefined) {
+    return { document: null, writer: writerFor(number), passedOver, isOnlyDocument: !passedOver }
+  }
 
   let document
   try {

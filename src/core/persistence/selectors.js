@@ -15,7 +15,8 @@ const trackRowOf = weakMapMemoize(track => {
   const { queue, ...row } = track.toObject()
   return row
 })
-const queueRowsOf = weakMapMemoize(({ id: trackId, queue }) => queue.map((item, order) => ({ ...item, trackId, order })))
+const queueRowsOf = weakMapMemoize(({ id: trackId, queue }) =>
+  queue.map((item, order) => ({ ...item, trackId, order })))
 
 // Everything that is stored or backed up, as plain JSON.
 export function getDocument (state) {

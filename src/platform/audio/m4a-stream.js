@@ -26,7 +26,9 @@ export async function startM4a (writable) {
     data.set(left)
     data.set(right, left.length)
     const timestamp = framesDone / SAMPLE_RATE_HZ
-    const sample = new AudioSample({ data, format: 'f32-planar', numberOfChannels: 2, sampleRate: SAMPLE_RATE_HZ, timestamp })
+    const sample = new AudioSample({
+      data, format: 'f32-planar', numberOfChannels: 2, sampleRate: SAMPLE_RATE_HZ, timestamp
+    })
     framesDone += left.length
     lastAdded = lastAdded.then(() => source.add(sample)).finally(() => sample.close())
     // A failure is thrown by a later `append`, or by `finish`.

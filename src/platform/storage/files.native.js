@@ -53,12 +53,6 @@ export async function writeBytes (path, bytes) {
     .catch(error => rethrowWriteError(error, bytes.length))
 }
 
-// Leaves the rest of a longer file as it is. The folder is made only if need be, as this runs every few seconds.
-export function overwriteStart (path, bytes) {
-  const write = () => RNFS.write(absolutePath(path), fromByteArray(bytes), 0, 'base64')
-  return write().catch(() => makeParentFolder(path).then(write))
-}
-
 export async function removeFile (path) {
   if (await fileExists(path)) await RNFS.unlink(absolutePath(path))
 }

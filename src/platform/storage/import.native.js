@@ -6,7 +6,8 @@ const PROGRESS_INTERVAL_MS = 200
 // The system's copy cannot be stopped and reports no progress, so the growing file is measured.
 export async function copyIntoStorage (source, path, { onProgress }) {
   await makeFolder(path.slice(0, path.lastIndexOf('/')))
-  const measure = () => openFile(path).then(({ sizeBytes }) => onProgress(Math.min(1, sizeBytes / source.sizeBytes)), () => {})
+  const measure = () =>
+    openFile(path).then(({ sizeBytes }) => onProgress(Math.min(1, sizeBytes / source.sizeBytes)), () => {})
   const timer = source.sizeBytes && setInterval(measure, PROGRESS_INTERVAL_MS)
   try {
     await source.copyTo(absolutePath(path)).catch(rethrowWriteError)

@@ -2,7 +2,8 @@
 import { fault, FAULTS } from '../system/fault'
 import { fileHandle, rethrowWriteError } from './files'
 
-const loadLibrary = () => import(/* webpackExports: ["BlobReader", "TextWriter", "ZipReader", "ZipWriter"] */ '@zip.js/zip.js')
+const loadLibrary = () =>
+  import(/* webpackExports: ["BlobReader", "TextWriter", "ZipReader", "ZipWriter"] */ '@zip.js/zip.js')
 
 function unreadable (error) {
   throw error.name === 'QuotaExceededError' ? error : fault(FAULTS.UNSUPPORTED, 'The zip cannot be read', error)
@@ -25,7 +26,8 @@ async function copyEach (files, { signal, onProgress }, copy) {
   const totalBytes = files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
   let doneBytes = 0
   for (const file of files) {
-    await copy(file, { signal, onprogress: (done, total) => onProgress((doneBytes + file.sizeBytes * done / total) / totalBytes) })
+    const onprogress = (done, total) => onProgress((doneBytes + file.sizeBytes * done / total) / totalBytes)
+    await copy(file, { signal, onprogress })
     doneBytes += file.sizeBytes
   }
 }
@@ -51,7 +53,8 @@ export async function openZip (source) {
 
   return {
     sizeBytes: source.sizeBytes,
-    entries: entries.map(entry => ({ name: entry.filename, sizeBytes: entry.uncompressedSize, isEncrypted: entry.encrypted })),
+    entries: entries.map(entry =>
+      ({ name: entry.filename, sizeBytes: entry.uncompressedSize, isEncrypted: entry.encrypted })),
     readText: name => byName.get(name).getData(new TextWriter()).catch(unreadable),
     // `files` are { name, path, sizeBytes }.
     extract: (files, task) => copyEach(files, task, ({ name, path }, options) =>

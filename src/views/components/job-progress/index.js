@@ -9,6 +9,7 @@ import { formatPercent } from '@views/format'
 
 // One of `getRunningJobs`, with its Cancel.
 export default function JobProgress ({ job: { kind, title, detail, progress, isEnding }, onCancel, style }) {
+  const cancel = () => onCancel(kind)
   return (
     <View style={[styles.job, style]}>
       <View style={styles.status}>
@@ -18,7 +19,7 @@ export default function JobProgress ({ job: { kind, title, detail, progress, isE
         </View>
         <ProgressBar label={title} fraction={progress} />
       </View>
-      <Button kind='plain' title='Cancel' label={`Cancel ${kind}`} isDisabled={isEnding} onPress={() => onCancel(kind)} />
+      <Button kind='plain' title='Cancel' label={`Cancel ${kind}`} isDisabled={isEnding} onPress={cancel} />
     </View>
   )
 }

@@ -10,7 +10,14 @@ export default function ProgressRing ({ fraction, label, size, thickness = 3, ch
   const theme = useTheme()
   return (
     <View {...progressAccess(label, fraction * 100)}>
-      <CircularProgress size={size} width={thickness} fill={fraction * 100} rotation={0} tintColor={theme.accent} backgroundColor={theme.rail}>
+      <CircularProgress
+        size={size}
+        width={thickness}
+        fill={fraction * 100}
+        rotation={0}
+        tintColor={theme.accent}
+        backgroundColor={theme.rail}
+      >
         {() => children}
       </CircularProgress>
     </View>

@@ -14,5 +14,10 @@ export default connect(
     pausedNames: getPausedTrackNames(state).join(', '),
     skipsFiles: getExportSkipsFiles(state)
   }),
-  { onStart: exportActions.start, onCancel: exportActions.cancel, onShare: exportActions.share, onClear: exportActions.clear }
+  {
+    onStart: exportActions.start,
+    onCancel: exportActions.cancel,
+    onShare: exportActions.share,
+    onClear: exportActions.clear
+  }
 )(ExportSheet)

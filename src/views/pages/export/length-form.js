@@ -23,7 +23,8 @@ const describeFailure = ({ failure, durationMs }) => failure === FAULTS.NO_SPACE
   : 'The export did not finish, and no file was kept.'
 
 function Choice ({ title, isChosen, ...props }) {
-  const mark = <Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} size={22} tone={isChosen ? 'accent' : 'muted'} />
+  const icon = isChosen ? 'radiobox-marked' : 'radiobox-blank'
+  const mark = <Icon name={icon} size={22} tone={isChosen ? 'accent' : 'muted'} />
   return <ListRow role='radio' aria-checked={isChosen} title={title} leading={mark} {...props} />
 }
 
@@ -40,7 +41,12 @@ export default function LengthForm ({ job, length, longestMs, onSubmit }) {
           isDisabled={longestMs === null}
           onPress={() => setWantsCustom(false)}
         />
-        <Choice title='Custom length' detail={`${min} to ${max} minutes`} isChosen={isCustom} onPress={() => setWantsCustom(true)} />
+        <Choice
+          title='Custom length'
+          detail={`${min} to ${max} minutes`}
+          isChosen={isCustom}
+          onPress={() => setWantsCustom(true)}
+        />
       </View>
       <Inset>
         {isCustom && (

@@ -11,5 +11,6 @@ export default function useLength (longestMs) {
   const isCustom = wantsCustom || longestMs === null
   const typedMinutes = /^\s*\d+\s*$/.test(minutesText) ? Number(minutesText) : NaN
   const minutes = isCustom ? typedMinutes : null
-  return { isCustom, minutes, minutesText, durationMs: exportDurationMs(minutes, longestMs), setWantsCustom, setMinutesText }
+  const durationMs = exportDurationMs(minutes, longestMs)
+  return { isCustom, minutes, minutesText, durationMs, setWantsCustom, setMinutesText }
 }
