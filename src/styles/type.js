@@ -21,6 +21,7 @@ export const TYPE = {
   body: face(FONTS.regular, 16, 22),
   button: face(FONTS.medium, 15, 20, 0.1),
   caption: face(FONTS.regular, 13, 18),
+  note: face(FONTS.regular, 12, 16),
   label: face(FONTS.medium, 12, 16, 0.2),
   value: face(FONTS.mono, 14, 20),
   time: face(FONTS.mono, 11, 16)

@@ -36,6 +36,12 @@ export const adjustableProps = ({ label, value, min, max, valueText, isDisabled 
   ])))
 })
 
+// Props that have a screen reader follow a control's name with `text`, which the view `id` shows.
+export const describedProps = ({ id }) => ({ 'aria-describedby': id })
+
+// Props that mark one button of a set as the current one.
+export const currentProps = isCurrent => ({ 'aria-current': isCurrent })
+
 // Props that put a view out of reach while something lies over it.
 export const coveredProps = isCovered => ({ 'aria-hidden': isCovered, inert: isCovered })
 

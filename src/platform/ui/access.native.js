@@ -21,6 +21,10 @@ export const adjustableProps = ({ label, valueText, isDisabled = false, onStep, 
   }
 })
 
+export const describedProps = ({ text }) => ({ accessibilityHint: text })
+
+export const currentProps = isCurrent => ({ 'aria-selected': isCurrent })
+
 export const coveredProps = isCovered => ({ 'aria-hidden': isCovered })
 
 export function takeFocus (view) {

@@ -9,7 +9,8 @@ import { HAIRLINE, SPACE, themedStyles } from '@styles'
 // A full-width row over a hairline. `trailing` is part of the row's own target; `actions` are buttons beside it.
 // A disabled row is not dimmed, since its `detail` says why.
 export default function ListRow ({
-  title, detail, icon, leading, trailing, actions, tone = 'text', isTinted = false, isDisabled = false, titleLines, onPress, ...props
+  title, detail, icon, leading, trailing, actions, tone = 'text', isTinted = false, isDisabled = false, titleLines,
+  onPress, ...props
 }) {
   const styles = useStyles()
   const content = (
@@ -25,7 +26,11 @@ export default function ListRow ({
   return (
     <View style={[styles.row, isTinted && styles.tinted]}>
       {onPress
-        ? <Touchable {...props} isDisabled={isDisabled} dimsWhenDisabled={false} onPress={onPress} style={styles.main}>{content}</Touchable>
+        ? (
+          <Touchable {...props} isDisabled={isDisabled} dimsWhenDisabled={false} onPress={onPress} style={styles.main}>
+            {content}
+          </Touchable>
+          )
         : <View style={styles.main}>{content}</View>}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>

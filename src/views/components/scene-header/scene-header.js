@@ -5,20 +5,27 @@ import IconButton from '@components/icon-button'
 import SleepChip from '@components/sleep-chip'
 import Text from '@components/text'
 import Touchable from '@components/touchable'
-import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
+import { BAR_HEIGHT, HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
 import { formatCount } from '@views/format'
 
-const MIN_NAME_WIDTH = 100
+// With less room than this for master play and the name, the other buttons take a line of their own.
+const MIN_MAIN_WIDTH = 164
 
-export default function SceneHeader ({ name, trackCount, soundingCount, onToggle, onOpen }) {
+// `litCount` is how many tracks are heard, or wait for master play.
+function describeMix ({ isSounding, litCount, trackCount }) {
+  if (isSounding) return `Playing ${litCount} of ${trackCount}`
+  return litCount > 0 && litCount < trackCount ? `${litCount} of ${trackCount} ready` : formatCount(trackCount, 'track')
+}
+
+export default function SceneHeader ({ name, trackCount, isSounding, litCount, onToggle, onOpen }) {
   const styles = useStyles()
-  const { textScale } = useScreen()
-  const isSounding = soundingCount > 0
+  const { isShort, isWide, textScale } = useScreen()
+  const minHeight = (isShort && !isWide ? BAR_HEIGHT.shortHeader : BAR_HEIGHT.header) - HAIRLINE
   const title = name ?? 'No scene'
 
   return (
     <View style={styles.header}>
-      <View style={[styles.main, { flexBasis: (MIN_NAME_WIDTH + 64) * textScale }]}>
+      <View style={[styles.main, { minHeight, flexBasis: MIN_MAIN_WIDTH * textScale }]}>
         <IconButton
           icon={isSounding ? 'pause' : 'play'}
           label={isSounding ? 'Pause all' : 'Play all'}
@@ -34,7 +41,7 @@ export default function SceneHeader ({ name, trackCount, soundingCount, onToggle
             <Icon name='menu-down' size={22} tone='muted' />
           </View>
           <Text variant='caption' tone='muted' numberOfLines={1}>
-            {isSounding ? `Playing ${soundingCount} of ${trackCount}` : formatCount(trackCount, 'track')}
+            {describeMix({ isSounding, litCount, trackCount })}
           </Text>
         </Touchable>
       </View>
@@ -57,8 +64,8 @@ const useStyles = themedStyles(theme => ({
     borderBottomWidth: HAIRLINE,
     borderColor: theme.hairline
   },
-  main: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 64 - HAIRLINE },
-  play: { width: 48, height: 48, borderWidth: 1.5, borderColor: theme.text },
+  main: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  play: { width: 46, height: 46, borderWidth: 1.5, borderColor: theme.text },
   sounding: { borderColor: theme.accent },
   switcher: { flexShrink: 1, justifyContent: 'center', paddingLeft: SPACE.sm, borderRadius: RADIUS.control },
   nameLine: { flexDirection: 'row', alignItems: 'center' },

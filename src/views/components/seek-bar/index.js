@@ -9,8 +9,8 @@ import SeekBar from './seek-bar'
 
 // The only part of a row that a tick of the position redraws.
 export default connect(
-  (state, { trackId }) => ({
-    colour: getMixTrack(state, trackId)?.color,
+  (state, { trackId, colour }) => ({
+    colour: colour ?? getMixTrack(state, trackId)?.color,
     positionMs: getPositionMs(state, trackId),
     durationMs: getTrackDurationMs(state, trackId),
     isDisabled: !getIsTrackPlayable(state, trackId)

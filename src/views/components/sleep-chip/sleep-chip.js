@@ -1,6 +1,7 @@
 import Pill from '@components/pill'
 import ProgressRing from '@components/progress-ring'
 import useOpen from '@pages/scene/use-open'
+import { useScreen } from '@styles'
 import { formatDuration, speakDuration } from '@views/format'
 import useCountdown from '@views/use-countdown'
 
@@ -19,9 +20,10 @@ function RunningChip ({ timer, onPress }) {
 }
 
 export default function SleepChip ({ timer }) {
+  const { isNarrow } = useScreen()
   const open = useOpen()
   const openSheet = () => open('/timer')
   return timer.state === 'idle'
-    ? <Pill icon='weather-night' title='Timer' label='Sleep timer' onPress={openSheet} />
+    ? <Pill icon='weather-night' title={isNarrow ? undefined : 'Timer'} label='Sleep timer' onPress={openSheet} />
     : <RunningChip timer={timer} onPress={openSheet} />
 }

@@ -4,7 +4,8 @@ import fc from 'fast-check'
 import { snapToRange } from './range'
 
 test('any value lands on a step within the range, with no binary residue, and stays there', () => {
-  fc.assert(fc.property(fc.double({ noNaN: true }).chain(wild => fc.constantFrom(wild, wild % 3)).filter(value => !Number.isNaN(value)), value => {
+  const values = fc.double({ noNaN: true }).chain(wild => fc.constantFrom(wild, wild % 3))
+  fc.assert(fc.property(values.filter(value => !Number.isNaN(value)), value => {
     const speed = snapToRange(value, 0.25, 2, 0.05)
     expect(String(speed)).toMatch(/^(0\.[2-9]5?|1(\.\d5?)?|2)$/)
     expect(snapToRange(speed, 0.25, 2, 0.05)).toBe(speed)

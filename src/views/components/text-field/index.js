@@ -1,20 +1,31 @@
 import PropTypes from 'prop-types'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { TextInput, View } from 'react-native'
 
 import Text from '@components/text'
 import { RADIUS, SPACE, TARGET_SIZE, TYPE, themedStyles, useTheme } from '@styles'
+import useTapGuard from '@views/use-tap-guard'
 
 // A labelled TextInput, with its unit inside and its error or hint below. Other props go to the input.
 export default function TextField ({ label, unit, hint, error, style, onFocus, onBlur, ...props }) {
   const styles = useStyles()
   const theme = useTheme()
   const [isFocused, setFocused] = useState(false)
+  const inputRef = useRef()
+  const { guardProps, allowsTap } = useTapGuard()
+
+  function focus (event) {
+    if (!allowsTap()) return inputRef.current.blur()
+    setFocused(true)
+    onFocus?.(event)
+  }
+
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant='label' tone='muted'>{label}</Text>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View {...guardProps} style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
           keyboardAppearance='dark'
@@ -24,7 +35,7 @@ export default function TextField ({ label, unit, hint, error, style, onFocus, o
           placeholderTextColor={theme.muted}
           selectionColor={theme.accent}
           {...props}
-          onFocus={event => { setFocused(true); onFocus?.(event) }}
+          onFocus={focus}
           onBlur={event => { setFocused(false); onBlur?.(event) }}
           style={styles.input}
         />

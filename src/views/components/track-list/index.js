@@ -1,7 +1,11 @@
 import { connect } from 'react-redux'
 
+import { getSelectedTrackId } from '@core/selection'
 import { getActiveTrackIds } from '@core/tracks'
 
 import TrackList from './track-list'
 
-export default connect(state => ({ trackIds: getActiveTrackIds(state) }))(TrackList)
+export default connect(state => ({
+  trackIds: getActiveTrackIds(state),
+  selectedId: getSelectedTrackId(state)
+}))(TrackList)

@@ -1,25 +1,30 @@
 import { connect } from 'react-redux'
 
+import { getCurrentItem } from '@core/positions'
 import { getHasMissingFile, getHasVideo, getQueueItems } from '@core/queue'
+import { getSelectedTrackId, selectionActions } from '@core/selection'
 import { getMixTrack, mixTrackActions } from '@core/tracks'
-import { getIsTrackSounding } from '@core/transport'
+import { getShortNames } from '@views/short-names'
+import { getTrackStatus } from '@views/track-status'
 
 import TrackRow from './track-row'
 
-// Field by field, and not the position on the pad, so that dragging a dot redraws no row.
+// Field by field, and not the volume or the place on the pad, so that a drag redraws no row.
 function mapState (state, { trackId }) {
-  const { name, volume, speed, repeat, mode } = getMixTrack(state, trackId)
+  const { name, color, speed, mode } = getMixTrack(state, trackId)
   return {
     name,
-    volume,
+    shortName: getShortNames(state)[trackId],
+    colour: color,
     speed,
-    repeat,
     mode,
-    itemCount: getQueueItems(state, trackId).length,
+    status: getTrackStatus(state, trackId),
+    partNumber: getCurrentItem(state, trackId).index + 1,
+    partCount: getQueueItems(state, trackId).length,
     hasVideo: getHasVideo(state, trackId),
     hasMissingFile: getHasMissingFile(state, trackId),
-    isSounding: getIsTrackSounding(state, trackId)
+    isSelected: getSelectedTrackId(state) === trackId
   }
 }
 
-export default connect(mapState, { onEdit: mixTrackActions.edit })(TrackRow)
+export default connect(mapState, { onEdit: mixTrackActions.edit, onSelect: selectionActions.select })(TrackRow)

@@ -1,83 +1,85 @@
 import { View } from 'react-native'
 
-import EqualiserBadge from '@components/equaliser-badge'
 import Pill from '@components/pill'
-import PlayButton from '@components/play-button'
 import SeekBar from '@components/seek-bar'
-import Text from '@components/text'
 import Touchable from '@components/touchable'
-import VolumeBar from '@components/volume-bar'
-import { TRACK_RANGES } from '@core/tracks'
-import { HAIRLINE, RADIUS, SPACE, themedStyles, useScreen } from '@styles'
+import { PlayButton, RepeatToggle, SoloToggle } from '@components/track-buttons'
+import TrackNumber from '@components/track-number'
+import TrackSlider from '@components/track-slider'
+import { currentProps } from '@platform/ui/access'
+import { HAIRLINE, RADIUS, SPACE, TARGET_SIZE, themedStyles, useScreen, useTheme } from '@styles'
 
-import Marks, { marksOf } from './marks'
+import Heading from './heading'
 
 const MODES = {
   stereo: { title: 'Stereo', other: 'spatial' },
   spatial: { title: 'Spatial', other: 'stereo' }
 }
-// The row's slider is short, so its steps are coarser than Track detail's.
-const VOLUME_STEP = 0.05
-// Narrower than these, at the normal text size, the parts of a row wrap.
-const MIN_WIDTH = { name: 110, seek: 170, volume: 150 }
+// Narrower than these, at the normal text size, the parts of a row wrap. Its halves share a line only on a wide list.
+const MIN_WIDTH = { half: 370, heading: 100, slider: 120 }
+// The same for both modes, so that the switches stand in columns.
+const MODE_BADGE_WIDTH = 62
 
-export default function TrackRow ({ trackId, name, volume, mode, hasMissingFile, isSounding, onEdit, onOpen, ...details }) {
+export default function TrackRow ({ colour, mode, isSelected, onEdit, onSelect, onOpen, ...track }) {
   const styles = useStyles()
+  const theme = useTheme()
   const { textScale } = useScreen()
-  const marks = marksOf(details)
+  const { trackId, name, status } = track
   const { title, other } = MODES[mode]
   const share = part => ({ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH[part] * textScale })
+  const select = () => onSelect(trackId)
+  // What is heard, or would be at master play, is in colour.
+  const isLit = status === 'playing' || status === 'ready'
+  const sliderProps = {
+    trackId, isCompact: true, colour: isLit ? colour : theme.muted, onTouched: select, style: share('slider')
+  }
 
   return (
-    <View testID='track-row' style={[styles.row, isSounding && styles.sounding]}>
-      <View style={styles.top}>
-        <PlayButton trackId={trackId} />
-        <View style={styles.heading}>
-          <Touchable
-            label={`Open ${name}`}
-            accessibilityHint={[hasMissingFile && 'File missing', ...marks.map(({ words }) => words)].filter(Boolean).join(', ')}
-            onPress={() => onOpen(`/track/${trackId}`)}
-            style={[styles.opener, share('name')]}
-          >
-            <View style={styles.nameLine}>
-              <Text variant='heading' numberOfLines={1} style={styles.name}>{name}</Text>
-              <Marks marks={marks} />
-            </View>
-            {hasMissingFile && <Text variant='label' tone='danger'>File missing</Text>}
-          </Touchable>
-          <EqualiserBadge trackId={trackId} />
-          <Pill
-            title={title}
-            label={`${title} mode for ${name}`}
-            accessibilityHint={`Switches to ${other}`}
-            isActive={mode === 'spatial'}
-            onPress={() => onEdit(trackId, { mode: other })}
-          />
+    <View testID='track-row' style={[styles.row, isSelected && styles.selected]}>
+      {isSelected && <View style={[styles.edge, { backgroundColor: colour }]} />}
+      <View style={[styles.half, share('half')]}>
+        <Touchable label={`Select ${name}`} {...currentProps(isSelected)} onPress={select} style={styles.number}>
+          <TrackNumber trackId={trackId} />
+        </Touchable>
+        <View style={styles.parts}>
+          <Heading {...track} isLit={isLit} onPress={() => onOpen(`/track/${trackId}`)} style={share('heading')} />
+          <View style={styles.switches}>
+            <SoloToggle trackId={trackId} label={`Hear ${name} alone`} />
+            <RepeatToggle trackId={trackId} label={`Repeat ${name}`} />
+            <Pill
+              title={title}
+              label={`${title} mode for ${name}`}
+              accessibilityHint={`Switches to ${other}`}
+              onPress={() => { onEdit(trackId, { mode: other }); select() }}
+              style={{ minWidth: MODE_BADGE_WIDTH * textScale }}
+            />
+          </View>
         </View>
       </View>
-      <View style={styles.bottom}>
-        <SeekBar trackId={trackId} label={`Progress of ${name}`} style={share('seek')} />
-        <VolumeBar
-          label={`Volume of ${name}`}
-          value={volume}
-          {...TRACK_RANGES.volume}
-          step={VOLUME_STEP}
-          detent={1}
-          onChange={volume => onEdit(trackId, { volume })}
-          style={share('volume')}
-        />
+      <View style={[styles.half, share('half')]}>
+        <PlayButton trackId={trackId} name={name} />
+        <View style={styles.parts}>
+          <SeekBar {...sliderProps} label={`Progress of ${name}`} />
+          <TrackSlider {...sliderProps} field='volume' label={`Volume of ${name}`} />
+        </View>
       </View>
     </View>
   )
 }
 
 const useStyles = themedStyles(theme => ({
-  row: { paddingTop: 6, paddingRight: SPACE.lg, borderBottomWidth: HAIRLINE, borderColor: theme.hairline },
-  sounding: { backgroundColor: theme.tint },
-  top: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 7 },
-  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  opener: { justifyContent: 'center', paddingLeft: 6, borderRadius: RADIUS.control },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  name: { flexShrink: 1 },
-  bottom: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, paddingLeft: SPACE.lg }
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingTop: SPACE.xs,
+    paddingHorizontal: 6,
+    borderBottomWidth: HAIRLINE,
+    borderColor: theme.hairline
+  },
+  selected: { backgroundColor: theme.tint },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
+  half: { flexDirection: 'row', alignItems: 'flex-start' },
+  parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  number: { alignItems: 'center', justifyContent: 'center', width: TARGET_SIZE, borderRadius: RADIUS.round },
+  switches: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm }
 }))

@@ -18,7 +18,13 @@ export default function VideoFrame ({ item, offsetMs, speed, onHide }) {
   if (!item) return null
 
   return (
-    <Touchable testID='video-frame' label={`Hide the picture of ${item.name}`} onPress={onHide} style={styles.frame} pressedStyle={styles.pressed}>
+    <Touchable
+      testID='video-frame'
+      label={`Hide the picture of ${item.name}`}
+      onPress={onHide}
+      style={styles.frame}
+      pressedStyle={styles.pressed}
+    >
       {!isInBackground && <Picture key={item.id} path={item.path} offsetMs={offsetMs} speed={speed} />}
       <View style={styles.cue}><Icon name='eye-off-outline' size={18} /></View>
     </Touchable>
@@ -28,5 +34,12 @@ export default function VideoFrame ({ item, offsetMs, speed, onHide }) {
 const useStyles = themedStyles(theme => ({
   frame: { height: FRAME_HEIGHT, borderBottomWidth: HAIRLINE, borderColor: theme.hairline, backgroundColor: theme.well },
   pressed: { opacity: 0.75 },
-  cue: { position: 'absolute', top: SPACE.sm, right: SPACE.md, padding: 7, borderRadius: RADIUS.round, backgroundColor: SCRIM_COLOUR }
+  cue: {
+    position: 'absolute',
+    top: SPACE.sm,
+    right: SPACE.md,
+    padding: 7,
+    borderRadius: RADIUS.round,
+    backgroundColor: SCRIM_COLOUR
+  }
 }))

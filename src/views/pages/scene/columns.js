@@ -1,36 +1,35 @@
-import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import HeldStore from '@components/held-store'
-import ImportStatus from '@components/import-status'
-import MasterBar from '@components/master-bar'
-import Pad from '@components/pad'
 import SceneHeader from '@components/scene-header'
 import SectionLabel from '@components/section-label'
-import TrackList from '@components/track-list'
+import SelectedBar from '@components/selected-bar'
 import { coveredProps } from '@platform/ui/access'
-import { HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
+import { BAR_HEIGHT, HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
 
-// The tablet's layout: the pad on the left and the list on the right.
-export default function Columns ({ isListHidden, onOpen }) {
+import Mixer from './mixer'
+import PadWell from './pad-well'
+
+// The layout of a tablet, or a phone on its side: the pad on the left and the list on the right.
+export default function Columns ({ foldButton, isListHidden, onOpen }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
-  const { sideWidth } = useScreen()
-  const [padSize, setPadSize] = useState(0)
-  const fitPad = ({ nativeEvent: { layout } }) => setPadSize(Math.floor(Math.min(layout.width, layout.height)))
+  const { isShort, sideWidth } = useScreen()
 
   return (
     <View style={styles.columns}>
-      <View style={[styles.main, { paddingBottom: bottom }]}>
+      <View style={styles.fill}>
         <SceneHeader onOpen={onOpen} />
-        <View onLayout={fitPad} style={styles.well}>{padSize > 0 && <Pad size={padSize} />}</View>
-        <MasterBar onOpen={onOpen} style={styles.master} />
+        <View style={[styles.stage, { paddingBottom: bottom }]}>
+          <PadWell style={styles.fill} />
+          <SelectedBar>{foldButton}</SelectedBar>
+        </View>
       </View>
       <View {...coveredProps(isListHidden)} style={[styles.side, { width: sideWidth }]}>
-        <View style={styles.sideHeader}><SectionLabel style={styles.sideTitle}>Tracks</SectionLabel></View>
-        <ImportStatus />
-        <HeldStore isHeld={isListHidden}><TrackList onOpen={onOpen} /></HeldStore>
+        {!isShort && (
+          <View style={styles.sideHeader}><SectionLabel style={styles.sideTitle}>Tracks</SectionLabel></View>
+        )}
+        <Mixer isListHidden={isListHidden} onOpen={onOpen} />
       </View>
     </View>
   )
@@ -38,10 +37,14 @@ export default function Columns ({ isListHidden, onOpen }) {
 
 const useStyles = themedStyles(theme => ({
   columns: { flex: 1, flexDirection: 'row' },
-  main: { flex: 1 },
-  well: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: theme.well },
-  master: { paddingVertical: SPACE.sm, borderTopWidth: HAIRLINE, borderBottomWidth: 0 },
+  fill: { flex: 1 },
+  stage: { flex: 1, backgroundColor: theme.well },
   side: { borderLeftWidth: HAIRLINE, borderColor: theme.hairline },
-  sideHeader: { justifyContent: 'flex-end', minHeight: 64, borderBottomWidth: HAIRLINE, borderColor: theme.hairline },
+  sideHeader: {
+    justifyContent: 'flex-end',
+    minHeight: BAR_HEIGHT.header,
+    borderBottomWidth: HAIRLINE,
+    borderColor: theme.hairline
+  },
   sideTitle: { paddingTop: 0, paddingBottom: SPACE.md }
 }))

@@ -2,8 +2,7 @@ import Inset from '@components/inset'
 import SectionLabel from '@components/section-label'
 import Segmented from '@components/segmented'
 import Text from '@components/text'
-
-import FieldSlider from './field-slider'
+import TrackSlider from '@components/track-slider'
 
 const MODES = [{ value: 'stereo', title: 'Stereo-preserving' }, { value: 'spatial', title: 'Spatial' }]
 const MODE_EFFECTS = {
@@ -15,11 +14,11 @@ export default function PositionSection ({ trackId, mode, onEdit }) {
   return (
     <>
       <SectionLabel>Position</SectionLabel>
+      {['distance', 'x', 'y'].map(field => <TrackSlider key={field} trackId={trackId} field={field} />)}
       <Inset>
         <Segmented label='Mode' options={MODES} value={mode} onChange={mode => onEdit({ mode })} />
         <Text variant='caption' tone='muted'>{MODE_EFFECTS[mode]}</Text>
       </Inset>
-      {['x', 'y', 'distance'].map(field => <FieldSlider key={field} trackId={trackId} field={field} onEdit={onEdit} />)}
     </>
   )
 }

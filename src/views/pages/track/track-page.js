@@ -2,61 +2,74 @@ import { StyleSheet, View } from 'react-native'
 
 import Equaliser from '@components/equaliser'
 import Inset from '@components/inset'
-import PlayButton from '@components/play-button'
 import SectionLabel from '@components/section-label'
-import SeekBar from '@components/seek-bar'
 import Text from '@components/text'
+import TrackNumber from '@components/track-number'
+import TrackSlider from '@components/track-slider'
 import VideoFrame from '@components/video-frame'
 import Page from '@layouts/page'
-import { SPACE } from '@styles'
+import { SPACE, useScreen } from '@styles'
 import { formatDuration } from '@views/format'
 
-import FieldSlider from './field-slider'
+import CurrentPart from './current-part'
 import NameField from './name-field'
-import PlaybackSection from './playback-section'
 import PositionSection from './position-section'
 import TrackActions from './track-actions'
+import TrackSwitches from './track-switches'
+import Transport from './transport'
 
-export default function TrackPage ({ track, items, durationMs, isMono, hasVideo, hasMissingFile, onEdit, onDuplicate, onDelete }) {
-  const { id, name, mode, speed, repeat, swapLR, hidePicture } = track
-  const transport = (
-    <View style={styles.transport}>
-      <PlayButton trackId={id} />
-      <SeekBar trackId={id} label='Progress' style={styles.seek} />
-    </View>
-  )
+// In the order of how often each part is wanted. The transport stays in view, except on a phone on its side.
+export default function TrackPage ({
+  track, shortName, items, durationMs, isMono, hasVideo, hasMissingFile, onEdit, onDuplicate, onDelete
+}) {
+  const { isShort, isWide } = useScreen()
+  const isPinned = !(isShort && isWide)
+  const { id, name, mode, speed, swapLR, hidePicture } = track
+  const hasParts = items.length > 1
+  const transport = <Transport trackId={id} name={name} hasParts={hasParts} />
 
   return (
-    <Page title={name} toolbar={transport}>
+    <Page
+      title={shortName}
+      actions={<TrackNumber trackId={id} style={styles.number} />}
+      toolbar={isPinned ? transport : null}
+    >
+      {!isPinned && transport}
       <VideoFrame trackId={id} />
+      {hasParts && <CurrentPart trackId={id} items={items} />}
       {hasMissingFile && (
         <Inset style={styles.fault}>
           <Text variant='heading' tone='danger'>File missing</Text>
           <Text variant='caption' tone='muted'>It is skipped. Open the queue to add the file again.</Text>
         </Inset>
       )}
-      <Inset style={styles.name}><NameField name={name} onEdit={onEdit} /></Inset>
       <View style={styles.levels}>
-        <FieldSlider trackId={id} field='volume' onEdit={onEdit} />
-        <FieldSlider trackId={id} field='speed' onEdit={onEdit} />
+        <TrackSlider trackId={id} field='volume' />
+        <TrackSlider trackId={id} field='speed' />
         <Text variant='caption' tone='muted' style={styles.note}>
           Lasts {formatDuration(durationMs / speed)} at this speed. The pitch stays the same.
         </Text>
       </View>
-      <Equaliser trackId={id} />
       <PositionSection trackId={id} mode={mode} onEdit={onEdit} />
-      <PlaybackSection repeat={repeat} swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
+      <Equaliser trackId={id} />
       <SectionLabel>Track</SectionLabel>
-      <TrackActions trackId={id} name={name} itemCount={items.length} durationMs={durationMs} onDuplicate={onDuplicate} onDelete={onDelete} />
+      <Inset><NameField name={name} onEdit={onEdit} /></Inset>
+      <TrackSwitches swapLR={swapLR} hidePicture={hidePicture} isMono={isMono} hasVideo={hasVideo} onEdit={onEdit} />
+      <TrackActions
+        trackId={id}
+        name={name}
+        itemCount={items.length}
+        durationMs={durationMs}
+        onDuplicate={onDuplicate}
+        onDelete={onDelete}
+      />
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  transport: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingLeft: 6, paddingRight: SPACE.lg },
-  seek: { flex: 1 },
+  number: { marginRight: 10 },
   fault: { gap: 2, paddingTop: SPACE.lg },
   levels: { paddingTop: SPACE.sm },
-  name: { paddingTop: SPACE.lg },
   note: { paddingHorizontal: SPACE.lg }
 })

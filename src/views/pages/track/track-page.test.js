@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { launchWithTracks, usePretendPhone } from '@test/support/app-store'
 import { adjust, press, showApp } from '@test/support/show-app'
@@ -33,13 +33,16 @@ test('a mono video can hide its picture but not swap its sides', async () => {
   expect(app.tracks[0].hidePicture).toBe(true)
 })
 
-test('a name is saved as it is typed, and a blank one is refused', async () => {
+test('a name is saved as it is typed, and one backspaced to nothing is as it was', async () => {
   const app = await openTrack()
   const field = screen.getByLabelText('Name')
   fireEvent.changeText(field, 'Night ')
-  expect([app.tracks[0].name, field.props.value]).toEqual(['Night', 'Night '])
+  await act(() => app.wait())
+  expect([(await app.stored()).tracks[0].name, field.props.value]).toEqual(['Night', 'Night '])
 
-  fireEvent.changeText(field, ' ')
+  fireEvent(field, 'blur')
+  for (const text of ['Nig', 'N', '']) fireEvent.changeText(field, text)
+  expect(app.tracks[0].name).toBe('Night')
   expect(screen.getByText('A track needs a name.')).toBeTruthy()
   fireEvent(field, 'blur')
   expect([app.tracks[0].name, field.props.value]).toEqual(['Night', 'Night'])

@@ -1,0 +1,14 @@
+import { connect } from 'react-redux'
+
+import { getSoloTrackId, transportActions } from '@core/transport'
+import { getShortNames } from '@views/short-names'
+
+import SoloBanner from './solo-banner'
+
+export default connect(
+  state => {
+    const trackId = getSoloTrackId(state)
+    return { trackId, shortName: getShortNames(state)[trackId] }
+  },
+  { onToggle: transportActions.toggleSolo }
+)(SoloBanner)

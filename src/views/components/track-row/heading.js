@@ -1,0 +1,47 @@
+import { useId } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import EqualiserBadge from '@components/equaliser-badge'
+import Text from '@components/text'
+import Touchable from '@components/touchable'
+import { describedProps } from '@platform/ui/access'
+import { RADIUS, SPACE } from '@styles'
+import { formatSpeed } from '@views/format'
+
+const STATUS_WORDS = { playing: 'Playing', muted: 'Muted', ready: 'Ready', off: 'Off', finished: 'Finished' }
+
+// A row's name, over what the track is doing and what is out of the ordinary about it. It opens Track detail.
+export default function Heading ({
+  trackId, name, shortName, status, speed, partNumber, partCount, hasVideo, hasMissingFile, isLit, onPress, style
+}) {
+  const notesId = useId()
+  const notes = [
+    STATUS_WORDS[status],
+    partCount > 1 && `Part ${partNumber}/${partCount}`,
+    speed !== 1 && formatSpeed(speed),
+    hasVideo && 'Video'
+  ].filter(Boolean)
+  const spokenNotes = [hasMissingFile && 'File missing', ...notes].filter(Boolean).join(', ').replace('/', ' of ')
+
+  return (
+    <Touchable
+      label={`Open ${name}`}
+      {...describedProps({ id: notesId, text: spokenNotes })}
+      onPress={onPress}
+      style={[styles.heading, style]}
+    >
+      <Text variant='heading' tone={isLit ? 'text' : 'muted'} numberOfLines={1}>{shortName}</Text>
+      <View id={notesId} style={styles.notes}>
+        {hasMissingFile && <Text variant='label' tone='danger'>File missing</Text>}
+        <Text variant='note' tone='muted' numberOfLines={1} style={styles.words}>{notes.join(' · ')}</Text>
+        <EqualiserBadge trackId={trackId} />
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'center', paddingLeft: SPACE.sm, borderRadius: RADIUS.control },
+  notes: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 }
+})

@@ -1,0 +1,18 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import Pad from '@components/pad'
+import { themedStyles } from '@styles'
+
+// The dark ground, which the pad fills. `initialBox` serves until it has been laid out.
+export default function PadWell ({ initialBox, style }) {
+  const styles = useStyles()
+  const [box, setBox] = useState(initialBox)
+  const fit = ({ nativeEvent: { layout } }) =>
+    setBox({ width: Math.floor(layout.width), height: Math.floor(layout.height) })
+  return <View onLayout={fit} style={[styles.well, style]}>{box?.height > 0 && <Pad {...box} size={Math.min(box.width, box.height)} />}</View>
+}
+
+const useStyles = themedStyles(theme => ({
+  well: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: theme.well }
+}))
