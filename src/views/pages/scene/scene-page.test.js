@@ -61,7 +61,7 @@ test("a tick redraws only the playing tracks' progress bars, and a volume no row
   const [first, second, third] = app.trackIds
   await press('Pause b')
   // The first loses the selection.
-  expect(renderedIds(TrackRow)).toEqual([first, second])
+  expect(renderedIds(TrackRow)).toEqual([second, first])
   renderedIds(SeekBar)
 
   await act(() => app.play(1000))
