@@ -20,6 +20,8 @@ const PICTURE = ['-f', 'lavfi', '-i', 'testsrc=size=64x48:rate=10']
 function useMediaFolder () {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'mixer-media-'))
   let count = 0
+  // Starting FFmpeg takes longer than most tests do.
+  const made = new Map()
   const freshPath = name => path.join(folder, `${count++}-${name}`)
   global.afterAll(() => fs.rmSync(folder, { recursive: true, force: true }))
 
@@ -35,8 +37,11 @@ function useMediaFolder () {
     const source = `aevalsrc='${channels.join('|')}':s=${rateHz}${layout ? `:c=${layout}` : ''},atrim=end_sample=${Math.round(seconds * rateHz)}`
     const args = ['-f', 'lavfi', '-i', source, ...inputs, ...REPEATABLE, ...options]
     if (pipedAs) return write(name, ffmpeg([...args, '-f', pipedAs, '-']))
+    const recipe = JSON.stringify([name, args])
+    if (made.has(recipe)) return write(name, made.get(recipe))
     const file = freshPath(name)
     ffmpeg([...args, file])
+    made.set(recipe, fs.readFileSync(file))
     return file
   }
 
@@ -50,6 +55,20 @@ function useMediaFolder () {
     return file
   }
 
+  // Every track of each source, side by side. A source is a file, or `[file, startSeconds]`.
+  function combine (name, sources, options = []) {
+    const file = freshPath(name)
+    const inputs = sources.map(source => [source].flat()).flatMap(([input, start = 0]) => ['-itsoffset', String(start), '-i', input])
+    ffmpeg([...inputs, ...sources.flatMap((_, index) => ['-map', String(index)]), '-c', 'copy', '-strict', '-2', ...options, file])
+    return file
+  }
+
+  // One after another, without encoding.
+  function concatenate (name, sources) {
+    const list = write('list.txt', sources.map(source => `file '${source}'\n`).join(''))
+    return remux(name, list, { before: ['-f', 'concat', '-safe', '0'] })
+  }
+
   // `change` gets the file's bytes, and either alters them or returns others.
   function alter (source, change) {
     const bytes = fs.readFileSync(source)
@@ -57,14 +76,19 @@ function useMediaFolder () {
     return write(path.basename(source), Buffer.isBuffer(changed) ? changed : bytes)
   }
 
-  return { make, makeVideo, remux, alter, write }
+  return { make, makeVideo, remux, combine, concatenate, alter, write }
 }
 
 // Stereo at 44.1 kHz. Mono is the same in both ears.
 function decodeWithFfmpeg (file, { isMono = false } = {}) {
   const samples = floatsOf(ffmpeg(['-i', file, '-vn', '-af', 'aformat=flt', '-ac', isMono ? '1' : '2', '-ar', '44100', '-f', 'f32le', '-']))
   if (isMono) return { left: samples, right: samples }
-  return { left: samples.filter((_, index) => index % 2 === 0), right: samples.filter((_, index) => index % 2) }
+  const [left, right] = [new Float32Array(samples.length / 2), new Float32Array(samples.length / 2)]
+  for (let frame = 0; frame < left.length; frame++) {
+    left[frame] = samples[2 * frame]
+    right[frame] = samples[2 * frame + 1]
+  }
+  return { left, right }
 }
 
 module.exports = { decodeWithFfmpeg, floatsOf, PICTURE, useMediaFolder }

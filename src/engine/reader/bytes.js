@@ -10,6 +10,13 @@ export const bigEndianAt = (bytes, offset, length) =>
 export const littleEndianAt = (bytes, offset, length) =>
   bytes.subarray(offset, offset + length).reduceRight((value, byte) => value * 256 + byte, 0)
 
+// Up to 32 bits, counted from the top of the first byte.
+export function bitsAt (bytes, startBit, bitCount) {
+  const endBit = startBit + bitCount
+  const covering = bigEndianAt(bytes, startBit >> 3, Math.ceil(endBit / 8) - (startBit >> 3))
+  return Math.floor(covering / 2 ** (-endBit & 7)) % 2 ** bitCount
+}
+
 export function littleEndian (value, length) {
   const bytes = []
   for (let rest = value; bytes.length < length; rest = Math.floor(rest / 256)) bytes.push(rest % 256)

@@ -19,12 +19,12 @@ export async function packetsToDecode ({ codec, packets }, startFrame, endFrame)
 // Packets are decoded together only if they follow on and have the same channels: a change crashes the phone's decoder.
 export function splitIntoRuns (packets, codec) {
   const runs = []
-  let runLayout
+  let runChannels
   packets.forEach((packet, index) => {
-    const layout = codec.layoutOf?.(packet.data) ?? runLayout
-    if (!index || packet.startFrame !== endOf(packets[index - 1]) || layout !== (runLayout ?? layout)) runs.push([])
+    const channels = codec.channelsOf?.(packet.data) ?? runChannels
+    if (!index || packet.startFrame !== endOf(packets[index - 1]) || channels !== (runChannels ?? channels)) runs.push([])
     lastOf(runs).push(packet)
-    runLayout = layout
+    runChannels = channels
   })
   return runs
 }

@@ -2,7 +2,7 @@ import { SAMPLE_RATE_HZ } from '../constants'
 import { lastOf } from './packets'
 import { refuseIfDamaged } from './refuse'
 import { readSound, resampledFrameCount } from './resample'
-import { assemble, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
+import { addSounds, assemble, channelsOf, mapSound, sliceSound, soundOf } from './stereo'
 
 // Bounds the memory that one read takes, whatever the file's rate and channels.
 const MAX_SOURCE_SAMPLES = 600000
@@ -22,16 +22,26 @@ function blend (overlap, sound) {
   return widened
 }
 
-const maxReadFrames = ({ sampleRateHz, channels }) => Math.min(MAX_READ_FRAMES, Math.floor(MAX_SOURCE_SAMPLES / channels * SAMPLE_RATE_HZ / sampleRateHz))
+const maxReadFrames = ({ sampleRateHz, channels }) =>
+  Math.floor(MAX_SOURCE_SAMPLES / channels * SAMPLE_RATE_HZ / sampleRateHz)
 
-// The streams play one after another.
-export function createReader (streams) {
+// The sum of the parts, which all last from `fromFrame` to `toFrame`.
+async function mixParts (parts, fromFrame, toFrame) {
+  const sounds = []
+  for (const { stream, start } of parts) sounds.push(await readSound(stream, fromFrame - start, toFrame - start))
+  return sounds.length ? sounds.reduce(addSounds) : assemble([], toFrame - fromFrame)
+}
+
+export function createReader ({ streams, silentEndSeconds = 0 }) {
+  const toFrames = seconds => Math.round(seconds * SAMPLE_RATE_HZ)
   const parts = []
   for (const stream of streams) {
-    const start = lastOf(parts)?.end ?? 0
+    const start = stream.startSeconds === undefined ? lastOf(parts)?.end ?? 0 : toFrames(stream.startSeconds)
     parts.push({ stream, start, end: start + resampledFrameCount(stream) })
   }
-  const frameCount = lastOf(parts).end
+  // No read crosses the start or the end of a part.
+  const edges = parts.flatMap(({ start, end }) => [start, end]).sort((first, second) => first - second)
+  const frameCount = lastOf(edges) + toFrames(silentEndSeconds)
   let overlap = null
   let heard = { pieces: [], frames: 0 }
   let kept = null
@@ -48,11 +58,13 @@ export function createReader (streams) {
 
   async function read (fromFrame, wantedFrames) {
     if (!(Number.isInteger(fromFrame) && fromFrame >= 0 && fromFrame < frameCount)) throw new RangeError(`There is no frame ${fromFrame}`)
-    const { stream, start, end } = parts.find(part => fromFrame < part.end)
-    const frames = Math.min(Math.max(1, Math.round(wantedFrames)), maxReadFrames(stream.codec), end - fromFrame)
+    const playing = parts.filter(({ start, end }) => start <= fromFrame && fromFrame < end)
+    const end = edges.find(edge => edge > fromFrame) ?? frameCount
+    const mostFrames = Math.min(MAX_READ_FRAMES, ...playing.map(({ stream }) => maxReadFrames(stream.codec)))
+    const frames = Math.min(Math.max(1, Math.round(wantedFrames)), mostFrames, end - fromFrame)
     if (kept) return sliceSound(kept, fromFrame, fromFrame + frames)
 
-    const decoded = await readSound(stream, fromFrame - start, Math.min(end, fromFrame + frames + BLEND_FRAMES) - start)
+    const decoded = await mixParts(playing, fromFrame, Math.min(end, fromFrame + frames + BLEND_FRAMES))
     const joined = overlap?.startFrame === fromFrame ? blend(overlap, decoded) : decoded
     overlap = { ...mapSound(joined, samples => samples.slice(frames)), startFrame: fromFrame + frames }
     const sound = sliceSound(joined, 0, frames)

@@ -2,15 +2,14 @@
 import { OBEYS_EDIT_LISTS } from '@platform/audio/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { ifIntact, packetsToDecode, splitIntoRuns } from './decode-packets'
-import { endOf, lastOf } from './packets'
+import { endOf, lastOf, spansWithin } from './packets'
+import { commonRateHz } from './rates'
 import { resamplePcm } from './resample-pcm'
 import { readSourceSound } from './source-sound'
 import { channelsOf, foldToStereo, sliceSound, soundOf } from './stereo'
 
 // Longer than either platform's filter, in frames at the lower of the two rates.
 const MARGIN_FRAMES = 128
-
-const greatestCommonDivisor = (first, second) => second ? greatestCommonDivisor(second, first % second) : first
 
 export const resampledFrameCount = ({ frameCount, codec }) => Math.max(1, Math.round(frameCount * SAMPLE_RATE_HZ / codec.sampleRateHz))
 
@@ -28,11 +27,12 @@ function extend (samples, before, after) {
 // The quick way, with no loop over the samples: the decoder resamples as it goes.
 // Null where it cannot: near an end or an edit, at damage, and for codecs that do not go in MP4.
 async function decodeResampled (stream, from, to) {
-  const { codec, spans: [span] } = stream
-  if (!OBEYS_EDIT_LISTS || !codec.decodeAt || from < 0 || to > span.frames) return null
-  const startFrame = span.startFrame + from
-  const [packets, ...otherRuns] = splitIntoRuns(await packetsToDecode(stream, startFrame, span.startFrame + to), codec)
-  if (!packets || otherRuns.length || endOf(lastOf(packets)) < span.startFrame + to) return null
+  const { codec } = stream
+  const [span] = spansWithin(stream.spans, from, to)
+  if (!OBEYS_EDIT_LISTS || !codec.decodeAt || span?.frames !== to - from) return null
+  const { startFrame } = span
+  const [packets, ...otherRuns] = splitIntoRuns(await packetsToDecode(stream, startFrame, endOf(span)), codec)
+  if (!packets || otherRuns.length || endOf(lastOf(packets)) < endOf(span)) return null
   const skippedFrames = startFrame - packets[0].startFrame
   // FFmpeg decodes only the last second of what an edit list skips.
   if (skippedFrames < 0 || skippedFrames > codec.sampleRateHz) return null
@@ -55,7 +55,7 @@ export async function readSound (stream, startFrame, endFrame) {
   if (sampleRateHz === SAMPLE_RATE_HZ) return readSourceSound(stream, startFrame, endFrame)
 
   // The resampler must start where a frame of each rate falls on the same instant: every 160 and 147 for 48 kHz.
-  const ticksPerSecond = greatestCommonDivisor(sampleRateHz, SAMPLE_RATE_HZ)
+  const ticksPerSecond = commonRateHz(sampleRateHz, SAMPLE_RATE_HZ)
   const marginSeconds = MARGIN_FRAMES / Math.min(sampleRateHz, SAMPLE_RATE_HZ)
   const firstTick = Math.floor((startFrame / SAMPLE_RATE_HZ - marginSeconds) * ticksPerSecond)
   const from = firstTick * (sampleRateHz / ticksPerSecond)

@@ -61,3 +61,13 @@ export function assemble (pieces, length) {
   }
   return whole
 }
+
+export function addSounds (first, second) {
+  const isMono = first.left === first.right && second.left === second.right
+  const add = (samples, others) => {
+    const sum = samples.slice()
+    for (let frame = 0, { length } = sum; frame < length; frame++) sum[frame] += others[frame]
+    return sum
+  }
+  return soundOf((isMono ? ['left'] : ['left', 'right']).map(side => add(first[side], second[side])))
+}

@@ -1,6 +1,7 @@
 /* eslint-env jest */
-import { useReader, worstErrorDb } from '@test/support/reader'
+import { boundDbFor, IS_PHONE, mp3BoundDb, useReader, worstErrorDb } from '@test/support/reader'
 import { decodeWithFfmpeg, PICTURE, useMediaFolder } from '@test/support/media'
+import { describeOnPhone } from '@test/support/render'
 
 const media = useMediaFolder()
 const reader = useReader()
@@ -30,11 +31,29 @@ describe('lossless sound is read bit for bit', () => {
   ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -150 }))
 })
 
+describeOnPhone('ALAC', () => {
+  test.each([
+    ['a.m4a', '-sample_fmt s16p'], ['a.m4a', '-sample_fmt s32p'], ['a.mov', ''], ['a.mka', ''],
+    ['a.mp4', '-movflags empty_moov -frag_duration 500000']
+  ])('in %s %s is read bit for bit', (name, options) =>
+    expectToMatchFfmpeg(make(name, `-c:a alac ${options}`), { boundDb: -150 }))
+
+  test.each([8000, 48000, 96000, 192000])('at %i Hz', rateHz =>
+    expectToMatchFfmpeg(make('a.m4a', '-c:a alac', { rateHz }), { boundDb: -80, edgeFrames: EDGE_FRAMES }))
+
+  test.each([['mono', 1], ['4.0', 4], ['5.1', 6]])('in %s', async (layout, count) => {
+    const channels = Array.from({ length: count }, (_, channel) => `0.1*sin(2*PI*${40 + 20 * channel}*t)`)
+    const file = make('a.m4a', '-c:a alac', { channels, layout })
+    expect(await reader.probe(file)).toEqual({ kind: 'audio', durationMs: 4200, channels: count })
+    await expectToMatchFfmpeg(file, { boundDb: -120, isMono: count === 1 })
+  })
+})
+
 describe("lossy sound is FFmpeg's, with the encoder's padding gone", () => {
   test.each([
     ['a.mp3', '-b:a 128k'], ['a.mp3', '-q:a 5'], ['a.mp3', '-b:a 32k'], ['a.mp4', '-c:a libmp3lame'],
     ['a.m4a', ''], ['a.m4b', '-movflags faststart'], ['a.mov', ''], ['a.ogg', '-c:a libvorbis']
-  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -100 }))
+  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: boundDbFor(name + options, -100) }))
 
   test.each([
     ['a.opus', ''], ['a.opus', '-frame_duration 60'], ['a.opus', '-frame_duration 2.5'], ['a.opus', '-mapping_family 255'],
@@ -46,7 +65,7 @@ describe('where the file does not tell of its padding, all of it plays', () => {
   test.each([
     ['a.mp3', '-write_xing 0 -q:a 5'], ['a.wav', '-c:a libmp3lame'], ['a.aac', ''], ['a.webm', '-c:a libvorbis'],
     ['a.mp4', '-movflags empty_moov -frag_duration 500000']
-  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: -100, slackFrames: UNTOLD_PADDING_FRAMES }))
+  ])('%s %s', (name, options) => expectToMatchFfmpeg(make(name, options), { boundDb: boundDbFor(name + options, -100), slackFrames: UNTOLD_PADDING_FRAMES }))
 })
 
 describe.each([8000, 22050, 32000, 48000, 96000])('at %i Hz', rateHz => {
@@ -55,11 +74,16 @@ describe.each([8000, 22050, 32000, 48000, 96000])('at %i Hz', rateHz => {
     expectToMatchFfmpeg(make(name, '', { rateHz }), { boundDb: /wav|flac/.test(name) ? -80 : -50, edgeFrames: EDGE_FRAMES }))
 })
 
+test.each([
+  ['a.wav', '-c:a pcm_s24le'], ['a.wav', '-c:a pcm_s24le -ac 1'], ['a.wav', '-ac 1'], ['a.mov', '-c:a pcm_s16le'], ['a.aiff', '']
+])('%s %s at 48 kHz', (name, options) => expectToMatchFfmpeg(
+  make(name, options, { rateHz: 48000 }), { boundDb: -80, isMono: options.includes('-ac 1'), edgeFrames: EDGE_FRAMES }))
+
 describe('channels', () => {
   test.each(['a.wav', 'a.flac', 'a.mp3', 'a.m4a', 'a.ogg'])('mono %s is the same in both ears', async name => {
     const file = make(name, '-ac 1')
     expect(await reader.probe(file)).toEqual({ kind: 'audio', durationMs: 4200, channels: 1 })
-    await expectToMatchFfmpeg(file, { boundDb: -100, isMono: true })
+    await expectToMatchFfmpeg(file, { boundDb: boundDbFor(name, -100), isMono: true })
   })
 
   test('mono AAC at a low rate is not taken for HE-AAC that hides its stereo', async () => {
@@ -89,7 +113,7 @@ describe('pictures', () => {
   test.each(['a.mp3', 'a.m4a', 'a.flac'])('cover art in %s is not video', async name => {
     const file = make(name, '-map 0 -map 1 -c:v png -disposition:v attached_pic', { inputs: ['-t', '0.1', ...PICTURE] })
     expect((await reader.probe(file)).kind).toBe('audio')
-    await expectToMatchFfmpeg(file, { boundDb: -100 })
+    await expectToMatchFfmpeg(file, { boundDb: boundDbFor(name, -100) })
   })
 })
 
@@ -101,6 +125,15 @@ test.each([
   expect(rms * Math.SQRT2).toBeGreaterThan(1.4)
 })
 
+test('an MP3 is not clipped where it is loud, and gains no hiss where it is quiet', async () => {
+  const file = make('a.mp3', '', { channels: Array(2).fill('(0.01+1.3*between(t,1,2)*sin(PI*t))*sin(2*PI*440*t)') })
+  const [sound, expected] = [await reader.read(file, { pieceFrames: [22050] }), decodeWithFfmpeg(file)]
+  // Decoded 18 dB down, the steps of a 16-bit decoder are that much larger.
+  expect(worstErrorDb(sound, expected)).toBeLessThan(mp3BoundDb(-118) + 18)
+  expect(worstErrorDb(sound, expected, { to: 22050 })).toBeLessThan(mp3BoundDb(-100))
+  expect(worstErrorDb(sound, expected, { from: 3 * 44100 })).toBeLessThan(mp3BoundDb(-100))
+})
+
 test.each(['a.wav', 'a.flac', 'a.mp3', 'a.m4a', 'a.ogg', 'a.opus'])('%s plays when it is only 20 ms long', async name => {
   const { frameCount, left } = await reader.read(make(name, '', { seconds: 0.02 }))
   expect(frameCount).toBe(882)
@@ -109,13 +142,15 @@ test.each(['a.wav', 'a.flac', 'a.mp3', 'a.m4a', 'a.ogg', 'a.opus'])('%s plays wh
 
 describe('refusals', () => {
   test.each([
-    ['a.m4a', '-c:a alac', /ALAC/], ['a.wav', '-c:a adpcm_ima_wav', /ADPCM/], ['a.mp4', '-c:a ac3', /ac3/],
-    ['a.wma', '', /kind of file/], ['a.avi', '-c:a libmp3lame', /kind of file/], ['a.ts', '-c:a aac', /kind of file/], ['a.mp2', '', /kind of file/]
+    ...IS_PHONE ? [] : [['a.m4a', '-c:a alac', /ALAC.*phone/], ['a.mka', '-c:a alac', /ALAC.*phone/]],
+    ['a.wav', '-c:a adpcm_ima_wav', /ADPCM/], ['a.mp4', '-c:a ac3', /Dolby Digital \(/], ['a.mka', '-c:a eac3', /Dolby Digital Plus/],
+    ['a.mka', '-c:a dca -strict -2', /DTS/], ['a.wav', '-ar 3000', /4 to 384 kHz/], ['a.wav', '-af pan=hexadecagonal|c0=c0', /16 channels.*1 to 8/],
+    ['a.wma', '', /Windows Media/], ['a.avi', '-c:a libmp3lame', /AVI/], ['a.ts', '-c:a aac', /MPEG stream/], ['a.mp2', '', /kind of file/]
   ])('%s %s', (name, options, message) =>
     expect(reader.probe(make(name, options))).rejects.toMatchObject({ code: 'unsupported', message: expect.stringMatching(message) }))
 
   test('a video with no sound', () =>
-    expect(reader.probe(media.makeVideo('a.mp4', { options: ['-an', '-c:v', 'mpeg4'] }))).rejects.toMatchObject({ code: 'unsupported' }))
+    expect(reader.probe(media.makeVideo('a.mp4', { options: ['-an', '-c:v', 'mpeg4'] }))).rejects.toMatchObject({ code: 'unsupported', message: 'It has no sound.' }))
 
   test('an empty file', () => expect(reader.probe(media.write('a.mp3', ''))).rejects.toMatchObject({ code: 'unsupported' }))
 })

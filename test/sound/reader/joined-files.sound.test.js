@@ -1,7 +1,8 @@
 /* eslint-env jest */
 import { readFileSync } from 'fs'
-import { useReader, worstErrorDb } from '@test/support/reader'
+import { IS_PHONE, useReader, worstErrorDb } from '@test/support/reader'
 import { useMediaFolder } from '@test/support/media'
+import { between, rmsDb, toDb } from '@test/support/measure'
 
 const media = useMediaFolder()
 const reader = useReader()
@@ -37,8 +38,28 @@ test.each([
 
 test('FLAC files that FFmpeg joined without encoding play in turn', async () => {
   const files = [5, 2].map(seconds => make('a.flac', 44100, [], seconds))
-  const list = media.write('list.txt', files.map(file => `file '${file}'\n`).join(''))
-  await expectInTurn(media.remux('joined.flac', list, { before: ['-f', 'concat', '-safe', '0'] }), files)
+  await expectInTurn(media.concatenate('joined.flac', files), files)
+})
+
+describe.each([
+  ['a.m4b', ''], ['a.m4b', '-ar 48000 -flags:a -bitexact'], ['a.m4b', '-ar 22050'], ['a.aac', ''], ['a.mka', '-c:a aac'],
+  ['a.mp3', ''], ['a.flac', ''], ['a.mka', '-c:a flac'], ...IS_PHONE ? [['a.m4a', '-c:a alac']] : []
+])('in %s %s joined from mono and stereo chapters', (name, options) => {
+  const LEVELS = { mono: [0.2], stereo: [0.4, 0.1] }
+  const chapter = kind => media.make(name, {
+    seconds: 2, channels: LEVELS[kind].map(level => `${level}*sin(2*PI*440*t)`), options: options.split(' ').filter(Boolean)
+  })
+
+  test.each([['stereo', 'mono', 'stereo'], ['mono', 'stereo', 'mono']])('%s, %s and %s each reach both ears', async (first, second, third) => {
+    const kinds = [first, second, third]
+    const book = media.concatenate(name, kinds.map(chapter))
+    expect((await reader.probe(book)).channels).toBe(2)
+    const { left, right } = await reader.read(book)
+    kinds.forEach((kind, index) => [left, right].forEach((samples, ear) => {
+      const levelDb = toDb((LEVELS[kind][ear] ?? LEVELS[kind][0]) * Math.SQRT1_2)
+      expect(Math.abs(rmsDb(between(samples, 2 * index + 0.2, 2 * index + 1.95)) - levelDb)).toBeLessThan(0.6)
+    }))
+  })
 })
 
 test('a link with damaged headers is left out of a chain', async () => {

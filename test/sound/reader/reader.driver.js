@@ -3,13 +3,6 @@ import { openReader } from '@engine/reader'
 
 export { probeFile } from '@engine/reader'
 
-function toBase64 (samples) {
-  const bytes = new Uint8Array(samples.buffer)
-  let text = ''
-  for (let offset = 0; offset < bytes.length; offset += 8192) text += String.fromCharCode.apply(null, bytes.subarray(offset, offset + 8192))
-  return btoa(text)
-}
-
 // Reads as the engine does, going back to the start at the end. `pieceFrames` are asked for in turn.
 export async function readFrames (path, { fromFrame = 0, frames, pieceFrames = [22050, 132300] } = {}) {
   const reader = await openReader(path)
@@ -24,5 +17,5 @@ export async function readFrames (path, { fromFrame = 0, frames, pieceFrames = [
     done += piece.left.length
   }
   reader.close()
-  return { frameCount: reader.frameCount, left: toBase64(left), right: toBase64(right) }
+  return { frameCount: reader.frameCount, left, right }
 }

@@ -1,5 +1,5 @@
 import { decodeBytes } from '@platform/audio/decoder'
-import { bigEndian, textAt } from '../bytes'
+import { bigEndian, bitsAt, textAt } from '../bytes'
 import { refuseCodec } from '../refuse'
 import { mpegSampleEntry, wrapInMp4 } from './mp4-wrapper'
 
@@ -12,21 +12,50 @@ const CORE_FRAMES = 1024
 const HIGHEST_DOUBLED_RATE_HZ = 24000
 // HE-AAC has no treble until its band replication header has come round, about twice a second.
 const DOUBLED_PRE_ROLL_PACKETS = 24
-const CHANNELS_OF_ELEMENT = [1, 2]
+const ELEMENTS = { single: 0, pair: 1, data: 4, fill: 6 }
 // Where the speakers are not the usual ones for their number: 4.0, and 2.1.
 const MASKS = { frontCentreAndBack: 0x107, frontAndBass: 0xb }
 const FAAC_NAME_OFFSET = 4
 
 function parseConfig (config) {
-  const bits = Array.from(config.subarray(0, 5), byte => byte.toString(2).padStart(8, '0')).join('')
-  const field = (start, length) => parseInt(bits.slice(start, start + length), 2)
+  const field = (start, length) => bitsAt(config, start, length)
   const isExplicit = field(5, 4) === EXPLICIT_RATE
+  const channelsBit = isExplicit ? 33 : 9
   return {
     objectType: field(0, 5),
     coreRateHz: isExplicit ? field(9, 24) : RATES_HZ[field(5, 4)],
-    channelConfig: field(isExplicit ? 33 : 9, 4),
+    channelsBit,
+    channelConfig: field(channelsBit, 4),
     // In the layout that follows a `channelConfig` of 0.
     bassChannels: field(38, 2)
+  }
+}
+
+// The field has three bits after it in its byte.
+function withChannels (config, channels) {
+  const changed = Uint8Array.from(config)
+  const offset = parseConfig(config).channelsBit >> 3
+  changed[offset] = changed[offset] & 0x87 | channels << 3
+  return changed
+}
+
+// A packet is a list of elements. Encoders may put their name, or padding, before the sound (ISO 14496-3, 4.4.2).
+function firstSoundElement (data) {
+  let bit = 0
+  const take = count => bitsAt(data, (bit += count) - count, count)
+  for (let element = data[0] >> 5; bit < 8 * data.length; element = bitsAt(data, bit, 3)) {
+    bit += 3
+    if (element === ELEMENTS.fill) {
+      const count = take(4)
+      const lengthBytes = count === 15 ? 14 + take(8) : count
+      bit += 8 * lengthBytes
+    } else if (element === ELEMENTS.data) {
+      const [, isAligned, count] = [take(4), take(1), take(8)]
+      const lengthBytes = count === 255 ? count + take(8) : count
+      bit += 8 * lengthBytes + (isAligned ? -bit & 7 : 0)
+    } else {
+      return element
+    }
   }
 }
 
@@ -66,13 +95,27 @@ export function aacCodec (config) {
   const sampleRateHz = coreRateHz * doubling
   const packetFrames = CORE_FRAMES * doubling
   const channels = channelConfig < 7 ? channelConfig || 2 : 8
-  const decoderFor = config => {
+  const decoderFor = (config, channels) => {
     const entry = mpegSampleEntry({ channels, sampleRateHz }, MPEG_4_AUDIO, config)
     return (packets, outputRateHz = sampleRateHz, skippedFrames = 0) =>
       decodeBytes(wrapInMp4(packets.map(withoutFaacName), entry, sampleRateHz, skippedFrames), outputRateHz)
   }
-  const decode = decoderFor(config)
-  const mayHideStereo = doubling === 2 && channels === 1 && RATES_HZ.includes(sampleRateHz) && RATES_HZ.includes(coreRateHz)
+  const mayHideStereo = doubling === 2 && RATES_HZ.includes(sampleRateHz) && RATES_HZ.includes(coreRateHz)
+
+  // Mono and stereo files may have been joined under one configuration, so each run of packets gets its own.
+  // Surround sound opens with a single channel too.
+  const channelsOfElement = channelConfig ? { [ELEMENTS.single]: channels > 2 ? channels : 1, [ELEMENTS.pair]: 2 } : {}
+  const channelsOf = data => channelsOfElement[firstSoundElement(data)]
+  function decoderOfChannels (count) {
+    const decode = decoderFor(count === channels ? config : withChannels(config, count), count)
+    if (count > 1 || !mayHideStereo) return decode
+    return findingHiddenStereo(decode, decoderFor(parametricStereoConfig(coreRateHz), count))
+  }
+  const decoders = {}
+  function decode (packets, outputRateHz, skippedFrames) {
+    const count = channelsOf(packets[0].data) ?? channels
+    return (decoders[count] ??= decoderOfChannels(count))(packets, outputRateHz, skippedFrames)
+  }
 
   return {
     sampleRateHz,
@@ -81,8 +124,8 @@ export function aacCodec (config) {
     stepFrames: packetFrames,
     preRollFrames: packetFrames * (doubling === 2 ? DOUBLED_PRE_ROLL_PACKETS : 2),
     countFrames: () => packetFrames,
-    layoutOf: data => CHANNELS_OF_ELEMENT[data[0] >> 5],
-    decode: mayHideStereo ? findingHiddenStereo(decode, decoderFor(parametricStereoConfig(coreRateHz))) : decode,
+    channelsOf,
+    decode,
     // An edit list would be misread if the rate had been doubled in error.
     decodeAt: doubling === 1 ? decode : undefined
   }

@@ -11,6 +11,9 @@ const BLOCK_FRAMES = [NaN, 192, 576, 1152, 2304, 4608, NaN, NaN, 256, 512, 1024,
 const BLOCK_FIELD_BYTES = { 6: 1, 7: 2 }
 const RATE_FIELD_BYTES = { 12: 1, 13: 2, 14: 2 }
 
+// Codes from 8 up are kinds of joint stereo.
+const channelsAt = (bytes, offset) => bytes[offset + 3] < 0x80 ? (bytes[offset + 3] >> 4) + 1 : 2
+
 // Null unless a packet starts at `offset`. `number` counts frames in a stream of varying blocks, else packets.
 function parseFlacHeader (bytes, offset) {
   if (bytes[offset] !== 0xff || (bytes[offset + 1] & 0xfe) !== 0xf8) return null
@@ -26,8 +29,7 @@ function parseFlacHeader (bytes, offset) {
   const frames = blockBytes ? bigEndianAt(bytes, numberEnd, blockBytes) + 1 : BLOCK_FRAMES[blockCode]
   const checksumOffset = numberEnd + blockBytes + (RATE_FIELD_BYTES[bytes[offset + 2] & 15] ?? 0)
   if (!frames || crc8(bytes.subarray(offset, checksumOffset)) !== bytes[checksumOffset]) return null
-  const channelCode = bytes[offset + 3] >> 4
-  return { number, frames, channels: channelCode < 8 ? channelCode + 1 : 2, blocksVary: Boolean(bytes[offset + 1] & 1) }
+  return { number, frames, channels: channelsAt(bytes, offset), blocksVary: Boolean(bytes[offset + 1] & 1) }
 }
 
 export function findFlacHeaders (bytes) {
@@ -48,8 +50,20 @@ export function flacCodec (streamInfo) {
   const infoOfPart = Uint8Array.from(streamInfo).fill(0, 14)
   infoOfPart[13] &= 0xf0
   const channels = ((streamInfo[12] >> 1) & 7) + 1
-  const entry = sampleEntry('fLaC', { channels, sampleRateHz, bits: sampleBits }, box('dfLa', [0, 0, 0, 0], ONLY_STREAM_INFO, infoOfPart))
-  const decodeAt = (packets, outputRateHz, skippedFrames) => decodeBytes(wrapInMp4(packets, entry, sampleRateHz, skippedFrames), outputRateHz)
+  // Mono and stereo files may have been joined under one header.
+  const channelsOf = data => data[0] === 0xff ? channelsAt(data, 0) : channels
+  const infoFor = ([{ data }]) => infoOfPart.slice().fill(infoOfPart[12] & 0xf1 | (channelsOf(data) - 1) << 1, 12, 13)
+
+  function decodeAt (packets, outputRateHz, skippedFrames) {
+    const format = { channels: channelsOf(packets[0].data), sampleRateHz, bits: sampleBits }
+    const entry = sampleEntry('fLaC', format, box('dfLa', [0, 0, 0, 0], ONLY_STREAM_INFO, infoFor(packets)))
+    return decodeBytes(wrapInMp4(packets, entry, sampleRateHz, skippedFrames), outputRateHz)
+  }
+
+  function decode (packets) {
+    const file = joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoFor(packets), ...dataOf(packets)])
+    return decodeBytes(file, sampleRateHz, sampleBits)
+  }
 
   return {
     sampleRateHz,
@@ -58,8 +72,8 @@ export function flacCodec (streamInfo) {
     stepFrames: 1,
     preRollFrames: 0,
     countFrames: data => parseFlacHeader(data, 0)?.frames ?? 0,
-    decode: packets =>
-      decodeBytes(joinBytes([textBytes('fLaC'), ONLY_STREAM_INFO, infoOfPart, ...dataOf(packets)]), sampleRateHz, sampleBits),
+    channelsOf,
+    decode,
     // In MP4, the phone would mix the back pair of quad into one.
     decodeAt: channels === 4 ? undefined : decodeAt
   }

@@ -84,7 +84,7 @@ export function mp3Codec (header) {
     preRollFrames: packetFrames * (isMpeg1(header) ? MAX_PRE_ROLL_PACKETS.mpeg1 : MAX_PRE_ROLL_PACKETS.mpeg2),
     dropSparePreRoll,
     countFrames: () => packetFrames,
-    layoutOf: channelsOf,
+    channelsOf,
     decode: packets => decodeAt(packets, sampleRateHz),
     decodeAt
   }

@@ -1,7 +1,8 @@
-import { decodeBytes } from '@platform/audio/decoder'
+import { decodeBytes, DECODES_ALAC } from '@platform/audio/decoder'
 import { joinBytes, littleEndian, textBytes, totalLength } from '../bytes'
 import { dataOf } from '../packets'
 import { refuseCodec } from '../refuse'
+import { fitsAlac, resampleAsAlac } from './pcm-as-alac'
 
 const SAMPLE_BYTES = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8], alaw: [1], ulaw: [1] }
 export const WAV_TAGS = { signed: 1, unsigned: 1, float: 3, alaw: 6, ulaw: 7 }
@@ -56,6 +57,8 @@ export function pcmCodec (format) {
   const { encoding, sampleBytes, isBigEndian, channels, channelMask, sampleRateHz } = format
   if (!SAMPLE_BYTES[encoding]?.includes(sampleBytes)) refuseCodec()
   const frameBytes = channels * sampleBytes
+  const decodeAt = (packets, outputRateHz, skippedFrames) =>
+    resampleAsAlac(joinBytes(dataOf(packets)).subarray(skippedFrames * frameBytes), format, outputRateHz)
   return {
     sampleRateHz,
     channels,
@@ -64,6 +67,7 @@ export function pcmCodec (format) {
     stepFrames: 1,
     preRollFrames: 0,
     countFrames: data => Math.floor(data.length / frameBytes),
-    decode: packets => (isBigEndian ? decodeBigEndian : decodeLittleEndian)(dataOf(packets), format)
+    decode: packets => (isBigEndian ? decodeBigEndian : decodeLittleEndian)(dataOf(packets), format),
+    decodeAt: DECODES_ALAC && fitsAlac(format) ? decodeAt : undefined
   }
 }

@@ -36,7 +36,6 @@ async function trueSizeBytes (file, { start, sizeBytes }, numberAt) {
 export async function samplesStream (file, chunk, codec, numberAt) {
   const frameCount = Math.floor(await trueSizeBytes(file, chunk, numberAt) / codec.frameBytes)
   return {
-    kind: 'audio',
     codec,
     spans: [spanBetween(0, frameCount)],
     async packets (startFrame, endFrame) {

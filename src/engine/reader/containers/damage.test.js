@@ -3,7 +3,8 @@
 import fc from 'fast-check'
 import { readFileSync } from 'fs'
 import { useMediaFolder } from '@test/support/media'
-import { openStreams } from '.'
+import { openMedia } from '.'
+import { storedIndexAt } from './stored-index'
 
 const media = useMediaFolder()
 
@@ -25,10 +26,13 @@ function fileOf (bytes) {
   }
 }
 
+const openStreams = async file => (await openMedia(file, storedIndexAt('media/damaged'))).streams
+
 async function expectRefusalOrStream (bytes) {
   const file = fileOf(bytes)
-  const streams = await openStreams(file, 'media/damaged').catch(error => {
+  const streams = await openStreams(file).catch(error => {
     expect(['unsupported', 'too-large']).toContain(error.code)
+    expect(error.reason).toMatch(/^(Its?|The app) .*\.$/)
   })
   for (const { stream, startFrame, frames } of streams?.flatMap(stream => stream.spans.slice(0, 3).map(span => ({ stream, ...span }))) ?? []) {
     expect([startFrame, frames].every(Number.isSafeInteger) && startFrame >= 0 && frames > 0).toBe(true)
@@ -68,6 +72,14 @@ test.each([
   await expectDamageToBeHarmless(original)
 }, 120000)
 
+test.each(['a.mp4', 'a.mkv'])('damaged %s with a picture, and AAC and ALAC that start late', async name => {
+  const sources = [
+    media.makeVideo('a.mp4', { seconds: 0.5, options: ['-an', '-c:v', 'mpeg4'] }),
+    ...['alac', 'aac'].map(codec => [media.make('a.m4a', { seconds: 0.3, options: ['-c:a', codec] }), 0.2])
+  ]
+  await expectDamageToBeHarmless(new Uint8Array(readFileSync(media.combine(name, sources))))
+}, 120000)
+
 test.each(['a.flac', 'a.ogg', 'a.aac'])('damaged %s with another joined on', async name => {
   const parts = [[], ['-ar', '48000', '-ac', '3']].map(options => readFileSync(media.make(name, { seconds: 0.4, options })))
   await expectDamageToBeHarmless(new Uint8Array(Buffer.concat(parts)))
@@ -75,7 +87,7 @@ test.each(['a.flac', 'a.ogg', 'a.aac'])('damaged %s with another joined on', asy
 
 test("sound that looks like the header of another of FLAC's packets is not taken for one", async () => {
   const bytes = new Uint8Array(readFileSync(media.make('a.flac', { seconds: 1 })))
-  const readPackets = async () => (await openStreams(fileOf(bytes), 'media/a'))[0].packets(0, 44100)
+  const readPackets = async () => (await openStreams(fileOf(bytes)))[0].packets(0, 44100)
   const packets = await readPackets()
   const lengths = found => found.map(({ data }) => data.length)
   bytes.set(packets[1].data.subarray(0, 6), packets[7].offset + 100)

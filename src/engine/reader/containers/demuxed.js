@@ -1,4 +1,4 @@
-// WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC: all demuxed by mediabunny.
+// WebM and Matroska, fragmented MP4, and MP4 with a codec other than AAC or ALAC: all demuxed by mediabunny.
 import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny'
 import { aacCodec } from '../codecs/aac'
 import { flacCodec, STREAM_INFO_BYTES } from '../codecs/flac'
@@ -7,7 +7,7 @@ import { opusCodec } from '../codecs/opus'
 import { pcmCodec } from '../codecs/pcm'
 import { splitVorbisHeaders, vorbisCodec } from '../codecs/vorbis'
 import { endOf, lastOf, spanBetween } from '../packets'
-import { refuse } from '../refuse'
+import { nullIfDamaged, refuseCodec, refuseSilent } from '../refuse'
 import { demuxedBatches } from './demuxed-batches'
 import { readDiscardSeconds } from './discard-padding'
 import { packetWalker } from './packet-walker'
@@ -17,7 +17,14 @@ import { packetFinder } from './seek-points'
 Logging.level = LogLevel.Errors
 
 const CACHE_BYTES = 2 ** 19
+const WITHOUT_DATA = { metadataOnly: true }
 const PCM_ENCODINGS = { s: 'signed', u: 'unsigned', f: 'float' }
+
+// By mediabunny's name for them, or else the container's.
+const REFUSED_CODECS = [
+  [/^eac3/, 'Dolby Digital Plus (E-AC-3)'], [/^ac3/, 'Dolby Digital (AC-3)'], [/truehd|mlpa/i, 'Dolby TrueHD'],
+  [/dts/i, 'DTS'], [/^(samr|sawb)/, 'AMR'], [/^A_MPEG\/L2/, 'MP2'], [/^(ima4|ms\0)/, 'ADPCM']
+]
 
 const CODECS = {
   aac: ({ description }) => aacCodec(description),
@@ -27,9 +34,13 @@ const CODECS = {
   vorbis: ({ description }) => vorbisCodec(...splitVorbisHeaders(description))
 }
 
-function codecFor (name, config, firstPacket) {
-  if (CODECS[name]) return CODECS[name](config, firstPacket)
-  const [, type, bits = 8, bigEndian] = /^pcm-(.)(\d+)(be)?$/.exec(name) ?? /^[au]law$/.exec(name) ?? refuse(`${name} is not supported`)
+async function codecOf (track, firstPacket) {
+  const name = await track.getCodec() ?? String(await track.getInternalCodecId())
+  const pcm = /^pcm-(.)(\d+)(be)?$/.exec(name) ?? /^[au]law$/.exec(name)
+  if (!pcm && !CODECS[name]) refuseCodec(REFUSED_CODECS.find(([pattern]) => pattern.test(name))?.[1])
+  const config = await track.getDecoderConfig()
+  if (!pcm) return CODECS[name](config, firstPacket)
+  const [, type, bits = 8, bigEndian] = pcm
   return pcmCodec({
     encoding: PCM_ENCODINGS[type] ?? name,
     sampleBytes: bits / 8,
@@ -58,14 +69,11 @@ async function paddedFrames ({ format, file, codec, finalPacket }, last) {
   return await readDiscardSeconds(file, finalPacket) * sampleRateHz
 }
 
-export async function openDemuxed (file) {
-  const input = openInput(file)
-  const format = await input.getFormat()
-  const track = await input.getPrimaryAudioTrack() ?? refuse('The file has no sound that can be played')
-  const name = await track.getCodec() ?? refuse(`${await track.getInternalCodecId()} is not supported`)
+async function openSound (file, track, knownCodec) {
+  const format = await track.input.getFormat()
   const sink = new EncodedPacketSink(track)
-  const firstPacket = await sink.getFirstPacket() ?? refuse('The file has no sound')
-  const codec = codecFor(name, await track.getDecoderConfig(), firstPacket)
+  const firstPacket = await sink.getFirstPacket() ?? refuseSilent()
+  const codec = knownCodec ?? await codecOf(track, firstPacket)
   const { timestamp: originSeconds } = codec.firstPacketIsSilent ? await sink.getNextPacket(firstPacket) : firstPacket
   const packetAt = await packetFinder(file, track, sink)
   const finalPacket = await packetAt(Infinity)
@@ -84,9 +92,28 @@ export async function openDemuxed (file) {
   const delayFrames = codec.delayFrames > earlyFrames - codec.stepFrames ? codec.delayFrames : earlyFrames
 
   return {
-    kind: await input.getPrimaryVideoTrack() ? 'video' : 'audio',
     codec,
     spans: [spanBetween(delayFrames, endOf(last) - (isPlausible ? paddingFrames : 0))],
-    packets
+    packets,
+    startSeconds: originSeconds < 0 ? 0 : originSeconds + delayFrames / codec.sampleRateHz
+  }
+}
+
+async function timePicture (file, track) {
+  const sink = new EncodedPacketSink(track)
+  const first = await sink.getFirstPacket(WITHOUT_DATA)
+  const last = await (await packetFinder(file, track, sink))(Infinity, WITHOUT_DATA)
+  return { startSeconds: Math.max(0, first.timestamp), endSeconds: last.timestamp + last.duration }
+}
+
+// Reads nothing until it is asked. `openSound` can be given the codec, for those that mediabunny does not know.
+export function openDemuxer (file) {
+  const input = openInput(file)
+  const trackWith = async id => (await input.getTracks()).find(track => track.id === id)
+  return {
+    input,
+    openSound: async (id, codec) => openSound(file, await trackWith(id), codec),
+    // If the picture is damaged, the sound still plays, on its own timeline.
+    timePicture: async id => await timePicture(file, await trackWith(id)).catch(nullIfDamaged) ?? {}
   }
 }

@@ -1,21 +1,28 @@
 const PAGE_BYTES = 2 ** 14
 const KEPT_PAGES = 8
+// Enough for most files' tags, tables and first seconds.
+const END_BYTES = 2 ** 18
 
 export const partOf = (file, start, end = file.sizeBytes) => ({
   sizeBytes: Math.max(0, end - start),
   read: (offset, length) => file.read(start + offset, Math.max(0, Math.min(length, end - start - offset)))
 })
 
-// For headers and tables, which are read a few bytes at a time: each read of the file itself is a round trip.
-export function withPageCache (file) {
-  const pages = []
+// Headers and tables are read a few bytes at a time, and each read of the file itself is a round trip.
+// They are at either end, so both ends are fetched at once to begin with.
+export async function withPageCache (file) {
+  const { sizeBytes } = file
+  const readPage = async (start, length) => ({ start, bytes: await file.read(start, length) })
+  const pages = await Promise.all(sizeBytes > 2 * END_BYTES
+    ? [readPage(0, END_BYTES), readPage(sizeBytes - END_BYTES, END_BYTES)]
+    : [readPage(0, sizeBytes)])
   return {
-    sizeBytes: file.sizeBytes,
+    sizeBytes,
     async read (offset, length) {
-      if (length > PAGE_BYTES) return file.read(offset, length)
-      const end = Math.min(offset + length, file.sizeBytes)
+      const end = Math.min(offset + length, sizeBytes)
       const index = pages.findIndex(({ start, bytes }) => start <= offset && end <= start + bytes.length)
-      const page = index < 0 ? { start: offset, bytes: await file.read(offset, PAGE_BYTES) } : pages.splice(index, 1)[0]
+      if (index < 0 && length > PAGE_BYTES) return file.read(offset, length)
+      const page = index < 0 ? await readPage(offset, PAGE_BYTES) : pages.splice(index, 1)[0]
       pages.unshift(page)
       pages.splice(KEPT_PAGES)
       return page.bytes.subarray(offset - page.start, end - page.start)

@@ -1,7 +1,7 @@
 // FLAC files joined without encoding keep their own numbering, so each must be searched by itself.
 import { findText } from '../bytes'
 import { findFlacHeaders, startsFlacFile } from '../codecs/flac'
-import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
+import { WALK_BLOCK_BYTES } from './stored-index'
 
 // For the packet after one that starts in the block.
 const LOOK_AHEAD_BYTES = 2 ** 18
@@ -38,5 +38,5 @@ async function * walkParts (file) {
 }
 
 // A part starts at its header, or at its first packet if it shares an earlier part's header.
-export const findFlacParts = async (file, path) =>
-  (await indexOf(file, path, walkParts)).map(([headerOffset, start, end]) => ({ headerOffset, start, end }))
+export const findFlacParts = async (file, indexOf) =>
+  (await indexOf(file, walkParts)).map(([headerOffset, start, end]) => ({ headerOffset, start, end }))

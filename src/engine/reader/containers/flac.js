@@ -70,10 +70,11 @@ async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
 async function openPart (file, streamInfo, audioOffset) {
   const codec = flacCodec(streamInfo)
   const blockFrames = bigEndianAt(streamInfo, 2, 2)
-  const packetBytes = Math.ceil(blockFrames * codec.channels * (codec.sampleBits + 1) / 8) + 64
+  const channels = codec.channelsOf(await file.read(audioOffset, 4))
+  const packetBytes = Math.ceil(blockFrames * channels * (codec.sampleBits + 1) / 8) + 64
   const layout = {
     audioOffset,
-    channels: codec.channels,
+    channels,
     probeBytes: 3 * packetBytes,
     statedFrames: bigEndianAt(streamInfo, 13, 5) % 2 ** 36
   }
@@ -120,14 +121,14 @@ async function openPart (file, streamInfo, audioOffset) {
     return frames.every((frame, index) => !index || frame > frames[index - 1])
   }
 
-  return { kind: 'audio', codec, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets, isOneRecording }
+  return { codec: { ...codec, channels }, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets, isOneRecording }
 }
 
-export async function openFlac (file, path) {
+export async function openFlac (file, indexOf) {
   async function open ({ headerOffset, start, end }) {
     const part = partOf(file, start, end)
     return openPart(part, await file.read(headerOffset + STREAM_INFO_OFFSET, STREAM_INFO_BYTES), start === headerOffset ? await skipMetadata(part) : 0)
   }
   const whole = await open({ headerOffset: 0, start: 0, end: file.sizeBytes }).catch(nullIfDamaged)
-  return await whole?.isOneRecording() ? whole : openEach(await findFlacParts(file, path), open)
+  return await whole?.isOneRecording() ? whole : openEach(await findFlacParts(file, indexOf), open)
 }

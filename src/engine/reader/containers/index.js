@@ -1,19 +1,21 @@
-// Every container is opened into a stream, or into several if files were joined end to end:
-//   kind      'audio' or 'video'
-//   codec     its sample rate and channels, and `decode(packets)`
-//   spans     the parts that are heard, so without the encoder's padding
-//   packets   `(startFrame, endFrame)` gives those that cover the frames
+// A file opens into `{ kind, seconds, silentEndSeconds, streams }`, with a stream for each sound track that is heard,
+// or for each recording if several were joined end to end:
+//   codec         its sample rate and channels, and `decode(packets)`
+//   spans         the parts that are heard, so without the encoder's padding
+//   packets       `(startFrame, endFrame)` gives those that cover the frames
+//   startSeconds  when it starts, unless it simply follows the stream before
 import { findText, textAt } from '../bytes'
 import { startsFlacFile } from '../codecs/flac'
-import { checkDuration, checkFileSize, checkFormat } from '../limits'
-import { refuse, refuseIfDamaged, refuseSilent, refuseUnknown, withCheckedReads } from '../refuse'
+import { checkFileSize } from '../limits'
+import { refuse, refuseIfDamaged, refuseUnknown, withCheckedReads } from '../refuse'
 import { openAiff } from './aiff'
-import { openDemuxed } from './demuxed'
 import { partOf, withPageCache } from './file-views'
 import { openFlac } from './flac'
+import { openMatroska } from './matroska'
 import { openMp4 } from './mp4'
 import { openMpegAudio } from './mpeg-audio'
 import { openOgg } from './ogg'
+import { inSequence } from './timeline'
 import { openWav } from './wav'
 
 // Up to the second packet of an MPEG transport stream.
@@ -22,17 +24,19 @@ const LEADING_JUNK_BYTES = 2 ** 14
 const ID3_HEADER_BYTES = 10
 const MAX_ID3_TAGS = 16
 
+const soundOnly = open => async (file, indexOf) => inSequence([await open(file, indexOf)].flat())
+
 // These may hold MP3 packets in between other things, which would play as a stutter.
 const foreign = name => () => refuse(`The app can't play ${name} files.`)
 
 /* eslint-disable no-control-regex */
 const CONTAINERS = [
-  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, openWav],
-  [/^FORM[^]{4}AIF[FC]/, openAiff],
-  [/^fLaC/, openFlac],
+  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, soundOnly(openWav)],
+  [/^FORM[^]{4}AIF[FC]/, soundOnly(openAiff)],
+  [/^fLaC/, soundOnly(openFlac)],
   [/^[^]{4}(ftyp|moov|mdat|wide|free|skip)/, openMp4],
-  [/^OggS/, openOgg],
-  [/^\x1a\x45\xdf\xa3/, openDemuxed],
+  [/^OggS/, soundOnly(openOgg)],
+  [/^\x1a\x45\xdf\xa3/, openMatroska],
   [/^RIFF[^]{4}AVI/, foreign('AVI')],
   [/^RIFF/, refuseUnknown],
   [/^FLV/, foreign('Flash video')],
@@ -40,16 +44,16 @@ const CONTAINERS = [
   [/^\x30\x26\xb2\x75/, foreign('Windows Media')],
   [/^(\x00\x00\x01\xba|G\x40[^]{186}G)/, foreign('MPEG stream')],
   [/^PK\x03\x04/, () => refuse('It is a zip archive. Unpack it first.')],
-  [/^/, openUnsigned]
+  [/^/, soundOnly(openUnsigned)]
 ]
 /* eslint-enable no-control-regex */
 
 // MP3 and ADTS have no signature. Nor has a file whose tag understates its size, or a stream saved with its HTTP header.
-async function openUnsigned (file, path) {
+async function openUnsigned (file, indexOf) {
   const bytes = await file.read(0, LEADING_JUNK_BYTES)
   const flacOffset = findText(bytes, 'fLaC')
-  if (findText(bytes, 'OggS\0\x02') >= 0) return openOgg(file, path)
-  return flacOffset >= 0 && startsFlacFile(bytes, flacOffset) ? openFlac(partOf(file, flacOffset), path) : openMpegAudio(file, path)
+  if (findText(bytes, 'OggS\0\x02') >= 0) return openOgg(file, indexOf)
+  return flacOffset >= 0 && startsFlacFile(bytes, flacOffset) ? openFlac(partOf(file, flacOffset), indexOf) : openMpegAudio(file, indexOf)
 }
 
 // Taggers put ID3 in front of anything.
@@ -64,29 +68,14 @@ async function afterTags (file) {
   return offset < file.sizeBytes ? partOf(file, offset) : file
 }
 
-function measured (stream) {
-  checkFormat(stream.codec)
-  const spans = stream.spans.filter(({ frames }) => frames > 0)
-  return { ...stream, spans, frameCount: spans.reduce((sum, { frames }) => sum + frames, 0) }
-}
-
-export const secondsOf = streams => streams.reduce((sum, { frameCount, codec }) => sum + frameCount / codec.sampleRateHz, 0)
-
-function withinLimits (opened) {
-  const streams = opened.map(measured).filter(({ frameCount }) => frameCount)
-  if (!streams.length) refuseSilent()
-  checkDuration(secondsOf(streams))
-  return streams
-}
-
-// Judges the file by its content. `path` says where an index may be kept.
-export async function openStreams (storedFile, path) {
+// Judges the file by its content. `indexOf` is from `storedIndexAt`.
+export async function openMedia (storedFile, indexOf) {
   checkFileSize(storedFile.sizeBytes)
   try {
-    const file = await afterTags(withPageCache(withCheckedReads(storedFile)))
+    const file = await afterTags(await withPageCache(withCheckedReads(storedFile)))
     const signature = textAt(await file.read(0, SIGNATURE_BYTES), 0, SIGNATURE_BYTES)
     const [, open] = CONTAINERS.find(([pattern]) => pattern.test(signature))
-    return withinLimits([await open(file, path)].flat())
+    return await open(file, indexOf)
   } catch (error) {
     return refuseIfDamaged(error)
   }

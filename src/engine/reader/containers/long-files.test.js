@@ -1,11 +1,12 @@
 /* eslint-env jest */
 // What a long file costs is counted in bytes read, which do not vary with the machine.
-import { copyFileSync, statSync, truncateSync, writeFileSync } from 'fs'
+import { copyFileSync, readFileSync, statSync, truncateSync, writeFileSync } from 'fs'
 import RNFS from 'react-native-fs'
 import { absolutePath, fileExists, makeFolder, openFile } from '@platform/storage/files'
 import { useMediaFolder } from '@test/support/media'
-import { openStreams } from '.'
+import { openMedia } from '.'
 import { MAX_FILE_BYTES } from '../limits'
+import { storedIndexAt } from './stored-index'
 
 const media = useMediaFolder()
 
@@ -17,6 +18,8 @@ const NOISE = ['0.2*random(0)-0.1', '0.2*random(1)-0.1']
 
 beforeEach(() => makeFolder('media'))
 afterEach(() => RNFS.device.reset())
+
+const openStreams = async (file, path) => (await openMedia(file, storedIndexAt(path))).streams
 
 function store (name, { options = [], laps = LAPS, make = media.make, encoding } = {}) {
   const lap = make(name, { seconds: LAP_SECONDS, channels: NOISE, options: encoding })
@@ -61,6 +64,11 @@ describe.each(['a.mp3', 'a.ogg'])('the index of %s', name => {
 
   test.each([
     ['cut short', () => truncateSync(absolutePath(INDEX_PATH), 200)],
+    ['from another version of the walk', () => {
+      const numbers = new Float64Array(new Uint8Array(readFileSync(absolutePath(INDEX_PATH))).buffer)
+      const fields = [numbers[0] - 1, numbers[1], 1, 0]
+      writeFileSync(absolutePath(INDEX_PATH), Float64Array.of(...fields, fields[0] + fields[1] + 1))
+    }],
     ['junk', () => writeFileSync(absolutePath(INDEX_PATH), 'not an index')]
   ])('is rebuilt if it is %s', async (_, spoil) => {
     const { packets } = await readMiddle()
@@ -83,10 +91,24 @@ describe.each(['a.mp3', 'a.ogg'])('the index of %s', name => {
   })
 })
 
+const tooLarge = limit => ({ code: 'too-large', reason: expect.stringContaining(limit) })
+
 test('a file past the limit is refused unread', async () => {
   const read = jest.fn()
-  await expect(openStreams({ sizeBytes: MAX_FILE_BYTES + 1, read }, PATH)).rejects.toMatchObject({ code: 'too-large' })
+  await expect(openStreams({ sizeBytes: MAX_FILE_BYTES + 1, read }, PATH)).rejects.toMatchObject(tooLarge('64 GB'))
   expect(read).not.toHaveBeenCalled()
+})
+
+test('a WAV of 201 hours is refused for its length', async () => {
+  const wav = media.make('a.wav', { seconds: 0.1, rateHz: 4000, options: ['-ac', '1', '-c:a', 'pcm_u8'], pipedAs: 'wav' })
+  copyFileSync(wav, absolutePath(PATH))
+  truncateSync(absolutePath(PATH), 201 * 3600 * 4000)
+  await expect(openStreams(await openFile(PATH), PATH)).rejects.toMatchObject(tooLarge('200 hours'))
+})
+
+test('an Ogg of 1,001 recordings is refused for their number', async () => {
+  writeFileSync(absolutePath(PATH), Buffer.concat(Array(1001).fill(readFileSync(media.make('a.opus', { seconds: 0.02 })))))
+  await expect(openStreams(await openFile(PATH), PATH)).rejects.toMatchObject(tooLarge('recordings than the limit of 1,000'))
 })
 
 test('a WAV past 4 GB is read to its end', async () => {

@@ -1,6 +1,7 @@
 // Which parts of an MP4 track are meant to be heard.
 import { bigEndianAt, findText, textAt } from '../bytes'
-import { spanBetween } from '../packets'
+import { lastOf, spanBetween } from '../packets'
+import { refuseDamaged } from '../refuse'
 import { childrenOf, contentOf, findBox } from './mp4-boxes'
 
 const MAX_EDITS = 1000
@@ -8,18 +9,21 @@ const GAPLESS_TAG = 'iTunSMPB'
 
 export async function timescaleOf (file, header) {
   const content = await contentOf(file, header)
-  return bigEndianAt(content, content[0] ? 20 : 12, 4)
+  return bigEndianAt(content, content[0] ? 20 : 12, 4) || refuseDamaged()
 }
 
-// Empty edits, which only delay the sound against the picture, are left out.
+// An empty edit is a wait.
 async function readEdits (file, track) {
   const content = await contentOf(file, await findBox(file, track, 'edts', 'elst'))
   const fieldBytes = content[0] ? 8 : 4
   const rowBytes = 2 * fieldBytes + 4
   const length = Math.min(MAX_EDITS, bigEndianAt(content, 4, 4), Math.floor((content.length - 8) / rowBytes))
   return Array.from({ length }, (_, row) => 8 + row * rowBytes)
-    .filter(offset => content[offset + fieldBytes] < 0x80)
-    .map(offset => ({ movieTicks: bigEndianAt(content, offset, fieldBytes), startTicks: bigEndianAt(content, offset + fieldBytes, fieldBytes) }))
+    .map(offset => ({
+      isEmpty: content[offset + fieldBytes] >= 0x80,
+      movieTicks: bigEndianAt(content, offset, fieldBytes),
+      startTicks: bigEndianAt(content, offset + fieldBytes, fieldBytes)
+    }))
 }
 
 // Apple's encoders give their padding in a tag of hexadecimal numbers: zero, the delay, the padding, the true length.
@@ -35,23 +39,35 @@ async function readGaplessTag (file, movie) {
   return null
 }
 
-export async function readSpans (file, { movie, track, framesPerTick, sampleRateHz, frameCount }) {
+// The spans count frames on the track's clock, which ends at `frameCount`.
+export async function readEditedSpans (file, { movie, track, framesPerTick, sampleRateHz, frameCount }) {
   const toFrames = ticks => Math.round(ticks * framesPerTick)
+  const framesPerMovieTick = sampleRateHz / movie.timescale
   const edits = await readEdits(file, track)
-  const tag = edits.length <= 1 && await readGaplessTag(file, movie)
+  const spans = []
+  let offsetFrames = 0
+  for (const { isEmpty, movieTicks, startTicks } of edits) {
+    const frames = movieTicks * framesPerMovieTick
+    if (isEmpty) {
+      // With no picture to keep in step with, only the start matters: it lines the tracks up.
+      if (movie.hasPicture || !spans.length) offsetFrames += Math.round(frames)
+      continue
+    }
+    const startFrame = toFrames(startTicks)
+    // An edit's length is rounded to the movie's coarser clock, and zero means all.
+    const stopsEarly = movieTicks > 0 && startFrame + frames + framesPerMovieTick <= frameCount
+    spans.push({ offsetFrames, startFrame, frames: stopsEarly ? Math.round(frames) : Math.max(0, frameCount - startFrame) })
+    offsetFrames += lastOf(spans).frames
+  }
+
+  const [first = spanBetween(0, frameCount)] = spans
+  const tag = spans.length <= 1 && await readGaplessTag(file, movie.box)
   // A tag that was copied along when the sound was encoded again disagrees with the edit list.
-  if (tag && (!edits[0]?.startTicks || edits[0].startTicks === tag.delayTicks)) {
+  if (tag && (!first.startFrame || first.startFrame === toFrames(tag.delayTicks))) {
     const end = toFrames(tag.delayTicks + tag.lengthTicks)
     const isPadding = tag.lengthTicks > 0 && frameCount - end < sampleRateHz / 2
-    return [spanBetween(toFrames(tag.delayTicks), isPadding ? Math.min(end, frameCount) : frameCount)]
+    const span = spanBetween(toFrames(tag.delayTicks), isPadding ? Math.min(end, frameCount) : frameCount)
+    return [{ ...span, offsetFrames: first.offsetFrames }]
   }
-  if (!edits.length) return [spanBetween(0, frameCount)]
-
-  const framesPerMovieTick = sampleRateHz / await timescaleOf(file, await findBox(file, movie, 'mvhd'))
-  return edits.map(({ movieTicks, startTicks }) => {
-    const end = toFrames(startTicks) + movieTicks * framesPerMovieTick
-    // An edit's length is rounded to the movie's coarser clock, and zero means all.
-    const stopsEarly = movieTicks > 0 && end + framesPerMovieTick <= frameCount
-    return spanBetween(toFrames(startTicks), stopsEarly ? Math.round(end) : frameCount)
-  })
+  return spans.length ? spans : [first]
 }

@@ -1,61 +1,20 @@
-// AAC in an ordinary MP4 or MOV file. mediabunny would load the whole sample table, so it gets only the rarer kinds.
-import { findText, textAt } from '../bytes'
-import { aacCodec, isSignedByFaac } from '../codecs/aac'
-import { lastOf, spanBetween } from '../packets'
-import { refuse } from '../refuse'
-import { openDemuxed } from './demuxed'
-import { childrenOf, contentOf, findBox, wholeFile } from './mp4-boxes'
-import { readSpans, timescaleOf } from './mp4-edits'
-import { openPacketTable, openTable } from './mp4-table'
+// MP4 and MOV. mediabunny would load the whole sample table, so it gets only fragmented files and the rarer codecs.
+import { isSignedByFaac } from '../codecs/aac'
+import { endOf, lastOf, spanBetween, spansWithin } from '../packets'
+import { refuseDamaged } from '../refuse'
+import { openDemuxer } from './demuxed'
+import { childrenOf, findBox, wholeFile } from './mp4-boxes'
+import { readEditedSpans, timescaleOf } from './mp4-edits'
+import { openPacketTable } from './mp4-table'
+import { lastPacketTicks, openDurations, readTimedSpans } from './mp4-timing'
+import { describeTrack, evenCodecOf } from './mp4-tracks'
+import { openSoundTracks } from './sound-tracks'
+import { inParallel } from './timeline'
 
-const AAC_OBJECT_TYPES = [0x40, 0x66, 0x67]
-const DESCRIPTORS = { stream: 3, decoder: 4, config: 5 }
 // Reading through this much picture costs less than another round trip.
 const MAX_GAP_BYTES = 2 ** 14
-// Cover art and chapter pictures can be tracks too.
-const STILL_CODECS = ['jpeg', 'png ']
 
-async function describeTrack (file, track) {
-  const media = await findBox(file, track, 'mdia')
-  const tables = await findBox(file, media, 'minf', 'stbl')
-  const entries = await contentOf(file, await findBox(file, tables, 'stsd'))
-  return {
-    track,
-    media,
-    tables,
-    entries,
-    format: textAt(entries, 12),
-    handler: textAt(await contentOf(file, await findBox(file, media, 'hdlr')), 8),
-    isEnabled: Boolean((await contentOf(file, await findBox(file, track, 'tkhd')))[3] & 1)
-  }
-}
-
-// Null if the sound is not AAC. MOV nests the box in several ways, so it is searched for.
-function findAacConfig (entries) {
-  let offset = findText(entries, 'esds')
-  if (offset < 0) return null
-  offset += 8
-  const enter = tag => {
-    if (entries[offset++] !== tag) return 0
-    let length = 0
-    do length = length * 128 + (entries[offset] & 0x7f); while (entries[offset++] & 0x80)
-    return length
-  }
-  if (!enter(DESCRIPTORS.stream)) return null
-  offset += 3
-  if (!enter(DESCRIPTORS.decoder) || !AAC_OBJECT_TYPES.includes(entries[offset])) return null
-  offset += 13
-  const length = enter(DESCRIPTORS.config)
-  return length ? entries.slice(offset, offset + length) : null
-}
-
-// Encoders mark their padding by giving the last packet less time.
-async function lastPacketTicks (file, tables) {
-  const durations = await openTable(file, await findBox(file, tables, 'stts'), { rowBytes: 8 })
-  return durations.rows ? (await durations.read(durations.rows - 1, 1)).getUint32(4) : 0
-}
-
-async function readPackets (file, places, frames) {
+async function readPackets (file, places, codec) {
   const groups = []
   for (const place of places) {
     const gapBytes = groups.length ? place.offset - lastOf(groups).end : -1
@@ -65,39 +24,59 @@ async function readPackets (file, places, frames) {
   }
   const packets = await Promise.all(groups.map(async ({ start, end, places }) => {
     const bytes = await file.read(start, end - start)
-    return places.map(({ number, offset, sizeBytes }) =>
-      ({ data: bytes.subarray(offset - start, offset - start + sizeBytes), startFrame: number * frames, frames }))
+    return places.map(({ number, offset, sizeBytes }) => {
+      const data = bytes.subarray(offset - start, offset - start + sizeBytes)
+      return { data, startFrame: number * codec.stepFrames, frames: codec.countFrames(data) }
+    })
   }))
   return packets.flat()
 }
 
+// Edits choose from the track's clock, and the timed spans say which frames sound at those times.
+const applyEdits = (edits, timedSpans) => edits.flatMap(edit => spansWithin(timedSpans, edit.startFrame, endOf(edit))
+  .map(span => ({ ...span, offsetFrames: span.offsetFrames - edit.startFrame + edit.offsetFrames })))
+
+async function openTabledTrack (file, movie, { box, media, tables }, codec) {
+  const { sampleRateHz, stepFrames: packetFrames } = codec
+  const { packetCount, listedCount, locate } = await openPacketTable(file, tables)
+  const packets = async (startFrame, endFrame) =>
+    readPackets(file, await locate(Math.floor(startFrame / packetFrames), Math.ceil(endFrame / packetFrames)), codec)
+
+  const framesPerTick = sampleRateHz / await timescaleOf(file, await findBox(file, media, 'mdhd'))
+  const durations = await openDurations(file, await findBox(file, tables, 'stts'))
+  const isCutShort = packetCount < listedCount
+  const lastFrames = !isCutShort && Math.round(await lastPacketTicks(durations) * framesPerTick)
+  const frameCount = (packetCount - 1) * packetFrames + Math.min(packetFrames, lastFrames || packetFrames)
+  const format = { framesPerTick, packetFrames, sampleRateHz, frameCount }
+  // With no picture to keep in step with, AAC's gaps are closed. ALAC has a short packet wherever files were joined.
+  const isTimed = movie.hasPicture || codec.hasShortPackets
+  const timedSpans = isTimed ? await readTimedSpans(durations, format) : [spanBetween(0, frameCount)]
+
+  const clockFrames = lastOf(timedSpans).offsetFrames + lastOf(timedSpans).frames
+  const [first] = await packets(0, 1)
+  const untoldDelayFrames = first && isSignedByFaac(first.data) ? packetFrames : 0
+  const edits = (await readEditedSpans(file, { ...format, movie, track: box, frameCount: clockFrames }))
+    .map(edit => ({ ...edit, startFrame: edit.startFrame || untoldDelayFrames }))
+  return { codec, spans: applyEdits(edits, timedSpans), packets, isCutShort }
+}
+
 export async function openMp4 (file) {
-  const movie = await findBox(file, wholeFile(file), 'moov') ?? refuse('The MP4 file is incomplete')
-  const parts = await childrenOf(file, movie)
+  const box = await findBox(file, wholeFile(file), 'moov') ?? refuseDamaged()
+  const parts = await childrenOf(file, box)
   const tracks = []
   for (const part of parts) if (part.type === 'trak') tracks.push(await describeTrack(file, part))
-  const sounds = tracks.filter(({ handler }) => handler === 'soun')
-  if (!sounds.length) refuse('The file has no sound')
-  if (sounds.every(({ format }) => format === 'alac')) refuse('ALAC is not supported')
+  const picture = tracks.find(({ isPicture }) => isPicture)
+  const isFragmented = parts.some(({ type }) => type === 'mvex')
+  const timescale = await timescaleOf(file, await findBox(file, box, 'mvhd'))
+  const movie = { box, timescale, hasPicture: Boolean(picture) }
+  const demuxer = openDemuxer(file)
 
-  const { track, media, tables, entries, format } = sounds.find(({ isEnabled }) => isEnabled) ?? sounds[0]
-  if (['enca', 'drms', 'aavd'].includes(format)) refuse('The file is copy-protected')
-  const kind = tracks.some(({ handler, format }) => handler === 'vide' && !STILL_CODECS.includes(format)) ? 'video' : 'audio'
-  const config = findAacConfig(entries)
-  if (!config || parts.some(({ type }) => type === 'mvex')) return { ...await openDemuxed(file), kind }
-
-  const codec = aacCodec(config)
-  const { sampleRateHz, stepFrames: frames } = codec
-  const { packetCount, listedCount, locate } = await openPacketTable(file, tables)
-  const framesPerTick = sampleRateHz / await timescaleOf(file, await findBox(file, media, 'mdhd'))
-  const lastFrames = packetCount === listedCount && Math.round(await lastPacketTicks(file, tables) * framesPerTick)
-  const frameCount = (packetCount - 1) * frames + Math.min(frames, lastFrames || frames)
-  const packets = async (startFrame, endFrame) =>
-    readPackets(file, await locate(Math.floor(startFrame / frames), Math.ceil(endFrame / frames)), frames)
-
-  const [first] = await packets(0, 1)
-  const untoldDelayFrames = first && isSignedByFaac(first.data) ? frames : 0
-  const spans = (await readSpans(file, { movie, track, framesPerTick, sampleRateHz, frameCount }))
-    .map(span => span.startFrame ? span : spanBetween(untoldDelayFrames, Math.min(frameCount, untoldDelayFrames + span.frames)))
-  return { kind, codec, spans, packets }
+  const streams = await openSoundTracks(tracks.filter(({ isSound }) => isSound), track => {
+    const codec = evenCodecOf(track)
+    return codec && !isFragmented ? openTabledTrack(file, movie, track, codec) : demuxer.openSound(track.id, codec)
+  })
+  if (!picture) return inParallel(streams)
+  if (isFragmented) return inParallel(streams, await demuxer.timePicture(picture.id))
+  const isCutShort = streams.some(stream => stream.isCutShort)
+  return inParallel(streams, { startSeconds: 0, endSeconds: isCutShort ? 0 : picture.movieTicks / timescale })
 }

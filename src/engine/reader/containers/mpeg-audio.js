@@ -6,7 +6,7 @@ import { mp3Codec, sideInfoBytes } from '../codecs/mp3'
 import { spanBetween } from '../packets'
 import { openEach, refuseUnknown } from '../refuse'
 import { findPacket, framingOf, isAdts, MAX_PACKET_BYTES, walkPackets } from './mpeg-framing'
-import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
+import { WALK_BLOCK_BYTES } from './stored-index'
 
 // Nearly always the first suffices. The second gets past a tag whose size is wrong.
 const SEARCH_BYTES = [2 ** 14, 2 ** 21]
@@ -69,7 +69,6 @@ async function openPart (file, count, offsets) {
   const delayFrames = encoderHeader?.delayFrames ?? (isSignedByFaac(payloadOf(first)) ? frames : 0)
 
   return {
-    kind: 'audio',
     codec,
     spans: [spanBetween(delayFrames, packetCount * frames - paddingFrames)],
     async packets (startFrame, endFrame) {
@@ -89,5 +88,5 @@ async function openPart (file, count, offsets) {
   }
 }
 
-export const openMpegAudio = async (file, path) =>
-  openEach(await indexOf(file, path, walkParts), part => openPart(file, part[0], part.subarray(1)))
+export const openMpegAudio = async (file, indexOf) =>
+  openEach(await indexOf(file, walkParts), part => openPart(file, part[0], part.subarray(1)))

@@ -2,7 +2,7 @@
 import { lastOf } from '../packets'
 import { oggCodecOf } from './ogg-codecs'
 import { pageChecker, readPages, splitPackets } from './ogg-pages'
-import { indexOf, WALK_BLOCK_BYTES } from './stored-index'
+import { WALK_BLOCK_BYTES } from './stored-index'
 
 const ENTRY_SPACING_BYTES = 2 ** 15
 // Over 20 s from one page to the next.
@@ -58,8 +58,8 @@ function lookUp (entries, granule) {
   return entries[2 * low - 1]
 }
 
-export async function findLinks (file, path) {
-  return (await indexOf(file, path, walkLinks)).map(numbers => {
+export async function findLinks (file, indexOf) {
+  return (await indexOf(file, walkLinks)).map(numbers => {
     const [headerOffset, start, end, serialNumber] = numbers
     return { headerOffset, start, end, serialNumber, offsetBefore: granule => lookUp(numbers.subarray(4), granule) ?? start }
   })

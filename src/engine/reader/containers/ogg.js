@@ -81,15 +81,14 @@ async function openLink (file, link, isIntact) {
   const originGranule = first.packets[0].startFrame
   const endFrame = await findEndFrame(batchesFrom(link.offsetBefore(Infinity), originGranule), originGranule, codec)
   return {
-    kind: 'audio',
     codec,
     spans: [spanBetween(Math.max(0, -originGranule) + (codec.delayFrames ?? 0), endFrame)],
     packets: packetWalker(frame => batchesFrom(link.offsetBefore(frame + originGranule), originGranule), codec)
   }
 }
 
-export async function openOgg (file, path) {
-  const links = await findLinks(file, path)
+export async function openOgg (file, indexOf) {
+  const links = await findLinks(file, indexOf)
   if (!links.length) refuse('It has no sound that the app can play.')
   const isIntact = pageChecker()
   return openEach(links, link => openLink(file, link, isIntact))

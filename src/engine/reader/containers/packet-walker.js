@@ -1,8 +1,8 @@
 // Gives a container's packets exact positions. Its own may be rounded or jittery, so they serve only to seek
 // and to notice gaps: from one packet to the next, frames are counted.
 import { endOf, lastOf, overlapping } from '../packets'
+import { DRIFT_SECONDS } from './stamps'
 
-const GAP_SECONDS = 0.1
 const MAX_HELD_PACKETS = 8192
 
 // `batchesAt(frame)` is an async generator of `{ packets, followsOn }`, from a packet at or before that frame.
@@ -12,7 +12,7 @@ export function packetWalker (batchesAt, { sampleRateHz }) {
   let batches = null
 
   function hold (packet, previous) {
-    if (previous?.frames > 0 && Math.abs(packet.startFrame - endOf(previous)) < GAP_SECONDS * sampleRateHz) packet.startFrame = endOf(previous)
+    if (previous?.frames > 0 && Math.abs(packet.startFrame - endOf(previous)) < DRIFT_SECONDS * sampleRateHz) packet.startFrame = endOf(previous)
     if (previous?.frames === 0) previous.startFrame = packet.startFrame
     held.push(packet)
   }

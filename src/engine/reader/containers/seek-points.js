@@ -63,14 +63,14 @@ function tableOf ({ id, cuePoints, fragmentLookupTable, demuxer }) {
   return null
 }
 
-// Gives `packetAt(seconds)`.
+// Gives `packetAt(seconds, options)`.
 export async function packetFinder (file, track, sink) {
   const table = tableOf(track._backing.internalTrack ?? {})
-  if (!table || table.rows.length) return seconds => sink.getPacket(seconds)
+  if (!table || table.rows.length) return (seconds, options) => sink.getPacket(seconds, options)
   const ticksPerSecond = await track.getTimeResolution()
-  return async seconds => {
+  return async (seconds, options) => {
     const place = await findLastBefore(file, table.find, (seconds - EARLY_SECONDS) * ticksPerSecond)
     table.rows.splice(0, 1, ...place ? [table.rowOf(place)] : [])
-    return sink.getPacket(seconds)
+    return sink.getPacket(seconds, options)
   }
 }

@@ -4,6 +4,7 @@
 import { openFile, writeBytes } from '@platform/storage/files'
 import { FAULTS } from '@platform/system/fault'
 import { checkPartCount } from '../limits'
+import { withCheckedReads } from '../refuse'
 
 // At twice this, the blocks that await collection come to 100 MB.
 export const WALK_BLOCK_BYTES = 2 ** 19
@@ -14,9 +15,12 @@ const VERSION = 2
 const indexPath = path => `${path}.index`
 const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0)
 
-async function load (file, path) {
-  const stored = await openFile(indexPath(path))
-  const all = new Float64Array((await stored.read(0, stored.sizeBytes)).slice().buffer)
+async function load (path) {
+  const stored = withCheckedReads(await openFile(indexPath(path)))
+  return new Float64Array((await stored.read(0, stored.sizeBytes)).slice().buffer)
+}
+
+function parse (all, file) {
   const fields = all.subarray(0, -1)
   if (fields[0] !== VERSION || fields[1] !== file.sizeBytes || sumOf(fields) !== all[fields.length]) return null
   const parts = []
@@ -29,16 +33,20 @@ function save (file, path, parts) {
   return writeBytes(indexPath(path), new Uint8Array(Float64Array.from(fields.concat(sumOf(fields))).buffer))
 }
 
-// `walk` is an async generator of the parts. They come back as Float64Arrays.
-export async function indexOf (file, path, walk) {
-  const isLong = file.sizeBytes > WALK_BLOCK_BYTES
+// Gives `indexOf(file, walk)`, where `walk` is an async generator of the parts. They come back as Float64Arrays.
+// The index is fetched at once, so that a slow disk can look for it while the file itself is opened.
+export function storedIndexAt (path) {
   // It can always be rebuilt, so one that cannot be read or written must not stop the sound.
   // Rebuilding takes long, though, so a failed read gets a second try.
-  const loadAgain = error => error.code !== FAULTS.MISSING && load(file, path)
-  const stored = isLong && await load(file, path).catch(loadAgain).catch(() => null)
-  if (stored) return stored
-  const parts = []
-  for await (const part of walk(file)) checkPartCount(parts.push(part))
-  if (isLong) await save(file, path, parts).catch(() => {})
-  return parts.map(part => Float64Array.from(part))
+  const loading = load(path).catch(error => error.code !== FAULTS.MISSING && load(path)).catch(() => null)
+
+  return async (file, walk) => {
+    const numbers = await loading
+    const stored = numbers && parse(numbers, file)
+    if (stored) return stored
+    const parts = []
+    for await (const part of walk(file)) checkPartCount(parts.push(part))
+    if (file.sizeBytes > WALK_BLOCK_BYTES) await save(file, path, parts).catch(() => {})
+    return parts.map(part => Float64Array.from(part))
+  }
 }

@@ -10,7 +10,7 @@ const MP3_TAG = 0x55
 const REFUSED_TAGS = { 0x02: 'ADPCM', 0x11: 'ADPCM', 0x31: 'GSM', 0x50: 'MP2', 0x2000: 'Dolby Digital (AC-3)' }
 const FORMAT_BYTES = 40
 
-export async function openWav (file, path) {
+export async function openWav (file, indexOf) {
   const isBigEndian = textAt(await file.read(0, 4), 0) === 'RIFX'
   const numberAt = isBigEndian ? bigEndianAt : littleEndianAt
   const chunks = await listChunks(file, numberAt)
@@ -19,7 +19,7 @@ export async function openWav (file, path) {
   const isExtensible = numberAt(format, 0, 2) === EXTENSIBLE_TAG
   const tag = numberAt(format, isExtensible ? 24 : 0, 2)
   const data = chunks.get('data')
-  if (tag === MP3_TAG) return openMpegAudio(partOf(file, data.start), path)
+  if (tag === MP3_TAG) return openMpegAudio(partOf(file, data.start), indexOf)
   // RF64 keeps sizes past 4 GB apart.
   if (chunks.has('ds64')) data.sizeBytes = numberAt(await file.read(chunks.get('ds64').start + 8, 8), 0, 8)
 
