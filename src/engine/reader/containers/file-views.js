@@ -1,7 +1,8 @@
 const PAGE_BYTES = 2 ** 14
 const KEPT_PAGES = 8
 // Enough for most files' tags, tables and first seconds.
-const END_BYTES = 2 ** 18
+const HEAD_BYTES = 2 ** 19
+const TAIL_BYTES = 2 ** 18
 
 export const partOf = (file, start, end = file.sizeBytes) => ({
   sizeBytes: Math.max(0, end - start),
@@ -13,15 +14,19 @@ export const partOf = (file, start, end = file.sizeBytes) => ({
 export async function withPageCache (file) {
   const { sizeBytes } = file
   const readPage = async (start, length) => ({ start, bytes: await file.read(start, length) })
-  const pages = await Promise.all(sizeBytes > 2 * END_BYTES
-    ? [readPage(0, END_BYTES), readPage(sizeBytes - END_BYTES, END_BYTES)]
+  let pages = await Promise.all(sizeBytes > HEAD_BYTES + TAIL_BYTES
+    ? [readPage(0, HEAD_BYTES), readPage(sizeBytes - TAIL_BYTES, TAIL_BYTES)]
     : [readPage(0, sizeBytes)])
   return {
     sizeBytes,
     async read (offset, length) {
       const end = Math.min(offset + length, sizeBytes)
       const index = pages.findIndex(({ start, bytes }) => start <= offset && end <= start + bytes.length)
-      if (index < 0 && length > PAGE_BYTES) return file.read(offset, length)
+      if (index < 0 && length > PAGE_BYTES) {
+        // The sound has moved on from the ends, so their memory can go.
+        pages = pages.filter(({ bytes }) => bytes.length <= PAGE_BYTES)
+        return file.read(offset, length)
+      }
       const page = index < 0 ? await readPage(offset, PAGE_BYTES) : pages.splice(index, 1)[0]
       pages.unshift(page)
       pages.splice(KEPT_PAGES)
