@@ -1,7 +1,8 @@
 const fs = require('fs')
 const path = require('path')
 
-const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell starts in half the time of the whole browser.
+const PROGRAM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 // Chromium calls home unless told not to.
 const QUIET_FLAGS = [
@@ -23,7 +24,7 @@ const findChromium = () => process.env.CHROMIUM ?? findProgram(...PROGRAM_NAMES)
 function chromiumOptions (...flags) {
   const executablePath = findChromium()
   if (!executablePath) throw new Error('Chromium was not found: install it, or set CHROMIUM to its path')
-  return { executablePath, args: [...QUIET_FLAGS, ...flags] }
+  return { executablePath, args: [...QUIET_FLAGS, '--disable-gpu', ...flags] }
 }
 
 module.exports = { chromiumOptions, findChromium, findProgram }

@@ -13,23 +13,22 @@ const repeatsLastTouch = ({ x, y, timeMs }) => lastTouch !== null &&
   timeMs - lastTouch.timeMs < DOUBLE_TAP_GAP_MS && Math.hypot(x - lastTouch.x, y - lastTouch.y) < SAME_SPOT_PT
 
 function createTapGuard () {
-  let isTouched = false
+  let ownTouch = null
 
   const guard = {
     // Only watches: it claims no touch.
     onStartShouldSetResponderCapture (event) {
       const touch = touchOf(event)
       // A run of taps on one spot belongs to the control that had the first.
-      lastTouch = { ...touch, owner: repeatsLastTouch(touch) ? lastTouch.owner : guard }
-      isTouched = true
+      ownTouch = lastTouch = { ...touch, owner: repeatsLastTouch(touch) ? lastTouch.owner : guard }
       return false
     }
   }
 
   // Asked once, as a tap ends. A key or a screen reader comes with no touch, and is always allowed.
   function allowsTap (liftEvent) {
-    if (!isTouched) return true
-    isTouched = false
+    if (!ownTouch || ownTouch !== lastTouch) return true
+    ownTouch = null
     lastTouch.timeMs = touchOf(liftEvent).timeMs ?? lastTouch.timeMs
     return lastTouch.owner === guard
   }
