@@ -2,7 +2,7 @@
 import fs from 'fs'
 import path from 'path'
 
-import { eventually, fileNamed, PHONE, pointOn, SMALL_PHONE, TABLET, useApp } from './support'
+import { eventually, fileNamed, PHONE, SMALL_PHONE, TABLET, useApp } from './support'
 import { addToQueue } from './support/queue'
 
 const LONG_NAME = 'Rain on the conservatory roof, with distant thunder (eight hours, no adverts)'

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import IconButton from '@components/icon-button'
 import Slider, { VOLUME_SCALE } from '@components/slider'
 import { MASTER_VOLUME_RANGE } from '@core/scenes'
-import { BAR_HEIGHT, HAIRLINE, SPACE, themedStyles } from '@styles'
+import { BAR_HEIGHT, HAIRLINE, SPACE, themedStyles, useScreen } from '@styles'
 import { formatPercent } from '@views/format'
 
 import RestartButton from './restart-button'
@@ -13,12 +13,14 @@ import RestartButton from './restart-button'
 export default function MasterBar ({ sceneId, volume, hasTracks, onChangeVolume, onOpen }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const { isNarrow } = useScreen()
   if (!hasTracks) return <View style={{ height: bottom }} />
   return (
     <View style={[styles.bar, { minHeight: BAR_HEIGHT.master + bottom, paddingBottom: bottom }]}>
       <RestartButton />
       <Slider
-        title='Master volume'
+        title={isNarrow ? 'Master' : 'Master volume'}
+        label='Master volume'
         value={volume}
         valueText={formatPercent(volume)}
         {...MASTER_VOLUME_RANGE}

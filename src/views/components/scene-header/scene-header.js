@@ -25,7 +25,7 @@ export default function SceneHeader ({ name, trackCount, isSounding, litCount, o
 
   return (
     <View style={styles.header}>
-      <View style={[styles.main, { minHeight, flexBasis: MIN_MAIN_WIDTH * textScale }]}>
+      <View style={[styles.main, { minHeight, flexBasis: MIN_MAIN_WIDTH * Math.min(textScale, 1.25) }]}>
         <IconButton
           icon={isSounding ? 'pause' : 'play'}
           label={isSounding ? 'Pause all' : 'Play all'}

@@ -1,7 +1,7 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
 
-import { SlideArea } from '@components/slider'
+import { Caption, SlideArea } from '@components/slider'
 import Text from '@components/text'
 import { RAIL, themedStyles } from '@styles'
 import { formatDuration, speakDuration } from '@views/format'
@@ -10,10 +10,6 @@ import TimeButton from './time-button'
 
 const KEY_STEP_MS = 5000
 const KEY_STEPS_IN_A_SHORT_TRACK = 10
-
-const Time = memo(function Time ({ text, tone = 'muted' }) {
-  return <Text aria-hidden variant='time' tone={tone} numberOfLines={1}>{text}</Text>
-})
 
 // While a finger is down the bar and the time follow it, and the sound moves when it lifts.
 // On a row (`isCompact`) a tap does not seek: one that missed the play button would lose the listener's place.
@@ -26,7 +22,7 @@ export default function SeekBar ({
   const shownMs = heldMs ?? positionMs
   // Scaled rather than sized, so that progress needs no layout.
   const transform = [{ scaleX: Math.min(1, shownMs / Math.max(1, durationMs)) }, { scaleY: isHeld ? 2 : 1 }]
-  const total = <Time text={formatDuration(durationMs)} />
+  const total = formatDuration(durationMs)
   const bar = (
     <SlideArea
       followsFinger
@@ -44,12 +40,7 @@ export default function SeekBar ({
       onTouched={onTouched}
       style={isCompact ? style : styles.area}
     >
-      {isCompact && (
-        <View style={styles.times}>
-          <Time text={formatDuration(shownMs)} tone={isHeld ? 'text' : 'muted'} />
-          {total}
-        </View>
-      )}
+      {isCompact && <Caption kind='times' title={formatDuration(shownMs)} shownValue={total} isHeld={isHeld} />}
       <View style={styles.railBox}>
         <View style={styles.rail} />
         <View style={[styles.fill, { backgroundColor: colour, transform }]} />
@@ -62,7 +53,7 @@ export default function SeekBar ({
     <View style={[styles.line, style]}>
       <TimeButton positionMs={shownMs} durationMs={durationMs} isDisabled={isDisabled} onSeek={onSeek} />
       {bar}
-      {total}
+      <Text aria-hidden variant='time' tone='muted'>{total}</Text>
     </View>
   )
 }
@@ -70,7 +61,6 @@ export default function SeekBar ({
 const useStyles = themedStyles(theme => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   area: { flex: 1 },
-  times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 4, marginBottom: -4 },
   railBox: { height: RAIL.box, justifyContent: 'center' },
   rail: { height: RAIL.empty, backgroundColor: theme.rail },
   fill: { position: 'absolute', left: 0, right: 0, height: RAIL.filled, transformOrigin: 'left' }

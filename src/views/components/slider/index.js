@@ -1,3 +1,4 @@
+export { default as Caption } from './caption'
 export { snapToRange } from './range'
 export { default as SlideArea } from './slide-area'
 export { default } from './slider'

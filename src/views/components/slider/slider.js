@@ -22,7 +22,7 @@ export default function Slider ({ title, shownValue, size, colour, ticks = [], i
   const fill = isFilled ? [Math.max(0, min), value].map(shareOf) : null
   return (
     <SlideArea label={title} {...props} taper={taper} onHold={held => setHeld(held !== null)}>
-      <Caption title={title} shownValue={shownValue ?? valueText} size={size} isHeld={isHeld} />
+      <Caption title={title} shownValue={shownValue ?? valueText} kind={size} isHeld={isHeld} />
       <UiSlider
         accessible={false}
         value={shareOf(value)}

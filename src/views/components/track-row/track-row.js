@@ -16,7 +16,7 @@ const MODES = {
   spatial: { title: 'Spatial', other: 'stereo' }
 }
 // Narrower than these, at the normal text size, the parts of a row wrap. Its halves share a line only on a wide list.
-const MIN_WIDTH = { half: 370, heading: 100, slider: 120 }
+const MIN_WIDTH = { half: 370, heading: 84, slider: 110 }
 // The same for both modes, so that the switches stand in columns.
 const MODE_BADGE_WIDTH = 62
 

@@ -1,3 +1,4 @@
+import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Equaliser from '@components/equaliser'
@@ -22,8 +23,9 @@ import Transport from './transport'
 export default function TrackPage ({
   track, shortName, items, durationMs, isMono, hasVideo, hasMissingFile, onEdit, onDuplicate, onDelete
 }) {
-  const { isShort, isWide } = useScreen()
-  const isPinned = !(isShort && isWide)
+  const { width, isShort, isWide } = useScreen()
+  // Not decided again when a keyboard shortens the window: moving the transport would close its time dialog.
+  const isPinned = useMemo(() => !(isShort && isWide), [width])
   const { id, name, mode, speed, swapLR, hidePicture } = track
   const hasParts = items.length > 1
   const transport = <Transport trackId={id} name={name} hasParts={hasParts} />
