@@ -5,12 +5,12 @@ import { createSelector, lruMemoize } from 'reselect'
 
 import { getActiveTrackIds, getActiveTracks } from '@core/tracks'
 
-// About as many characters as the narrowest label shows.
-const VISIBLE_LENGTH = 10
-const LAST_WORD = /[^\s_.-]*$/
-const LAST_WORD_AND_NUMBER = /([^\s_.-]+[\s_.-]?)?\d*$/
-// Also the first half of an emoji, which must stay with its second.
-const LAST_DIGITS = /(\d{0,4}|[\ud800-\udbff])$/
+// The narrowest row shows this many characters, and a two-digit number after them.
+const VISIBLE_LENGTH = 11
+const LAST_DIGITS = /\d{1,6}$/
+const LAST_SHORT_WORD = /(?:^|[\s_.-])([^\s_.-]{0,10})$/
+const WORD_BEFORE_NUMBER = /(?:^|[\s_.-])([^\s_.-]{1,7}[\s_.-]?)$/
+const HALF_AN_EMOJI = /[\ud800-\udbff]?$/
 
 function commonLength (name, other = '') {
   let length = 0
@@ -18,11 +18,18 @@ function commonLength (name, other = '') {
   return length
 }
 
-// Where the word at `index` starts. A number keeps the word before it, as in "Chapter 7".
+// Where the number or word at `index` starts. A very long word, or a script without spaces, is cut at `index` itself.
 function wordStart (name, index) {
-  const before = name.slice(Math.max(0, index - VISIBLE_LENGTH - 1), index)
-  const [word] = before.match(/\d/.test(name.slice(index - 1, index + 1)) ? LAST_WORD_AND_NUMBER : LAST_WORD)
-  return index - (word.length <= VISIBLE_LENGTH ? word : before.match(LAST_DIGITS)[0]).length
+  const before = name.slice(0, index)
+  const word = before.match(LAST_DIGITS)?.[0] ?? before.match(LAST_SHORT_WORD)?.[1] ?? before.match(HALF_AN_EMOJI)[0]
+  return index - word.length
+}
+
+// The name from the word at `index`. A number keeps a short word before it, as in "Chapter 7".
+function tailFrom (name, index) {
+  const start = wordStart(name, index)
+  const [before, tail] = [name.slice(0, start), name.slice(start)]
+  return /^\d/.test(tail) ? (before.match(WORD_BEFORE_NUMBER)?.[1] ?? '') + tail : tail
 }
 
 // For each of the sorted names, the index from which it is unlike all others. "Rain copy" does not count for "Rain".
@@ -34,8 +41,8 @@ const forksOf = sorted => sorted.map((name, index) => {
   return Math.max(commonLength(name, previous), commonLength(name, sorted[next]))
 })
 
-function wordsFrom (name, index) {
-  const characters = Array.from(name.slice(wordStart(name, index)))
+function headFrom (name, index) {
+  const characters = Array.from(tailFrom(name, index))
   const text = characters.slice(0, VISIBLE_LENGTH + 1).join('')
   return characters.length > VISIBLE_LENGTH ? text.replace(/[\s_.-]+[^\s_.-]*$/, '') : text
 }
@@ -59,15 +66,15 @@ export function shortNames (names) {
     return {
       name,
       // "…copy" alone would not say of what.
-      head: isCopy ? wordsFrom(original.name, original.fork) : '',
-      tail: fork > VISIBLE_LENGTH ? name.slice(wordStart(name, fork)) : name
+      head: isCopy ? headFrom(original.name, original.fork) : '',
+      tail: wordStart(name, fork) > VISIBLE_LENGTH ? tailFrom(name, fork) : name
     }
   })
 
   // Two books may each have a "Chapter 1".
   for (const alike of groupBy(parts, ({ tail }) => tail).filter(group => group.length > 1)) {
     const forks = forksOf(alike.map(({ name }) => name))
-    alike.forEach((part, index) => { part.head = wordsFrom(part.name, forks[index]) })
+    alike.forEach((part, index) => { part.head = headFrom(part.name, forks[index]) })
   }
 
   const shortByName = new Map(groupBy(parts, join)

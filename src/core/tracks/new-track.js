@@ -12,7 +12,7 @@ function firstLowest (choices, scoreOf) {
   return choices[scores.indexOf(Math.min(...scores))]
 }
 
-export function freeColour (neighbours) {
+function freeColour (neighbours) {
   const latest = neighbours.slice(-NEIGHBOUR_COUNT).map(({ color }) => color)
   return firstLowest(TRACK_COLOURS, colour => latest.filter(used => used === colour).length)
 }

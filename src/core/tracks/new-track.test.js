@@ -4,7 +4,8 @@ import fc from 'fast-check'
 import { duplicateOfTrack, newTrack } from './new-track'
 import { MixTrack } from './track'
 
-const addedTo = neighbours => newTrack({ sceneId: 'scene', file: { id: 'file', durationMs: 1 }, neighbours, fields: {} })
+const addedTo = neighbours =>
+  newTrack({ sceneId: 'scene', file: { id: 'file', durationMs: 1 }, neighbours, fields: {} })
 
 function sceneOf (count) {
   const tracks = []
@@ -21,7 +22,9 @@ test('32 new dots are in the middle, and none lands on another', () => {
 
 test('any 16 tracks in a row have 16 colours, and a deleted track frees its own', () => {
   const tracks = sceneOf(60)
-  for (const start of [0, 7, 44]) expect(new Set(tracks.slice(start, start + 16).map(({ color }) => color)).size).toBe(16)
+  for (const start of [0, 7, 44]) {
+    expect(new Set(tracks.slice(start, start + 16).map(({ color }) => color)).size).toBe(16)
+  }
   expect(addedTo([...tracks.slice(0, 4), ...tracks.slice(5, 16)]).color).toBe(tracks[4].color)
 })
 

@@ -1,31 +1,37 @@
-import { connect, shallowEqual } from 'react-redux'
-import { createSelector, lruMemoize } from 'reselect'
+import { connect } from 'react-redux'
+import { createSelector, createStructuredSelector, lruMemoize } from 'reselect'
 
-import { getIsTrackPlayable } from '@core/queue'
+import { getSelectedTrackId, selectionActions } from '@core/selection'
 import { getActiveTracks, mixTrackActions } from '@core/tracks'
-import { getIsTrackSounding } from '@core/transport'
+import { getShortNames } from '@views/short-names'
+import { getTrackStatus } from '@views/track-status'
 
+import { textWidth } from './label-room'
 import Pad from './pad'
+import { haveSameItems } from './same-items'
 
 // Makes a function that gives back the previous list while its contents are the same.
-const listKeeper = () => lruMemoize(list => list, (a, b) => a.length === b.length && a.every((item, index) => shallowEqual(item, b[index])))
-const [keepLooks, keepPlaces] = [listKeeper(), listKeeper()]
+const listKeeper = () => lruMemoize(list => list, haveSameItems)
+const [keepStates, keepSpots] = [listKeeper(), listKeeper()]
 
-const getLooks = state => keepLooks(getActiveTracks(state).map(({ id, name, color, mode }) => ({
-  id,
-  name,
-  color,
-  mode,
-  isSounding: getIsTrackSounding(state, id),
-  isMissing: !getIsTrackPlayable(state, id)
-})))
+const getTrackStates = state => keepStates(getActiveTracks(state).map(({ id, name, color, mode }) => {
+  const status = getTrackStatus(state, id)
+  return { id, name, color, mode, isHeard: status === 'playing', isDimmed: status !== 'playing' && status !== 'ready' }
+}))
+
+const getLooks = createSelector([getTrackStates, getShortNames], (tracks, shortNames) => tracks.map((track, index) => {
+  // A label has no room to say that a start was left out.
+  const shortName = shortNames[track.id].replace(/^…/, '')
+  return { ...track, number: index + 1, shortName, nameWidth: textWidth(shortName) }
+}))
 
 // Kept apart from the tracks, so that a drag of a volume or an equaliser does not repaint the pad.
-const getPlaces = createSelector([getActiveTracks], tracks => keepPlaces(tracks.map(({ id, x, y, distance }) => ({ id, x, y, distance }))))
-
-const getSpots = createSelector([getPlaces], places => Object.fromEntries(places.map(({ id, ...spot }) => [id, spot])))
+const getSpots = createSelector(
+  [getActiveTracks],
+  tracks => keepSpots(tracks.map(({ x, y, distance }) => ({ x, y, distance })))
+)
 
 export default connect(
-  state => ({ looks: getLooks(state), spots: getSpots(state) }),
-  { onMove: mixTrackActions.edit }
+  createStructuredSelector({ looks: getLooks, spots: getSpots, selectedId: getSelectedTrackId }),
+  { onMove: mixTrackActions.edit, onSelect: selectionActions.select }
 )(Pad)

@@ -10,7 +10,7 @@ export default function PadWell ({ initialBox, style }) {
   const [box, setBox] = useState(initialBox)
   const fit = ({ nativeEvent: { layout } }) =>
     setBox({ width: Math.floor(layout.width), height: Math.floor(layout.height) })
-  return <View onLayout={fit} style={[styles.well, style]}>{box?.height > 0 && <Pad {...box} size={Math.min(box.width, box.height)} />}</View>
+  return <View onLayout={fit} style={[styles.well, style]}>{box?.height > 0 && <Pad {...box} />}</View>
 }
 
 const useStyles = themedStyles(theme => ({

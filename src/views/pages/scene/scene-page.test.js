@@ -2,10 +2,11 @@
 import { act, screen } from '@testing-library/react-native'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import { toCircle, travel } from '@components/pad/geometry'
+import { frameOf, toPoint } from '@components/pad/geometry'
 import SeekBar from '@components/seek-bar/seek-bar'
 import TrackRow from '@components/track-row/track-row'
 import { noticeActions } from '@core/notices'
+import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { launchWithTracks, usePretendPhone } from '@test/support/app-store'
 import { adjust, press, showApp } from '@test/support/show-app'
@@ -18,7 +19,6 @@ jest.mock('@components/track-row/track-row', () => mockCounted('../../components
 jest.mock('@components/seek-bar/seek-bar', () => mockCounted('../../components/seek-bar/seek-bar'))
 
 const FRAME_MS = 17
-const PAD_SIZE = 354
 
 usePretendPhone()
 beforeEach(() => [TrackRow, SeekBar].forEach(component => component.mockClear()))
@@ -36,22 +36,25 @@ async function showPlaying (trackCount) {
 
 test('a drag reaches the engine once a frame, with the last place, and redraws no row', async () => {
   const app = await showPlaying(8)
+  await act(() => app.do(mixTrackActions.edit(app.trackIds[0], { x: -0.5 })))
   const setPan = jest.spyOn(app.engine, 'setPan')
-  const { x, y } = toCircle(app.tracks[0], PAD_SIZE)
+  const { width, height } = screen.getByTestId('pad').props.style
+  const frame = frameOf(width, height)
+  const { x, y } = toPoint(app.tracks[0], frame)
   const touch = (handler, share) => getByGestureTestId('pad-fingers').handlers[handler]({
-    changedTouches: [{ id: 0, x: x + share * travel(PAD_SIZE), y }]
+    changedTouches: [{ id: 0, x: x + share * frame.travel, y }]
   })
   await act(() => app.wait(FRAME_MS))
 
   await act(async () => touch('onTouchesDown', 0))
-  for (const shares of [[0.1, 0.2, 0.3], [0.4, 0.5], [0.9, 1.5]]) {
+  for (const shares of [[0.1, 0.2, 0.3], [0.4, 0.5], [0.9, 2]]) {
     await act(async () => {
       shares.forEach(share => touch('onTouchesMove', share))
       await app.wait(FRAME_MS)
     })
   }
 
-  expect(setPan.mock.calls).toEqual([0.3, 0.5, 1].map(pan => [app.trackIds[0], pan]))
+  expect(setPan.mock.calls).toEqual([-0.2, 0, 1].map(pan => [app.trackIds[0], pan]))
   expect(renderedIds(TrackRow)).toEqual([])
   expect(renderedIds(SeekBar)).toEqual([])
 })
