@@ -4,6 +4,8 @@ const CENTRES_HZ = [60, 230, 910, 3600, 14000]
 const SWEEP_HZ = Array.from({ length: 241 }, (_, index) => 20 * 1000 ** (index / 240))
 const FLAT = [0, 0, 0, 0, 0]
 const EXTREME_SETTINGS = Array.from({ length: 32 }, (_, bits) => CENTRES_HZ.map((_, band) => (bits >> band) & 1 ? 12 : -12))
+// Seven seconds of a LibriVox reading, about -30 dBFS in the middle band and with nothing above 7 kHz.
+const SPEECH_FILE = '/usr/share/pocketsphinx/test/data/librivox/sense_and_sensibility_01_austen_64kb-0870.wav'
 
 // Each setting gets a slot: time for the change to end, then a click and time for it to ring out.
 const SLOT_MS = 600
@@ -57,4 +59,6 @@ const overshootDb = (setting, responseAt) => Math.max(0, ...SWEEP_HZ.map(frequen
   return Math.max(lowDb - db, db - highDb)
 }))
 
-module.exports = { CENTRES_HZ, EXTREME_SETTINGS, FLAT, SWEEP_HZ, centreErrorDb, clickSlot, levelDb, measureResponses, neighboursDb, overshootDb }
+module.exports = {
+  CENTRES_HZ, EXTREME_SETTINGS, FLAT, SPEECH_FILE, SWEEP_HZ, centreErrorDb, clickSlot, levelDb, measureResponses, neighboursDb, overshootDb
+}

@@ -6,12 +6,10 @@ import { useRenderer } from '@test/support/render'
 import { RATE_HZ, noise, useWavs } from '@test/support/signals'
 import { openHost } from '../../../scripts/host'
 import { mountScene } from '../../../scripts/render/renderer'
-import { CENTRES_HZ, FLAT, clickSlot, measureResponses } from '../../support/equaliser-response'
+import { CENTRES_HZ, FLAT, SPEECH_FILE, clickSlot, measureResponses } from '../../support/equaliser-response'
 
 const COLUMNS_HZ = Array.from({ length: 61 }, (_, column) => 20 * 1000 ** (column / 60))
 const MIDDLE = 2
-// Seven seconds of a LibriVox reading, about -30 dBFS in the middle band and with nothing above 7 kHz.
-const SPEECH_FILE = '/usr/share/pocketsphinx/test/data/librivox/sense_and_sensibility_01_austen_64kb-0870.wav'
 
 const wav = useWavs()
 const renderer = useRenderer()

@@ -14,7 +14,7 @@ function Drawing ({ width, lines, pens }) {
   const other = useDerivedValue(() => pointsAcross(lines.value.other, width))
   const afterArea = useDerivedValue(() => stripTo(after.value, HEIGHT))
   const line = (points, pen) =>
-    <Points mode='polygon' points={points} color={pen.colour} style='stroke' strokeWidth={pen.width} strokeCap='square' />
+    <Points mode='polygon' points={points} color={pen.colour} style='stroke' strokeWidth={pen.width} />
 
   return (
     <Canvas colorSpace='srgb' style={{ width, height: HEIGHT }}>

@@ -31,13 +31,13 @@ function Spectrum ({ trackId, colour, otherId, otherName, hasOthers, lines, cove
   const close = () => setChoosing(false)
   // The other track is not drawn in its colour, which may be close to this one's.
   const pens = useMemo(() => ({
-    before: { colour: theme.outline, width: 1 },
+    before: { colour: theme.muted, width: 1 },
     after: { colour, width: 1.5 },
     other: { colour: theme.text, width: 2 }
   }), [colour, theme])
 
   return (
-    <View testID='equaliser-spectrum'>
+    <View testID='equaliser-spectrum' style={styles.spectrum}>
       <View style={styles.heading}>
         <Verdict {...liveness} otherName={otherName} covered={covered} />
         {hasOthers && (
@@ -68,6 +68,7 @@ function Spectrum ({ trackId, colour, otherId, otherName, hasOthers, lines, cove
 export default memo(Spectrum)
 
 const useStyles = themedStyles(theme => ({
+  spectrum: { marginBottom: SPACE.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   well: { borderRadius: RADIUS.control, overflow: 'hidden', backgroundColor: theme.well, pointerEvents: 'none' },
   legend: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },

@@ -29,7 +29,7 @@ function Marks ({ covered, width }) {
       key={band}
       width={(EDGES[band + 1] - EDGES[band]) * width - GAP}
       height={HEIGHT}
-      opacity={0.5}
+      opacity={0.42}
       style={[styles.mark, { left: EDGES[band] * width + GAP / 2 }]}
     />
   ))

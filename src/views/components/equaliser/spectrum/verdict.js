@@ -31,7 +31,6 @@ export default function Verdict ({ otherName, ...state }) {
     <View style={[styles.verdict, { height: lineCount * LINE_HEIGHT * scale }]}>
       {state.covered?.length > 0 && <Stripes width={14} height={14} opacity={1} />}
       <Text
-        testID='equaliser-verdict'
         aria-live='polite'
         variant='caption'
         tone={state.covered ? 'text' : 'muted'}

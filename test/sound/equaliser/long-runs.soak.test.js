@@ -1,0 +1,3 @@
+import { testLongRuns } from './long-runs'
+
+testLongRuns(600)
