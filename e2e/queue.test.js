@@ -77,18 +77,6 @@ test('moving, adding and removing other items leaves the playing one where it wa
   await queueRows(app).filter({ hasText: 'sweep.wav' }).getByText('Playing').waitFor()
 })
 
-test('removing the last item asks whether to delete the track', async () => {
-  const app = await openWithQueue([wav('only', tone(440, 1))])
-  await app.press('Remove only.wav')
-  await app.page.getByText('Delete “only”?').waitFor()
-  await app.press('Cancel')
-  await expectOrder(app, ['only'])
-
-  await app.press('Remove only.wav')
-  await app.press('Delete')
-  await app.page.getByText('No sounds yet — add audio or video files').waitFor()
-})
-
 test('a missing item is marked and skipped, and the rest of its queue and the other tracks play', async () => {
   const app = await openApp({
     tracks: [

@@ -1,3 +1,3 @@
 export { selectionActions } from './actions'
 export { selectionReducer } from './reducer'
-export { getSelectedTrackId } from './selectors'
+export { getSelectedTrackId, getSelectionCount } from './selectors'

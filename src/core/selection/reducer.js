@@ -1,5 +1,5 @@
 import { selectionActions } from './actions'
 
-// The id of the track last touched. It is never saved.
-export const selectionReducer = (state = null, { type, payload }) =>
-  type === selectionActions.SELECT ? payload.trackId : state
+// The track last touched. It is never saved.
+export const selectionReducer = (state = { trackId: null, count: 0 }, { type, payload }) =>
+  type === selectionActions.SELECT ? { trackId: payload.trackId, count: state.count + 1 } : state

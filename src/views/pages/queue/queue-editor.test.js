@@ -32,3 +32,14 @@ test('a screen reader moves an item by a step or to either end', async () => {
     expect(app.get(getQueueItems, trackId).map(({ name }) => name[0]).join('')).toBe(order)
   }
 })
+
+test('removing the last item asks whether to delete the track', async () => {
+  for (const name of 'bcda') await press(`Remove ${name}.mp3`)
+  screen.getByText('Delete “a”?')
+  await press('Cancel')
+  expect(app.get(getQueueItems, trackId)).toHaveLength(1)
+
+  await press('Remove a.mp3')
+  await press('Delete')
+  screen.getByText('No sounds yet — add audio or video files')
+})
