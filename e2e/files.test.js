@@ -74,27 +74,26 @@ test('a renamed track plays after its original is deleted and the app relaunched
   await expectNote(app, 0, 440)
 })
 
-test('a track whose stored file has gone says "File missing", and the others play', async () => {
-  const app = await openApp()
-  await untilStored(app, [{}, {}, {}])
-  await removeStoredFile(app, (await storedValue(app)).mediaFiles[0].localPath)
-  await reload(app)
-
-  expect(await app.page.getByText('File missing').count()).toBe(1)
-  await app.press('Play all')
-  await app.page.getByText('Playing 2 of 3').waitFor()
-  await waitUntilHeard(app, 'Campfire')
-  expect(rmsDb((await app.audio.record(500)).right)).toBeGreaterThan(-60)
-  await app.screenshot('file-missing')
-})
-
-test('a stored empty scene says what to do, and takes a sample', async () => {
+test('an empty scene says what to do and takes samples; one whose stored file goes says "File missing", and the other plays', async () => {
   const app = await openApp({ tracks: [] })
   await app.page.getByText('No sounds yet — add audio or video files').waitFor()
   expect(await app.button('Play all').isDisabled()).toBe(true)
   await app.screenshot('empty')
 
-  await app.press('Add sounds')
-  await app.press('Add Rain')
-  await eventually(async () => expect(await rowNames(app)).toEqual(['Rain']))
+  for (const name of ['Birds', 'Rain']) {
+    await app.press('Add sounds')
+    await app.screenshot('add')
+    await app.press(`Add ${name}`)
+    await app.button(`Open ${name}`).waitFor()
+  }
+  await untilStored(app, [{ name: 'Birds' }, { name: 'Rain' }])
+  await removeStoredFile(app, (await storedValue(app)).mediaFiles[0].localPath)
+  await reload(app)
+
+  expect(await app.page.getByText('File missing').count()).toBe(1)
+  await app.press('Play all')
+  await app.page.getByText('Playing 1 of 2').waitFor()
+  await waitUntilHeard(app, 'Rain')
+  expect(rmsDb((await app.audio.record(500)).right)).toBeGreaterThan(-60)
+  await app.screenshot('file-missing')
 })

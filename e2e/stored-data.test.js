@@ -28,9 +28,16 @@ test("a second tab waits, touching nothing, and then takes over with the first o
   expect(await storedFiles({ page: second })).toEqual(files)
 })
 
-test('the last of several quick edits survives leaving the page', async () => {
-  const app = await openApp()
+test('a full disk is told of and loses nothing saved, and with room the last of several quick edits survives leaving', async () => {
+  const app = await openApp({ tracks: [{ name: 'Brook' }] })
   const volume = () => app.sliderValue('Volume of Brook')
+  await leaveRoom(app, 1)
+  await app.slider('Volume of Brook').press('Home')
+  await app.page.getByText('Not enough space: your latest changes are not saved yet').waitFor()
+  await reload(app)
+  expect([await volume(), Object.keys(await storedFiles(app))]).toEqual([1, ['media/file0']])
+
+  await leaveRoom(app)
   // With its timers stopped, only leaving can make the page save the end of a drag.
   await app.page.evaluate('window.setTimeout = () => 0; const now = Date.now() + 60000; Date.now = () => now')
   await app.slider('Volume of Brook').press('Home')
@@ -43,7 +50,7 @@ test('the last of several quick edits survives leaving the page', async () => {
 })
 
 function fillLocalStorage (values) {
-  for (const [key, rawData] of Object.entries(values)) window.localStorage.setItem(key, JSON.stringify({ rawData }))
+  for (const [key, value] of Object.entries(values)) window.localStorage.setItem(key, JSON.stringify(value))
   for (let size = 2 ** 22, count = 0; size >= 1;) {
     try { window.localStorage.setItem(`filler${count++}`, 'x'.repeat(size)) } catch { size /= 2 }
   }
@@ -73,13 +80,4 @@ test('format 1 in a full localStorage opens whole and moves over, and then a kil
   const { scenes, queueItems, mediaFiles, settings: { lastPickerFolder, ...settings } } = original
   expect(await storedValue(app))
     .toMatchObject({ scenes: scenes.map(({ updatedAt, ...scene }) => scene), tracks, queueItems, mediaFiles, settings })
-})
-
-test('a full disk is told of, and what was saved before still opens', async () => {
-  const app = await openApp({ tracks: [{ name: 'Rain' }] })
-  await leaveRoom(app, 1)
-  await app.slider('Volume of Rain').press('Home')
-  await app.page.getByText('Not enough space: your latest changes are not saved yet').waitFor()
-  await reload(app)
-  expect([await app.sliderValue('Volume of Rain'), Object.keys(await storedFiles(app))]).toEqual([1, ['media/file0']])
 })

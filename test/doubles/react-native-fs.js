@@ -107,12 +107,6 @@ module.exports = {
     device.changes.push([name, args[0]])
   })])),
 
-  // Not listed in `changes`, which a night of decoding would fill.
-  write: changing((file, text, position, options) => {
-    if (position !== 0) throw new Error('Only a write at the start is stood in for')
-    store(file, Buffer.from(text, encodingOf(options)), fs.constants.O_WRONLY | fs.constants.O_CREAT)
-  }),
-
   exists: async location => fs.existsSync(local(location)),
   existsAssets: async asset => fs.existsSync(path.join(ASSETS_FOLDER, asset)),
   stat: async location => describe(local(location)),

@@ -3,8 +3,15 @@ import Storage from 'react-native-storage'
 import { rethrowWriteError } from './files'
 import { storageBackend } from './backend'
 
+// The library writes this key as it starts, only to see if it gets a promise, and leaves a failure uncaught.
+const TRIAL_KEY = '__react_native_storage_test'
+const backend = {
+  ...storageBackend,
+  setItem: async (key, text) => key === TRIAL_KEY || storageBackend.setItem(key, text)
+}
+
 // Keys only, never ids: with ids the library reuses live rows and hides failed writes.
-const storage = new Storage({ storageBackend, defaultExpires: null, enableCache: false })
+const storage = new Storage({ storageBackend: backend, defaultExpires: null, enableCache: false })
 
 export const saveValue = (key, data) => storage.save({ key, data }).catch(rethrowWriteError)
 
