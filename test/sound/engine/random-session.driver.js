@@ -62,7 +62,6 @@ async function addFiles (store, engine, paths) {
   return files
 }
 
-// On whatever parts of the graph the session has left behind.
 function playInNewScene (store, file, trackCount, fields) {
   store.dispatch(sleepTimerActions.cancel())
   store.dispatch(sceneActions.create())
@@ -86,6 +85,7 @@ export async function runSession ({ paths, seed, actionCount, mostTracks }) {
   const checks = []
   const blocks = []
 
+  playInNewScene(store, files[0], mostTracks, { repeat: true })
   for (let count = 1; count <= actionCount; count++) {
     store.dispatch(randomAction(store.getState(), { files, mostTracks }, random))
     const gapMs = random.oneOf(GAPS_MS)
@@ -100,6 +100,7 @@ export async function runSession ({ paths, seed, actionCount, mostTracks }) {
   const chainCount = strips.size + factory.spares.get('track').length
   playInNewScene(store, files[0], CROWD_COUNT, { mode: 'spatial', eq: [3, 0, -3, 0, 3] })
   await run(300)
+  // On whatever parts of the graph the session has left behind.
   playInNewScene(store, files[0], 1, { x: 1, volume: 0.5, repeat: true })
   await run(2000)
   const ending = await run(500)

@@ -58,7 +58,7 @@ describe('the sleep fade', () => {
 
 test('the context rests once all is paused, and settings made meanwhile are heard from the first moment', async () => {
   const moves = Array.from({ length: 3000 }, (_, index) => [0, 'setGain', ID, index / 2999 / 2])
-  expect((await run('playSteps', loop, [[0, 'play', ID], [1, 'pause', ID], [1]])).isAwake).toBe(false)
+  expect(await run('countSuspends', loop)).toMatchObject({ suspendCount: 1, isAwake: false })
   const { levels, levelAt } = await run('playSteps', loop, [[0, 'play', ID], [1, 'pause', ID], [1], ...moves, [0, 'play', ID], [1]])
   expect(Math.max(...levels(1.5, 3))).toBeLessThan(0.501)
   expect(levelAt(2.5)).toBeCloseTo(0.5, 2)

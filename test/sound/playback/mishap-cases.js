@@ -54,6 +54,11 @@ function expectUnbroken (left, file) {
 const windowPeaks = (samples, windowSec) => Array.from({ length: Math.floor(samples.length / RATE_HZ / windowSec) }, (_, index) =>
   10 ** (peakDb(between(samples, index * windowSec, (index + 1) * windowSec)) / 20))
 
+// In a tone, once it has begun.
+export function expectNoGap (left) {
+  expect(Math.min(...windowPeaks(between(left, firstSoundSec(left) + 0.1), 0.005))).toBeGreaterThan(0.05)
+}
+
 export function testMishaps ({ run, stems, wav }) {
   const media = useMediaFolder()
 
@@ -72,7 +77,7 @@ export function testMishaps ({ run, stems, wav }) {
   ])('%s at %i Hz, with %i ms a call at %ix, starts within 2 s and has no gap', async (name, rateHz, callMs, speed) => {
     const file = media.make(name, { seconds: 21 * speed, rateHz, channels: ['0.1*sin(2*PI*440*t)', '0.1*sin(2*PI*550*t)'] })
     const { left } = await run('slowDisk', [{ files: [file], speed }], { callSec: callMs / 1000, lengthSec: 20 })
-    expect(Math.min(...windowPeaks(between(left, firstSoundSec(left) + 0.1), 0.005))).toBeGreaterThan(0.05)
+    expectNoGap(left)
     expect(firstSoundSec(left)).toBeLessThanOrEqual(2)
   })
 

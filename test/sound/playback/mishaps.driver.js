@@ -1,7 +1,9 @@
 // What befalls playback on a real phone. Each gives what was heard, as { left, right }.
 import { DeviceEventEmitter } from 'react-native'
-import { rig } from 'react-native-audio-api'
+import { AudioParam, rig } from 'react-native-audio-api'
 import { syncTrack } from '@engine'
+import { BurstGauge } from '@engine/playback/burst-gauge'
+import { removeFile } from '@platform/storage/files'
 import { onFaultyPhone } from './faulty-phone'
 
 const playing = (setup, act) => onFaultyPhone(setup, async phone => {
@@ -40,6 +42,13 @@ export const loseDisk = (setup, { trackCount, outageSec }) => playing(setup, asy
   await clock.wait(outageSec)
   disk.fails = () => false
   await clock.wait(2)
+})
+
+export const loseFile = setup => playing(setup, async ({ engine, clock, tracks: [{ id, files }] }) => {
+  await clock.wait(1)
+  await removeFile(files[0].path)
+  await clock.wait(7)
+  return { positionMs: engine.positionMs(id) }
 })
 
 export const slowDisk = (setup, { callSec, lengthSec }) => playing(setup, async ({ clock, disk }) => {
@@ -90,16 +99,38 @@ export const stallInStart = setup => playing(setup, async phone => {
   await phone.clock.wait(1)
 })
 
-export const drag = (setup, changes) => playing(setup, async phone => {
+async function applyInTurn (phone, changes, afterEach) {
   let [track] = phone.tracks
   await listen(phone)
   await phone.clock.wait(0.25)
   for (const change of changes) {
     syncTrack(phone.engine, { ...track, ...change }, track)
     track = { ...track, ...change }
-    await phone.clock.delay(1 / 60)
+    await afterEach()
   }
   await phone.clock.wait(0.4)
+}
+
+export const drag = (setup, changes) => playing(setup, phone => applyInTurn(phone, changes, () => phone.clock.delay(1 / 60)))
+
+// The worst moment for a burst: the library has read the clock for a fade, and has not yet handed the fade over.
+export const dragIntoBursts = (setup, changes) => playing(setup, async phone => {
+  const { engine, clock } = phone
+  const [{ now }, { checkCurveExclusion }] = [Date, AudioParam.prototype]
+  let isBurstDue = false
+  engine.scheduler.bursts = new BurstGauge()
+  Date.now = () => 1000 * clock.nowSec
+  AudioParam.prototype.checkCurveExclusion = function (event) {
+    if (isBurstDue && event.duration) clock.stall(setup.burstFrames / this.context.sampleRate)
+    isBurstDue &&= !event.duration
+    checkCurveExclusion.call(this, event)
+  }
+  await applyInTurn(phone, changes, () => {
+    isBurstDue = true
+    return clock.wait(0.05)
+  })
+  Date.now = now
+  AudioParam.prototype.checkCurveExclusion = checkCurveExclusion
 })
 
 // The wall clock keeps step with the sound, but for one jump.
