@@ -12,7 +12,10 @@ export const getMixTrack = (state, trackId) => getMixTracksById(state).get(track
 
 const getSceneTrackIds = (state, sceneId) => getIdsByScene(state).get(sceneId, NO_IDS)
 
-export const getSceneTracks = createSelector([getMixTracksById, getSceneTrackIds], (byId, ids) => ids.map(id => byId.get(id)))
+export const getSceneTracks = createSelector(
+  [getMixTracksById, getSceneTrackIds],
+  (byId, ids) => ids.map(id => byId.get(id))
+)
 
 export const getActiveTrackIds = state => getSceneTrackIds(state, getActiveSceneId(state))
 

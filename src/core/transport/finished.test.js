@@ -6,7 +6,9 @@ import { launchApp, ownFile, usePretendPhone } from '@test/support/app-store'
 import { flagsIn, launchThreeTracks, playingIn, positionsIn } from '@test/support/three-tracks'
 import { getIsTrackFinished, transportActions } from '.'
 
-const { endInterruption, interrupt, pauseAll, pauseOne, playAll, previousItem, restartAll, seek, skip, toggleOne } = transportActions
+const {
+  endInterruption, interrupt, pauseAll, pauseOne, playAll, previousItem, restartAll, seek, skip, toggleOne
+} = transportActions
 
 usePretendPhone()
 

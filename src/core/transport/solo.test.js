@@ -6,7 +6,9 @@ import { ownFile, usePretendPhone } from '@test/support/app-store'
 import { flagsIn, launchThreeTracks, playingIn, positionsIn } from '@test/support/three-tracks'
 import { getSoloTrackId, transportActions } from '.'
 
-const { endInterruption, interrupt, pauseAll, pauseOne, playAll, restartAll, toggleAll, toggleOne, toggleSolo } = transportActions
+const {
+  endInterruption, interrupt, pauseAll, pauseOne, playAll, restartAll, toggleAll, toggleOne, toggleSolo
+} = transportActions
 
 usePretendPhone()
 

@@ -11,7 +11,9 @@ import { randomAction, seededRandom } from '@test/support/random-actions'
 import { flagsIn, launchThreeTracks, playingIn, positionsIn } from '@test/support/three-tracks'
 import { getIsSounding, getPictureItem, transportActions } from '.'
 
-const { endInterruption, pauseAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne } = transportActions
+const {
+  endInterruption, pauseAll, interrupt, pauseOne, playAll, playOne, seek, skipAll, toggleAll, toggleOne
+} = transportActions
 
 usePretendPhone()
 

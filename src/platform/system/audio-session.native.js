@@ -10,11 +10,13 @@ export const getMixingSideEffect = () => Platform.OS === 'ios'
 // `activity` is 'playing', 'interrupted' or 'resting'.
 export function configureSession ({ mixWithOthers, activity }) {
   if (Platform.OS === 'ios') {
+    const iosOptions = mixWithOthers ? ['mixWithOthers'] : []
     // The library activates the session when sound starts, and not before.
-    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default', iosOptions: mixWithOthers ? ['mixWithOthers'] : [] })
+    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default', iosOptions })
     AudioManager.observeAudioInterruptions(true)
   } else if (mixWithOthers || activity !== 'interrupted') {
-    // On Android this takes or gives up audio focus. During a call the claim stands, or the call's end is never reported.
+    // On Android this takes or gives up audio focus; the patched library reports a refusal as an interruption.
+    // During a call the request stands, or the call's end would never be reported.
     AudioManager.observeAudioInterruptions(!mixWithOthers && activity === 'playing')
   }
 }

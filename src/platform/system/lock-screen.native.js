@@ -31,9 +31,12 @@ export async function showOnLockScreen (mix) {
   }
   const { title, subtitle, isPlaying } = mix
   // iOS ignores `state` and goes by `speed`.
-  await PlaybackNotificationManager.show({ title, artist: subtitle, state: isPlaying ? 'playing' : 'paused', speed: isPlaying ? 1 : 0 })
+  const status = isPlaying ? { state: 'playing', speed: 1 } : { state: 'paused', speed: 0 }
+  await PlaybackNotificationManager.show({ title, artist: subtitle, ...status })
   if (hasControls) return
-  for (const [name, isOn] of Object.entries(CONTROLS[Platform.OS])) await PlaybackNotificationManager.enableControl(name, isOn)
+  for (const [name, isOn] of Object.entries(CONTROLS[Platform.OS])) {
+    await PlaybackNotificationManager.enableControl(name, isOn)
+  }
   hasControls = true
 }
 

@@ -27,7 +27,9 @@ export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onUnfold,
         title={name}
         detail={detail}
         isTinted={isActive}
-        leading={<Icon name={isActive ? 'radiobox-marked' : 'radiobox-blank'} size={22} tone={isActive ? 'accent' : 'muted'} />}
+        leading={(
+          <Icon name={isActive ? 'radiobox-marked' : 'radiobox-blank'} size={22} tone={isActive ? 'accent' : 'muted'} />
+        )}
         actions={(
           <IconButton
             icon={isOpen ? 'chevron-up' : 'dots-vertical'}

@@ -14,5 +14,6 @@ export default function useReveal () {
     })
   }
 
-  return { reveal, listProps: { ref, onScroll: ({ nativeEvent }) => { scrollY.current = nativeEvent.contentOffset.y } } }
+  const onScroll = ({ nativeEvent }) => { scrollY.current = nativeEvent.contentOffset.y }
+  return { reveal, listProps: { ref, onScroll } }
 }

@@ -19,7 +19,8 @@ import Countdown from './countdown'
 const CUSTOM = 'custom'
 const DEFAULT_MINUTES = 30
 const CHOICES = [
-  ...SLEEP_PRESETS_MINUTES.map(minutes => ({ value: minutes, title: String(minutes), label: formatCount(minutes, 'minute') })),
+  ...SLEEP_PRESETS_MINUTES.map(minutes =>
+    ({ value: minutes, title: String(minutes), label: formatCount(minutes, 'minute') })),
   { value: CUSTOM, title: 'Custom' }
 ]
 const MINUTES_RULE = `a whole number from ${SLEEP_MINUTES_RANGE.min} to ${SLEEP_MINUTES_RANGE.max}`
