@@ -59,15 +59,17 @@ test('a slider moves by a sideways drag from where it was, and by no tap or scro
   await app.touch.tap(app.slider('Progress'))
   const durationMs = Number(await app.slider('Progress').getAttribute('aria-valuemax'))
   await eventually(async () => expect(await app.sliderValue('Progress') / durationMs).toBeCloseTo(0.5, 1))
-})
 
-test('the second half of a double tap on a name does not seek in the page that it opens', async () => {
-  const app = await openApp({ tracks: [{ name: 'Talk' }], size: TABLET })
-  const point = await pointOn(app.button('Open Talk'), 0.7)
+  // On a tablet the first row's name lies where its page has the seek bar. A double tap there does not seek.
+  await app.press('Back')
+  await app.press('Select A')
+  await app.page.setViewportSize(TABLET)
+  await app.control('heading', 'Tracks').waitFor()
+  const point = await pointOn(app.button('Open A'), 0.7)
   await app.touch.tapTwice(point, () => app.slider('Progress').waitFor())
   await settle(app)
-  expect(await app.sliderValue('Progress')).toBe(0)
+  expect(await app.sliderValue('Progress')).toBe(5000)
 
   await app.touch.tap(point)
-  await eventually(async () => expect(await app.sliderValue('Progress')).toBeGreaterThan(0))
+  await eventually(async () => expect(await app.sliderValue('Progress')).toBeGreaterThan(5000))
 })

@@ -21,7 +21,9 @@ export const keyProps = actionsByKey => ({
 
 // Props that make a view a slider to a screen reader and a keyboard. `onStep` is given a signed number of steps,
 // infinite for "to the end". `extraActions` are [{ label, keys, run }], and their keys come first.
-export const adjustableProps = ({ label, value, min, max, valueText, isDisabled = false, onStep, extraActions = [] }) => ({
+export const adjustableProps = ({
+  label, value, min, max, valueText, isDisabled = false, onStep, extraActions = []
+}) => ({
   role: 'slider',
   tabIndex: isDisabled ? -1 : 0,
   'aria-label': label,

@@ -13,7 +13,9 @@ export const adjustableProps = ({ label, valueText, isDisabled = false, onStep, 
   accessibilityLabel: label,
   accessibilityState: { disabled: isDisabled },
   accessibilityValue: { text: valueText },
-  accessibilityActions: isDisabled ? [] : [...STEP_ACTIONS, ...extraActions.map(({ label }) => ({ name: label, label }))],
+  accessibilityActions: isDisabled
+    ? []
+    : [...STEP_ACTIONS, ...extraActions.map(({ label }) => ({ name: label, label }))],
   onAccessibilityAction ({ nativeEvent: { actionName } }) {
     if (isDisabled) return
     if (actionName in STEPS_BY_ACTION) onStep(STEPS_BY_ACTION[actionName])

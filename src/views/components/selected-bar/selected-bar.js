@@ -23,12 +23,12 @@ export default function SelectedBar ({ trackId, name, shortName, children }) {
         field='distance'
         title={shortName}
         label={`Distance of ${name}`}
-        show={isNarrow ? formatDistance : showAway}
+        show={showAway}
         style={styles.distance}
       />
       <View style={styles.divider} />
       <SkipButton trackId={trackId} to='back' name={name} />
-      <SkipButton trackId={trackId} to='forward' name={name} />
+      {!isNarrow && <SkipButton trackId={trackId} to='forward' name={name} />}
       {children}
     </View>
   )

@@ -24,7 +24,7 @@ export default function PlayButton ({ trackId, name, style }) {
       icon={isSounding ? 'pause' : RESTING_ICONS[status] ?? 'play-outline'}
       label={`${isSounding ? 'Pause' : 'Play'} ${name}`}
       size={status === 'finished' ? 24 : 30}
-      tone={isSounding || status === 'ready' ? 'text' : 'muted'}
+      tone={status === 'playing' || status === 'ready' ? 'text' : 'muted'}
       onPress={toggle}
       style={style}
     />

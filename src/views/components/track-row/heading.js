@@ -12,7 +12,8 @@ const STATUS_WORDS = { playing: 'Playing', muted: 'Muted', ready: 'Ready', off: 
 
 // A row's name, over what the track is doing and what is out of the ordinary about it. It opens Track detail.
 export default function Heading ({
-  trackId, name, shortName, status, speed, partNumber, partCount, hasVideo, hasMissingFile, isLit, onPress, style
+  trackId, name, shortName, status, speed, partNumber, partCount, hasEqualiser, hasVideo, hasMissingFile, isLit,
+  onPress, style
 }) {
   const notesId = useId()
   const notes = [
@@ -21,7 +22,8 @@ export default function Heading ({
     speed !== 1 && formatSpeed(speed),
     hasVideo && 'Video'
   ].filter(Boolean)
-  const spokenNotes = [hasMissingFile && 'File missing', ...notes].filter(Boolean).join(', ').replace('/', ' of ')
+  const spokenNotes = [hasMissingFile && 'File missing', ...notes, hasEqualiser && 'Equaliser on']
+    .filter(Boolean).join(', ').replace('/', ' of ')
 
   return (
     <Touchable

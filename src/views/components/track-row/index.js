@@ -1,5 +1,6 @@
 import { connect } from 'react-redux'
 
+import { getHeardBands } from '@core/equaliser'
 import { getCurrentItem } from '@core/positions'
 import { getHasMissingFile, getHasVideo, getQueueItems } from '@core/queue'
 import { getSelectedTrackId, selectionActions } from '@core/selection'
@@ -21,6 +22,7 @@ function mapState (state, { trackId }) {
     status: getTrackStatus(state, trackId),
     partNumber: getCurrentItem(state, trackId).index + 1,
     partCount: getQueueItems(state, trackId).length,
+    hasEqualiser: Boolean(getHeardBands(state, trackId)),
     hasVideo: getHasVideo(state, trackId),
     hasMissingFile: getHasMissingFile(state, trackId),
     isSelected: getSelectedTrackId(state) === trackId

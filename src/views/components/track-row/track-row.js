@@ -30,9 +30,7 @@ export default function TrackRow ({ colour, mode, isSelected, onEdit, onSelect, 
   const select = () => onSelect(trackId)
   // What is heard, or would be at master play, is in colour.
   const isLit = status === 'playing' || status === 'ready'
-  const sliderProps = {
-    trackId, isCompact: true, colour: isLit ? colour : theme.muted, onTouched: select, style: share('slider')
-  }
+  const sliderProps = { trackId, isCompact: true, onTouched: select, style: share('slider') }
 
   return (
     <View testID='track-row' style={[styles.row, isSelected && styles.selected]}>
@@ -59,8 +57,13 @@ export default function TrackRow ({ colour, mode, isSelected, onEdit, onSelect, 
       <View style={[styles.half, share('half')]}>
         <PlayButton trackId={trackId} name={name} />
         <View style={styles.parts}>
-          <SeekBar {...sliderProps} label={`Progress of ${name}`} />
-          <TrackSlider {...sliderProps} field='volume' label={`Volume of ${name}`} />
+          <SeekBar {...sliderProps} label={`Progress of ${name}`} colour={theme.muted} />
+          <TrackSlider
+            {...sliderProps}
+            field='volume'
+            label={`Volume of ${name}`}
+            colour={isLit ? colour : theme.muted}
+          />
         </View>
       </View>
     </View>

@@ -32,7 +32,12 @@ export default function VideoFrame ({ item, offsetMs, speed, onHide }) {
 }
 
 const useStyles = themedStyles(theme => ({
-  frame: { height: FRAME_HEIGHT, borderBottomWidth: HAIRLINE, borderColor: theme.hairline, backgroundColor: theme.well },
+  frame: {
+    height: FRAME_HEIGHT,
+    borderBottomWidth: HAIRLINE,
+    borderColor: theme.hairline,
+    backgroundColor: theme.well
+  },
   pressed: { opacity: 0.75 },
   cue: {
     position: 'absolute',
