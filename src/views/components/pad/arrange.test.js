@@ -9,7 +9,8 @@ import { targetAt } from './grip'
 import { textWidth, wholeBox } from './label-room'
 
 const PHONE = frameOf(390, 354)
-const FRAMES = [PHONE, frameOf(320, 170), frameOf(320, 228), frameOf(320, 228, 2), frameOf(490, 275), frameOf(684, 690)]
+const FRAMES = [[390, 354], [320, 170], [320, 228], [490, 275], [684, 690]]
+  .flatMap(size => [1, 2].map(textScale => frameOf(...size, textScale)))
 
 const axis = fc.oneof(fc.constantFrom(-1, 0, 1), fc.integer({ min: -100, max: 100 }).map(steps => steps / 100))
 const spot = fc.record({ x: axis, y: axis })

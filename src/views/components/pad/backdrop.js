@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import Text from '@components/text'
 import { useTheme } from '@styles'
 
-import { HEAD_RADIUS, MAX_TEXT_SCALE } from './geometry'
+import { HEAD_RADIUS } from './geometry'
 
 const CORNERS = [[1, 1], [1, -1], [-1, 1], [-1, -1]]
 const MARK_LENGTH = 9
@@ -51,7 +51,7 @@ function Head ({ scale, theme }) {
 }
 
 // All that stands still, on a canvas of its own so that a drag does not repaint it.
-function Backdrop ({ frame: { width, height, centre, travel, headScale, captions } }) {
+function Backdrop ({ frame: { width, height, centre, travel, headScale, maxTextScale, captions } }) {
   // Context does not cross into a Skia canvas.
   const theme = useTheme()
   return (
@@ -64,7 +64,7 @@ function Backdrop ({ frame: { width, height, centre, travel, headScale, captions
       </Canvas>
       {['Front', 'Behind'].map((caption, index) => (
         <View key={caption} style={[styles.caption, { top: captions[index].top }]}>
-          <Text variant='label' tone='muted' maxFontSizeMultiplier={MAX_TEXT_SCALE}>{caption}</Text>
+          <Text variant='label' tone='muted' maxFontSizeMultiplier={maxTextScale}>{caption}</Text>
         </View>
       ))}
     </View>

@@ -3,7 +3,6 @@
 
 export const RADIUS_AT_ONE_METRE = 12.5
 export const HEAD_RADIUS = 23
-export const MAX_TEXT_SCALE = 1.3
 
 const PHONE_PAD_SIZE = 340
 const MARGIN = { share: 0.1, min: 22 }
@@ -14,6 +13,9 @@ const MAX_DOT_SCALE = 1.25
 const SLOT_RADIUS = 17
 const LINE_HEIGHT = 16
 const CAPTION_WIDTH = 42
+const MAX_TEXT_SCALE = 1.3
+// A pad this small has room for 16 dots only at the ordinary text size.
+const SMALLEST_PAD_SIZE = 190
 
 export const boxAround = ({ x, y }, width, height = width) =>
   ({ left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 })
@@ -26,7 +28,8 @@ export const overlaps = (a, b) => a.left < b.right && b.left < a.right && a.top 
 export function frameOf (width, height, wantedTextScale = 1) {
   const size = Math.min(width, height)
   const centre = { x: width / 2, y: height / 2 }
-  const textScale = Math.min(wantedTextScale, MAX_TEXT_SCALE)
+  const maxTextScale = clamp(size / SMALLEST_PAD_SIZE, 1, MAX_TEXT_SCALE)
+  const textScale = Math.min(wantedTextScale, maxTextScale)
   const headScale = Math.sqrt(size / PHONE_PAD_SIZE)
   const dotScale = clamp(headScale, MIN_DOT_SCALE, MAX_DOT_SCALE)
   const slotRadius = Math.round(Math.max(SLOT_RADIUS * dotScale, LINE_HEIGHT * textScale))
@@ -40,6 +43,7 @@ export function frameOf (width, height, wantedTextScale = 1) {
     centre,
     travel,
     textScale,
+    maxTextScale,
     headScale,
     dotScale,
     slotRadius,

@@ -5,7 +5,6 @@ import { useTheme, withAlpha } from '@styles'
 import { formatDistance } from '@views/format'
 
 import Follower from './follower'
-import { MAX_TEXT_SCALE } from './geometry'
 import { LABEL_PADDING } from './label-room'
 
 const EVEN_PADDING = (LABEL_PADDING.near + LABEL_PADDING.far) / 2
@@ -16,7 +15,7 @@ const TAG = { top: 6, width: 34, height: 12 }
 // It is views and not Skia text, so that names in any script get the system's fonts and text size.
 export function Label ({ isSelected = false, ...props }) {
   const theme = useTheme()
-  const { dot: { look, spot, label: { side, gap, width } }, frame: { slotRadius } } = props
+  const { dot: { look, spot, label: { side, gap, width } }, frame: { slotRadius, maxTextScale } } = props
   const dotRoom = gap === 0 ? 2 * slotRadius : 0
   const [near, far] = gap === 0 ? [dotRoom + LABEL_PADDING.near, LABEL_PADDING.far] : [EVEN_PADDING, EVEN_PADDING]
   const borderRadius = gap === 0 ? slotRadius : EVEN_PADDING
@@ -34,7 +33,7 @@ export function Label ({ isSelected = false, ...props }) {
     backgroundColor: withAlpha(look.color, look.isDimmed ? 0.06 : 0.14)
   }
   const words = side > 0 ? { paddingLeft: near, paddingRight: far } : { paddingLeft: far, paddingRight: near }
-  const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE }
+  const text = { numberOfLines: 1, maxFontSizeMultiplier: maxTextScale }
   const aligned = { textAlign: side > 0 ? 'left' : 'right' }
 
   return (
