@@ -39,8 +39,8 @@ test('fingers drag, pinch and centre a dot', async () => {
   await expectPlace(app, 'Campfire', '40% right, 50% behind, 0.5 metres')
   await expectSelected(app, 'Campfire\n0.5 m')
 
-  // On the bare pad it takes the selected one.
-  await app.touch.tap(dot(app, 'Birds'))
+  // On the bare pad it takes the selected one, which a row can choose too.
+  await app.press('Select Birds')
   await expectSelected(app, 'Birds')
   await pinch(app, await padPoint(app, 0.4, 0.85), 100, 50)
   await expectPlace(app, 'Birds', '45% right, 65% in front, 3.2 metres')
