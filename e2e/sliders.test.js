@@ -48,7 +48,7 @@ test('a slider moves by a sideways drag from where it was, and by no tap or scro
   await strokeOn(app, 'Volume of C', 0.8, [[10, 2], [22, 5], [31, 12]])
   await strokeOn(app, 'Distance of C', 0.1, [[20, 0], [66, -8]])
   await strokeOn(app, 'Master volume', 0.9, [[-20, 0], [-121, 20]])
-  await strokeOn(app, 'Progress of C', 0.5, [[-20, 0], [-90, 0]])
+  await strokeOn(app, 'Progress of C', 0.5, [[-20, 0], [-90, 0], [-95, 0]])
   expect(await valuesOf(app, tapped)).toEqual([0.13, 0, 0.07, 2])
 
   await app.openTrack('C')

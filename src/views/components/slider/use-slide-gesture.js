@@ -54,19 +54,13 @@ function createHandlers (latest, widthRef) {
     move(event)
   }
 
-  // In a browser the move that leaves the view is not reported, so the place of the lift counts too.
-  function end (event, isFinished) {
-    if (isFinished) move(event)
-    finish(isFinished)
-  }
-
   function tapAt ({ x }, isFinished) {
     if (!isFinished || !latest.current.allowsTap()) return
     if (latest.current.jumpsOnTap) latest.current.onRelease(valueUnder(x))
     latest.current.onTouched?.()
   }
 
-  return { land, start, move, end, tapAt }
+  return { land, start, move, end: (event, isFinished) => finish(isFinished), tapAt }
 }
 
 // Takes SlideArea's props. The gesture outlives changes to them, so that a drag is not cut short by its own result.

@@ -1,11 +1,12 @@
 import { connect } from 'react-redux'
 
-import { getSelectedTrackId } from '@core/selection'
+import { getSelectedTrackId, getSelectionCount } from '@core/selection'
 import { getActiveTrackIds } from '@core/tracks'
 
 import TrackList from './track-list'
 
 export default connect(state => ({
   trackIds: getActiveTrackIds(state),
-  selectedId: getSelectedTrackId(state)
+  selectedId: getSelectedTrackId(state),
+  selectionCount: getSelectionCount(state)
 }))(TrackList)

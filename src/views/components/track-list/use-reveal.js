@@ -5,7 +5,7 @@ const offsetShowing = (index, { offset, height, rowHeight }) =>
   Math.min(index * rowHeight, Math.max(offset, (index + 1) * rowHeight - height))
 
 // Props for the list that bring the selected row, and a newly added one, into view. Rows are all of one height.
-export default function useReveal (trackIds, selectedId, rowHeight) {
+export default function useReveal ({ trackIds, selectedId, selectionCount, rowHeight }) {
   const ref = useRef()
   const view = useRef({ offset: 0, height: 0 })
   const laidOutIds = useRef(trackIds)
@@ -18,7 +18,7 @@ export default function useReveal (trackIds, selectedId, rowHeight) {
     if (isMeasured && index >= 0 && !isInView(index)) ref.current.scrollToOffset({ offset: offsetFor(index), animated })
   }
 
-  useEffect(() => reveal(selectedIndex, { animated: true }), [selectedId, rowHeight])
+  useEffect(() => reveal(selectedIndex, { animated: true }), [selectedId, selectionCount, rowHeight])
 
   return {
     ref,
