@@ -1,3 +1,5 @@
+import { spawnSync } from 'child_process'
+
 // Starts the app again, without the seconds that a new browser takes.
 export async function reload (app) {
   await app.page.goto('about:blank')
@@ -10,8 +12,8 @@ export async function killAndRelaunch (app) {
   const session = await app.context.browser().newBrowserCDPSession()
   const { processInfo } = await session.send('SystemInfo.getProcessInfo')
   const closed = app.context.waitForEvent('close')
-  // Playwright starts the browser as the leader of a process group.
-  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL')
+  // The main one goes last: its end would tell the others to write out what they hold.
+  spawnSync('sh', ['-c', `kill -9 ${processInfo.map(({ id }) => id).reverse().join(' ')}`])
   await closed
   await app.launch()
 }

@@ -103,9 +103,11 @@ test('cancelling while it unpacks changes nothing', async () => {
   expectOnly(current)
 })
 
-test('edits made while it asks are replaced with the rest', async () => {
+test('an edit tried while it asks is refused, not lost', async () => {
   await chooseBackup(app, zip)
-  await app.do(sceneActions.create('Meanwhile'), backupActions.confirm())
+  await app.do(sceneActions.create('Meanwhile'))
+  expect([libraryOf(app), app.notices]).toEqual([current, ['Nothing can be changed during a restore']])
+  await app.do(backupActions.confirm())
   await app.wait()
   app = await launchApp()
   expectOnly(backedUp)
