@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import ConfirmDialog from '@components/confirm-dialog'
 import Icon from '@components/icon'
 import ListRow from '@components/list-row'
+import TrackNumber from '@components/track-number'
 import { getActiveTrackIds, getActiveTracks } from '@core/tracks'
 import { SPACE } from '@styles'
 import { getShortNames } from '@views/short-names'
@@ -23,13 +24,13 @@ function Choice ({ role, isChosen, ...props }) {
 function TrackChoices ({ trackId, role, chosenIds, onPress }) {
   const tracks = useSelector(getActiveTracks)
   const shortNames = useSelector(getShortNames)
-  return tracks.map(({ id, name, color }, index) => id !== trackId && (
+  return tracks.map(({ id, name }, index) => id !== trackId && (
     <Choice
       key={id}
       role={role}
       title={shortNames[id]}
       label={`${name}, track ${index + 1}`}
-      leading={<Icon name='circle' size={14} colour={color} />}
+      leading={<TrackNumber trackId={id} />}
       isChosen={chosenIds.includes(id)}
       onPress={() => onPress(id)}
     />
