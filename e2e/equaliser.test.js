@@ -120,10 +120,12 @@ test('slips, rolls and flicks change nothing, quick nudges add up, and a swipe b
   await app.openTrack('Rain')
   await centreGraph(app)
 
+  const handleBefore = await pointOn(app.slider(MIDDLE))
   await touchHandle([3, 40], [3, 400])
   await touchHandle([20, 16], [70, 32], [140, 48], [200, 64])
   await expectMiddle(-7)
   expect([await bypass(app).isChecked(), await canUndo(app)]).toEqual([true, false])
+  await eventually(async () => expect(await pointOn(app.slider(MIDDLE))).toEqual(handleBefore))
 
   await bypass(app).press('Space')
   await touchHandle([2, 40], [2, 400])

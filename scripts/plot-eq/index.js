@@ -3,8 +3,6 @@ const fs = require('fs')
 const os = require('os')
 const path = require('path')
 const { parseArgs } = require('util')
-const esbuild = require('esbuild')
-const aliases = require('../../configs/aliases')
 const { openRenderer } = require('../render/renderer')
 const { encodeWav } = require('../render/wav')
 const { drawChart } = require('./chart')
@@ -31,11 +29,6 @@ async function measure (engine, settings) {
   }
 }
 
-function solverTimeMs () {
-  const { outputFiles: [bundle] } = esbuild.buildSync({ entryPoints: [path.join(__dirname, 'time-solver.js')], bundle: true, write: false, alias: aliases })
-  return Number(execFileSync(process.execPath, ['--jitless'], { input: bundle.text, stdio: 'pipe' }))
-}
-
 async function main () {
   const { values: { engine } } = parseArgs({ options: { engine: { type: 'string', default: 'browser' } } })
   const settings = [...EXAMPLES.map(({ setting }) => setting), ...EXTREME_SETTINGS]
@@ -46,7 +39,7 @@ async function main () {
   fs.writeFileSync(PLOT_FILE, drawChart(EXAMPLES.map((example, index) => ({ ...example, responseAt: responses[index] })), engine))
   console.log(`Worst error at a centre: ${worstDb(centreErrorDb)} dB`)
   console.log(`Worst stray outside the neighbouring sliders: ${worstDb(overshootDb)} dB`)
-  console.log(`Time to work out the filters, without a JIT: ${solverTimeMs().toFixed(2)} ms`)
+  process.stdout.write(execFileSync(process.execPath, ['--jitless', require.resolve('./timings')], { stdio: 'pipe' }))
   console.log(`Wrote ${path.relative(process.cwd(), PLOT_FILE)}`)
 }
 

@@ -63,10 +63,10 @@ function stepBand (track, { band, steps }) {
   return changeInRun(track, `steps of band ${band}`, { [band]: clamp(db, -BAND_LIMIT_DB, BAND_LIMIT_DB) })
 }
 
-const getTracks = (state, trackIds) => trackIds.map(trackId => getMixTrack(state, trackId)).filter(Boolean)
+const getRemainingTracks = (state, trackIds) => trackIds.map(trackId => getMixTrack(state, trackId)).filter(Boolean)
 
 function * copy (track, { targetIds }) {
-  const targets = yield select(getTracks, targetIds)
+  const targets = yield select(getRemainingTracks, targetIds)
   if (!targets.length) return
   const differing = targets.filter(target => !sameSetting(target, track))
   const copyId = newId()
@@ -78,7 +78,7 @@ function * copy (track, { targetIds }) {
 // A target that has been changed since keeps the newer work. The targets are out of sight, so a notice tells of them.
 function * retraceCopy (direction, { copyId, targetIds }) {
   const retraced = []
-  for (const target of yield select(getTracks, targetIds)) {
+  for (const target of yield select(getRemainingTracks, targetIds)) {
     yield call(finishRun, target)
     if ((yield select(getHistory, target.id))[direction].last()?.copyId !== copyId) continue
     yield call(retrace, direction, target)

@@ -7,7 +7,8 @@ const CENTRE_WEIGHT = 1000
 const SLACK_PER_DB = 0.8
 const LAST_BAND = BAND_FREQUENCIES_HZ.length - 1
 
-const heldTo = (band, frequencyHz, weight) => ({ from: band, to: band, blend: 0, weight, reaches: reachesAt(frequencyHz) })
+const heldTo = (band, frequencyHz, weight) =>
+  ({ from: band, to: band, blend: 0, weight, reaches: reachesAt(frequencyHz) })
 
 function between (band, fraction) {
   const [lowHz, highHz] = BAND_FREQUENCIES_HZ.slice(band)

@@ -26,7 +26,8 @@ export const reachesAt = frequencyHz => EQ_FILTERS.map(filter => reachOf(filter,
 
 export const amplitudeOf = db => 10 ** (db / 20)
 
-// Web Audio's bell and shelf both have the power response G (1 - r + G r) / (G (1 - r) + r), for amplitude G and reach r.
+// Web Audio's bell and shelf both have the power response G (1 - r + G r) / (G (1 - r) + r),
+// for amplitude G and reach r.
 export function cascadeDb (amplitudes, reaches) {
   let power = 1
   for (let index = 0; index < reaches.length; index++) {

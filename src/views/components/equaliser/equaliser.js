@@ -31,6 +31,7 @@ export default function Equaliser ({
   track, other, otherName, isLive, isOtherLive, isMixLive, hasOthers, canUndo, canRedo, ownPresets, presetId, commands
 }) {
   const { id: trackId, eq, eqBypassed } = track
+  const { choosePreset, compare } = commands
   const { layout, onLayout } = usePlotLayout()
   const [band, selectBand] = useState(MIDDLE_BAND)
   const meteredRef = useRef()
@@ -45,7 +46,7 @@ export default function Equaliser ({
           {...{ trackId, otherName, isLive, isOtherLive, hasOthers, lines, covered, layout }}
           colour={track.color}
           otherId={other?.id}
-          onCompare={commands.compare}
+          onCompare={compare}
         />
         <Sliders {...{ track, covered, otherName, layout, commands }} selectedBand={band} onSelect={selectBand} />
       </View>
@@ -54,7 +55,7 @@ export default function Equaliser ({
         canLower={eq[band] > -BAND_LIMIT_DB}
         canRaise={eq[band] < BAND_LIMIT_DB}
       />
-      <BuiltInPresets currentId={presetId} onChoose={commands.choosePreset} />
+      <BuiltInPresets currentId={presetId} onChoose={choosePreset} />
       <OwnPresets ownPresets={ownPresets} currentId={presetId} commands={commands} />
       <Reuse trackId={trackId} ownPresets={ownPresets} canSave={!isFlat(eq)} canCopy={hasOthers} commands={commands} />
     </View>

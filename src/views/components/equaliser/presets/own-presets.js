@@ -8,6 +8,8 @@ import { useTheme } from '@styles'
 
 import PresetNameDialog from './preset-name-dialog'
 
+const QUIET = { size: 20, tone: 'muted' }
+
 function OwnPreset ({ preset, ownPresets, isCurrent, commands }) {
   const theme = useTheme()
   const [question, setQuestion] = useState(null)
@@ -29,8 +31,8 @@ function OwnPreset ({ preset, ownPresets, isCurrent, commands }) {
         onPress={() => commands.choosePreset(preset)}
         actions={(
           <>
-            <IconButton icon='pencil-outline' size={20} tone='muted' label={`Rename ${name}`} onPress={ask('rename')} />
-            <IconButton icon='trash-can-outline' size={20} tone='muted' label={`Delete ${name}`} onPress={ask('delete')} />
+            <IconButton icon='pencil-outline' {...QUIET} label={`Rename ${name}`} onPress={ask('rename')} />
+            <IconButton icon='trash-can-outline' {...QUIET} label={`Delete ${name}`} onPress={ask('delete')} />
           </>
         )}
       />

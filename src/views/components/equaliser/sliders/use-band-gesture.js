@@ -1,10 +1,11 @@
 import { useMemo } from 'react'
 import { Gesture, PointerType } from 'react-native-gesture-handler'
-import { useSharedValue } from 'react-native-reanimated'
+import { useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { touchTimeMs } from '@platform/ui/touch-time'
 
+import { GLIDE } from '../plot'
 import { beginDrag, liftedDb, moveDrag } from './drag'
 
 // More than a tap slips, and less than a scroll view's, so that the handle claims the finger first.
@@ -44,6 +45,7 @@ export default function useBandGesture (band, storedDb, shownDb, { hold, move, r
         const db = hasLifted ? endDb : last.startDb
         // The next drag may begin before the store has answered.
         storedDb.set(db)
+        shownDb.set(withTiming(db, GLIDE))
         scheduleOnRN(release, band, db)
       })
     const doubleTap = Gesture.Tap().numberOfTaps(2).maxDistance(DOUBLE_TAP.slop).maxDelay(DOUBLE_TAP.gapMs)

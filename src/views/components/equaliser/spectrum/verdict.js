@@ -6,7 +6,8 @@ import { SPACE, useScreen } from '@styles'
 import { listBands } from '../band-words'
 import { Stripes } from './marks'
 
-const LONGEST_NAME = 18
+// So that the sentence fits two lines of the smallest phone.
+const LONGEST_NAME = 12
 const MAX_TEXT_SCALE = 1.5
 const LINE_HEIGHT = 18
 
@@ -32,6 +33,7 @@ export default function Verdict ({ otherName, ...state }) {
       {state.covered?.length > 0 && <Stripes width={14} height={14} opacity={1} />}
       <Text
         aria-live='polite'
+        aria-label={sentence(otherName, state)}
         variant='caption'
         tone={state.covered ? 'text' : 'muted'}
         numberOfLines={lineCount}
