@@ -2,7 +2,7 @@
 import { picker } from '@react-native-documents/picker'
 import fs from 'fs'
 import { Platform } from 'react-native'
-import { device } from 'react-native-fs'
+import RNFS, { device } from 'react-native-fs'
 import { shareSheet } from 'react-native-share'
 import { getHasMissingFile } from '@core/queue'
 import { sceneActions } from '@core/scenes'
@@ -13,7 +13,7 @@ import { manifestOf } from '@test/support/altered-backups'
 import { launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone } from '@test/support/app-store'
 import { backUp, cachedFiles, chooseBackup, libraryOf, restore } from '@test/support/backups'
 import { expectedOfFrozen, FROZEN_BACKUPS } from '@test/support/frozen-backups'
-import { unpackZip } from '@test/support/zip-bytes'
+import { packZip, unpackZip } from '@test/support/zip-bytes'
 import { backupActions, getBackupJob } from '.'
 
 usePretendPhone()
@@ -140,7 +140,9 @@ test('with too little room a backup says "Not enough space" and leaves no file, 
     device.mend()
     const relaunched = await launchApp()
     device.setFreeBytes(Math.round(length * share))
+    device.changes.length = 0
     expect(await backUp(relaunched)).toBeUndefined()
+    expect(device.changes.some(([name]) => name === 'copyFile')).toBe(share > 1)
     expect(relaunched.notices).toEqual(['Not enough space'])
     expect(cachedFiles()).toEqual([])
     expect(libraryOf(relaunched)).toEqual(before)
@@ -157,4 +159,15 @@ test('a cancelled backup offers nothing and leaves nothing, and the next one wor
   expect(await backUp(app)).toBeUndefined()
   expect([app.get(getBackupJob).step, app.notices, cachedFiles()]).toEqual(['idle', [], []])
   expect(await backUp(app)).toBeDefined()
+})
+
+test('a zip from which the library silently left a sound out is not offered', async () => {
+  const app = await launchWithTracks({})
+  const { writeFile } = RNFS
+  const withoutSounds = zip => packZip(unpackZip(zip).filter(({ name }) => name === 'manifest.json'))
+  jest.spyOn(RNFS, 'writeFile').mockImplementation(async (file, ...rest) => {
+    await writeFile(file, ...rest)
+    if (file.endsWith('.zip')) fs.writeFileSync(file, withoutSounds(fs.readFileSync(file)))
+  })
+  expect([await backUp(app), app.notices, cachedFiles()]).toEqual([undefined, ["Can't back up. Nothing was changed."], []])
 })

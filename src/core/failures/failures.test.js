@@ -1,4 +1,7 @@
 /* eslint-env jest */
+import { List } from 'immutable'
+import { runSaga, stdChannel } from 'redux-saga'
+import { fork, take } from 'redux-saga/effects'
 import { equaliserActions } from '@core/equaliser'
 import { exportActions, getExportJob } from '@core/export'
 import { importActions } from '@core/importing'
@@ -6,6 +9,7 @@ import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { launchApp, launchWithTracks, usePretendPhone } from '@test/support/app-store'
 import { SaveSchedule } from '../persistence/save-schedule'
+import { keepRunning } from '.'
 
 usePretendPhone()
 
@@ -37,5 +41,31 @@ test.each([
   await app.do(importActions.addSample('rain'))
   await app.wait()
   expect((await launchApp()).tracks).toHaveLength(3)
+  console.error.mockClear()
+})
+
+test('a watcher that throws starts again, and one that throws as it starts does so once for each action', () => {
+  console.error.mockImplementation(() => {})
+  const channel = stdChannel()
+  const [heard, broken] = [[], jest.fn(bug)]
+  let notices = List()
+  function dispatch (action) {
+    notices = notices.push(action.payload)
+    channel.put(action)
+  }
+  function * watch () {
+    while (true) {
+      heard.push((yield take('tap')).payload)
+      if (heard.length === 1) bug()
+    }
+  }
+  const start = watcher =>
+    runSaga({ channel, dispatch, getState: () => ({ notices }) }, function * () { yield keepRunning(fork(watcher)) })
+
+  start(watch)
+  channel.put({ type: 'tap', payload: 1 })
+  start(broken)
+  channel.put({ type: 'tap', payload: 2 })
+  expect([heard, broken.mock.calls.length, notices.size]).toEqual([[1, 2], 2, 1])
   console.error.mockClear()
 })

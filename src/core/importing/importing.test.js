@@ -139,8 +139,10 @@ test('the tracks that a pick has redrawn and saved grow in proportion to its fil
 test.each([['known', true], ['unknown', false]])('a file of %s size that does not fit leaves nothing', async (_, isKnown) => {
   const file = ownFile('long.mp3', 'x'.repeat(5000))
   device.setFreeBytes(1000)
+  const copy = jest.spyOn(RNFS, 'copyFile')
   await app.pick([{ uri: `file://${file}`, name: 'long.mp3', size: isKnown ? 5000 : null }, ownFile('short.mp3')])
   expect([names(), app.notices, storedMedia().length]).toEqual([['short'], ['Not enough space'], 1])
+  expect(copy.mock.calls.some(([from]) => from === file)).toBe(!isKnown)
 })
 
 test('a file past the limit is refused before any copying', async () => {

@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Platform } from 'react-native'
+import { getNotices, noticeActions } from '@core/notices'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { settingsActions } from '@core/settings'
 import { sleepTimerActions } from '@core/sleep-timer'
@@ -102,6 +103,16 @@ test('a failed save is shown and loses nothing, and is made good on leaving', as
   await app.setAppState('background')
   expect(storedMedia()).toHaveLength(1)
   expect(await afterForceQuit()).toHaveLength(1)
+})
+
+test('saves that go on failing are told of at each edit, but not every five seconds of play', async () => {
+  setItem.mockRejectedValue(new Error('EIO'))
+  await app.do(playAll(), edit(a, { x: 0.1 }))
+  await app.do(noticeActions.dismiss(app.get(getNotices).first().id))
+  await app.play(11000)
+  expect([writtenKeys().length > 2, app.notices]).toEqual([true, []])
+  await app.do(edit(a, { x: 0.2 }))
+  expect(app.notices).toEqual([expect.stringMatching(/^Can't save/)])
 })
 
 test('an edit made during a slow save is saved after it', async () => {
