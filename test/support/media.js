@@ -1,5 +1,6 @@
 // Media files for tests, made with FFmpeg, and FFmpeg's own reading of them.
 const { execFileSync } = require('child_process')
+const { createHash } = require('crypto')
 const fs = require('fs')
 const os = require('os')
 const path = require('path')
@@ -16,12 +17,26 @@ const REPEATABLE = ['-aac_pns', '0', '-fflags', '+bitexact', '-flags:a', '+bitex
 
 const PICTURE = ['-f', 'lavfi', '-i', 'testsrc=size=64x48:rate=10']
 
+// Starting FFmpeg takes longer than most tests do, so what it makes is kept for other test files and later runs.
+const CACHE_FOLDER = path.resolve(__dirname, '../../.cache/test-media')
+let ffmpegVersion
+
+function encoded (name, args) {
+  ffmpegVersion ??= ffmpeg(['-version']).toString()
+  const hash = createHash('sha1').update(JSON.stringify([ffmpegVersion, args])).digest('hex')
+  const file = path.join(CACHE_FOLDER, hash + path.extname(name))
+  if (fs.existsSync(file)) return file
+  const partFile = path.join(CACHE_FOLDER, `part-${process.pid}${path.extname(name)}`)
+  fs.mkdirSync(CACHE_FOLDER, { recursive: true })
+  ffmpeg([...args, partFile])
+  fs.renameSync(partFile, file)
+  return file
+}
+
 // Call at the top of a test file. The folder is removed after its tests.
 function useMediaFolder () {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'mixer-media-'))
   let count = 0
-  // Starting FFmpeg takes longer than most tests do.
-  const made = new Map()
   const freshPath = name => path.join(folder, `${count++}-${name}`)
   global.afterAll(() => fs.rmSync(folder, { recursive: true, force: true }))
 
@@ -37,12 +52,7 @@ function useMediaFolder () {
     const source = `aevalsrc='${channels.join('|')}':s=${rateHz}${layout ? `:c=${layout}` : ''},atrim=end_sample=${Math.round(seconds * rateHz)}`
     const args = ['-f', 'lavfi', '-i', source, ...inputs, ...REPEATABLE, ...options]
     if (pipedAs) return write(name, ffmpeg([...args, '-f', pipedAs, '-']))
-    const recipe = JSON.stringify([name, args])
-    if (made.has(recipe)) return write(name, made.get(recipe))
-    const file = freshPath(name)
-    ffmpeg([...args, file])
-    made.set(recipe, fs.readFileSync(file))
-    return file
+    return write(name, fs.readFileSync(encoded(name, args)))
   }
 
   const makeVideo = (name, { seconds = 5, options = [], ...rest } = {}) =>

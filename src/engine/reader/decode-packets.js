@@ -22,7 +22,8 @@ export function splitIntoRuns (packets, codec) {
   let runChannels
   packets.forEach((packet, index) => {
     const channels = codec.channelsOf?.(packet.data) ?? runChannels
-    if (!index || packet.startFrame !== endOf(packets[index - 1]) || channels !== (runChannels ?? channels)) runs.push([])
+    const followsOn = index > 0 && packet.startFrame === endOf(packets[index - 1])
+    if (!followsOn || channels !== (runChannels ?? channels)) runs.push([])
     lastOf(runs).push(packet)
     runChannels = channels
   })

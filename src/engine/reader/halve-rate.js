@@ -15,7 +15,9 @@ export function halveRate (samples) {
   const halved = new Float32Array(Math.ceil(samples.length / 2))
   for (let centre = REACH_FRAMES; centre < samples.length - REACH_FRAMES; centre += 2) {
     let sum = samples[centre] / 2
-    for (let pair = 0; pair < TAP_PAIRS; pair++) sum += TAPS[pair] * (samples[centre - 2 * pair - 1] + samples[centre + 2 * pair + 1])
+    for (let pair = 0; pair < TAP_PAIRS; pair++) {
+      sum += TAPS[pair] * (samples[centre - 2 * pair - 1] + samples[centre + 2 * pair + 1])
+    }
     halved[centre >> 1] = sum
   }
   return halved

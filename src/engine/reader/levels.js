@@ -16,7 +16,8 @@ export function fullScaleOf (samples) {
   let highest = 0
   for (let group = 0, { length } = groups; group < length; group++) {
     if (groups[group] === 0) continue
-    highest = Math.max(highest, ...wholeParts.subarray(GROUP_SAMPLES * group, GROUP_SAMPLES * (group + 1)).map(Math.abs))
+    const start = GROUP_SAMPLES * group
+    highest = Math.max(highest, ...wholeParts.subarray(start, start + GROUP_SAMPLES).map(Math.abs))
   }
   return 2 ** (32 - Math.clz32(highest))
 }

@@ -15,7 +15,8 @@ const BLEND_FRAMES = 256
 // Where the two agree, as they do in every other codec, nothing changes.
 function blend (overlap, sound) {
   const earlier = [overlap.left, overlap.right]
-  const widened = overlap.left !== overlap.right && sound.left === sound.right ? soundOf([sound.left, sound.left.slice()]) : sound
+  const turnsMono = overlap.left !== overlap.right && sound.left === sound.right
+  const widened = turnsMono ? soundOf([sound.left, sound.left.slice()]) : sound
   channelsOf(widened).forEach((samples, channel) => earlier[channel].forEach((sample, frame, { length }) => {
     samples[frame] += (sample - samples[frame]) * (1 - frame / length)
   }))
@@ -57,7 +58,8 @@ export function createReader ({ streams, silentEndSeconds = 0 }) {
   }
 
   async function read (fromFrame, wantedFrames) {
-    if (!(Number.isInteger(fromFrame) && fromFrame >= 0 && fromFrame < frameCount)) throw new RangeError(`There is no frame ${fromFrame}`)
+    const isInFile = Number.isInteger(fromFrame) && fromFrame >= 0 && fromFrame < frameCount
+    if (!isInFile) throw new RangeError(`There is no frame ${fromFrame}`)
     const playing = parts.filter(({ start, end }) => start <= fromFrame && fromFrame < end)
     const end = edges.find(edge => edge > fromFrame) ?? frameCount
     const mostFrames = Math.min(MAX_READ_FRAMES, ...playing.map(({ stream }) => maxReadFrames(stream.codec)))

@@ -3,7 +3,6 @@ import { OBEYS_EDIT_LISTS } from '@platform/audio/decoder'
 import { SAMPLE_RATE_HZ } from '../constants'
 import { ifIntact, packetsToDecode, splitIntoRuns } from './decode-packets'
 import { endOf, lastOf, spansWithin } from './packets'
-import { commonRateHz } from './rates'
 import { resamplePcm } from './resample-pcm'
 import { readSourceSound } from './source-sound'
 import { channelsOf, foldToStereo, sliceSound, soundOf } from './stereo'
@@ -11,7 +10,10 @@ import { channelsOf, foldToStereo, sliceSound, soundOf } from './stereo'
 // Longer than either platform's filter, in frames at the lower of the two rates.
 const MARGIN_FRAMES = 128
 
-export const resampledFrameCount = ({ frameCount, codec }) => Math.max(1, Math.round(frameCount * SAMPLE_RATE_HZ / codec.sampleRateHz))
+const greatestCommonDivisor = (first, second) => second ? greatestCommonDivisor(second, first % second) : first
+
+export const resampledFrameCount = ({ frameCount, codec }) =>
+  Math.max(1, Math.round(frameCount * SAMPLE_RATE_HZ / codec.sampleRateHz))
 
 // Silence beyond a file's ends would make the filter ring at every join and loop. The sound's reflection through
 // its end point carries on at the same level and slope.
@@ -19,8 +21,11 @@ function extend (samples, before, after) {
   const { length } = samples
   const extended = new Float32Array(before + length + after)
   extended.set(samples, before)
-  for (let step = 1; step <= before; step++) extended[before - step] = 2 * samples[0] - samples[Math.min(step, length - 1)]
-  for (let step = 1; step <= after; step++) extended[before + length - 1 + step] = 2 * samples[length - 1] - samples[Math.max(length - 1 - step, 0)]
+  const last = length - 1
+  for (let step = 1; step <= before; step++) extended[before - step] = 2 * samples[0] - samples[Math.min(step, last)]
+  for (let step = 1; step <= after; step++) {
+    extended[before + last + step] = 2 * samples[last] - samples[Math.max(last - step, 0)]
+  }
   return extended
 }
 
@@ -55,7 +60,7 @@ export async function readSound (stream, startFrame, endFrame) {
   if (sampleRateHz === SAMPLE_RATE_HZ) return readSourceSound(stream, startFrame, endFrame)
 
   // The resampler must start where a frame of each rate falls on the same instant: every 160 and 147 for 48 kHz.
-  const ticksPerSecond = commonRateHz(sampleRateHz, SAMPLE_RATE_HZ)
+  const ticksPerSecond = greatestCommonDivisor(sampleRateHz, SAMPLE_RATE_HZ)
   const marginSeconds = MARGIN_FRAMES / Math.min(sampleRateHz, SAMPLE_RATE_HZ)
   const firstTick = Math.floor((startFrame / SAMPLE_RATE_HZ - marginSeconds) * ticksPerSecond)
   const from = firstTick * (sampleRateHz / ticksPerSecond)

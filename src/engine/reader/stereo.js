@@ -36,7 +36,9 @@ function mix (parts, length) {
   const nothing = [output, 0]
   for (let rest = parts; rest.length;) {
     const [[first, firstGain], [second, secondGain] = nothing, [third, thirdGain] = nothing] = rest
-    for (let frame = 0; frame < length; frame++) output[frame] = first[frame] * firstGain + second[frame] * secondGain + third[frame] * thirdGain
+    for (let frame = 0; frame < length; frame++) {
+      output[frame] = first[frame] * firstGain + second[frame] * secondGain + third[frame] * thirdGain
+    }
     rest = rest.length > 3 ? [[output, 1], ...rest.slice(3)] : []
   }
   return output
@@ -44,7 +46,8 @@ function mix (parts, length) {
 
 export function foldToStereo (channels, channelMask) {
   if (channels.length <= 2) return soundOf(channels)
-  const speakers = speakersIn(speakersIn(channelMask).length === channels.length ? channelMask : USUAL_MASKS[channels.length])
+  const stated = speakersIn(channelMask)
+  const speakers = stated.length === channels.length ? stated : speakersIn(USUAL_MASKS[channels.length])
   return soundOf([0, 1].map(side => mix(
     speakers.map((gains, channel) => [channels[channel], gains[side]]).filter(([, gain]) => gain > 0),
     channels[0].length)))

@@ -13,7 +13,9 @@ const contexts = new Map()
 // Chromium divides positive 16-bit samples by 32767 and negative ones by 32768. Rounding down undoes that.
 function restoreSteps (samples, sampleBits) {
   const steps = 2 ** (sampleBits - 1)
-  for (let frame = 0; frame < samples.length; frame++) samples[frame] = Math.min(steps - 1, Math.floor(samples[frame] * steps)) / steps
+  for (let frame = 0; frame < samples.length; frame++) {
+    samples[frame] = Math.min(steps - 1, Math.floor(samples[frame] * steps)) / steps
+  }
 }
 
 // Decodes a small, whole file to one Float32Array a channel at `sampleRateHz`, in WAV's channel order.

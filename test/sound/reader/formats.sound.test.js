@@ -75,7 +75,8 @@ describe.each([8000, 22050, 32000, 48000, 96000])('at %i Hz', rateHz => {
 })
 
 test.each([
-  ['a.wav', '-c:a pcm_s24le'], ['a.wav', '-c:a pcm_s24le -ac 1'], ['a.wav', '-ac 1'], ['a.mov', '-c:a pcm_s16le'], ['a.aiff', '']
+  ['a.wav', '-c:a pcm_s24le'], ['a.wav', '-c:a pcm_s24le -ac 1'], ['a.wav', '-ac 1'], ['a.aiff', ''],
+  ['a.mov', '-c:a pcm_s16le'], ['a.mov', '-c:a pcm_s24le']
 ])('%s %s at 48 kHz', (name, options) => expectToMatchFfmpeg(
   make(name, options, { rateHz: 48000 }), { boundDb: -80, isMono: options.includes('-ac 1'), edgeFrames: EDGE_FRAMES }))
 

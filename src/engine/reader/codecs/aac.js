@@ -62,12 +62,17 @@ function firstSoundElement (data) {
 // This encoder signs its first packet, which is all delay. FFmpeg drops that packet unasked, which would pass for damage.
 export const isSignedByFaac = data => data[FAAC_NAME_OFFSET] === 0x6c && textAt(data, FAAC_NAME_OFFSET, 7) === 'libfaac'
 
-const withoutFaacName = packet =>
-  isSignedByFaac(packet.data) ? { ...packet, data: packet.data.slice().fill(0, FAAC_NAME_OFFSET, FAAC_NAME_OFFSET + 1) } : packet
+function withoutFaacName (packet) {
+  if (!isSignedByFaac(packet.data)) return packet
+  return { ...packet, data: packet.data.slice().fill(0, FAAC_NAME_OFFSET, FAAC_NAME_OFFSET + 1) }
+}
 
 function parametricStereoConfig (coreRateHz) {
   const [coreRate, trueRate] = [coreRateHz, 2 * coreRateHz].map(rateHz => RATES_HZ.indexOf(rateHz))
-  return bigEndian(OBJECT_TYPES.parametricStereo * 2 ** 27 + (coreRate << 23) + (1 << 19) + (trueRate << 15) + (OBJECT_TYPES.lowComplexity << 10), 4)
+  const { parametricStereo, lowComplexity } = OBJECT_TYPES
+  const oneChannel = 1 << 19
+  const bits = parametricStereo * 2 ** 27 + (coreRate << 23) + oneChannel + (trueRate << 15) + (lowComplexity << 10)
+  return bigEndian(bits, 4)
 }
 
 // HE-AAC v2 may declare itself plain mono, and the phone then gives only its left channel.

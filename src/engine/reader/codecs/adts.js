@@ -24,7 +24,10 @@ function layoutBits (payload) {
 }
 
 export function adtsConfig (packet) {
-  const [objectType, rateIndex, channelConfig] = [(packet[2] >> 6) + 1, (packet[2] >> 2) & 15, (bigEndianAt(packet, 2, 2) >> 6) & 7]
-  const bits = bitsOf(objectType << 11 | rateIndex << 7 | channelConfig << 3, 16) + (channelConfig ? '' : layoutBits(adtsPayload(packet)))
+  const objectType = (packet[2] >> 6) + 1
+  const rateIndex = (packet[2] >> 2) & 15
+  const channelConfig = (bigEndianAt(packet, 2, 2) >> 6) & 7
+  const layout = channelConfig ? '' : layoutBits(adtsPayload(packet))
+  const bits = bitsOf(objectType << 11 | rateIndex << 7 | channelConfig << 3, 16) + layout
   return Uint8Array.from(bits.match(/.{8}/g), byte => parseInt(byte, 2))
 }

@@ -1,6 +1,6 @@
-// Apple Lossless. The layout of its configuration is in Apple's ALACMagicCookieDescription.txt.
+// Apple Lossless. The phone's FFmpeg decodes it, and Chromium does not.
 import { decodeBytes, DECODES_ALAC } from '@platform/audio/decoder'
-import { bigEndian, bigEndianAt, bitsAt, joinBytes } from '../bytes'
+import { bigEndianAt, bitsAt } from '../bytes'
 import { refuse, refuseDamaged } from '../refuse'
 import { box, sampleEntry, wrapInMp4 } from './mp4-wrapper'
 
@@ -16,10 +16,7 @@ const IS_SHORT_BIT = 19
 const LENGTH_BIT = 23
 const FRONT_CENTRE_AND_BACK_MASK = 0x107
 
-export const alacConfig = ({ packetFrames, sampleBits, channels, sampleRateHz }) =>
-  joinBytes([bigEndian(packetFrames, 4), [0, sampleBits, 0, 0, 0, channels], new Uint8Array(10), bigEndian(sampleRateHz, 4)])
-
-export function decodeAlac (config, packets, outputRateHz, skippedFrames) {
+function decodeAlac (config, packets, outputRateHz, skippedFrames) {
   const sampleRateHz = bigEndianAt(config, RATE_OFFSET, 4)
   const format = { channels: config[CHANNELS_OFFSET], sampleRateHz, bits: config[BITS_OFFSET] }
   const entry = sampleEntry('alac', format, box('alac', [0, 0, 0, 0], config))
@@ -46,7 +43,8 @@ export function alacCodec (config) {
     stepFrames: packetFrames,
     hasShortPackets: true,
     preRollFrames: 0,
-    countFrames: data => Math.min(packetFrames, bitsAt(data, IS_SHORT_BIT, 1) ? bitsAt(data, LENGTH_BIT, 32) : Infinity),
+    countFrames: data =>
+      bitsAt(data, IS_SHORT_BIT, 1) ? Math.min(packetFrames, bitsAt(data, LENGTH_BIT, 32)) : packetFrames,
     channelsOf,
     decode: packets => decodeAt(packets, sampleRateHz),
     decodeAt

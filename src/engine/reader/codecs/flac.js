@@ -41,7 +41,8 @@ export function findFlacHeaders (bytes) {
   return headers
 }
 
-export const startsFlacFile = (bytes, offset) => textAt(bytes, offset) === 'fLaC' && bigEndianAt(bytes, offset + 4, 4) % 2 ** 31 === STREAM_INFO_BYTES
+export const startsFlacFile = (bytes, offset) =>
+  textAt(bytes, offset) === 'fLaC' && bigEndianAt(bytes, offset + 4, 4) % 2 ** 31 === STREAM_INFO_BYTES
 
 export function flacCodec (streamInfo) {
   const sampleRateHz = bigEndianAt(streamInfo, 10, 3) >> 4

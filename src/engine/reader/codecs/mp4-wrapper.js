@@ -52,7 +52,8 @@ export function wrapInMp4 (packets, entry, sampleRateHz, skippedFrames = 0) {
     box('stsc', words([0, 1, 1, packets.length, 1])),
     box('stsz', words([0, 0, packets.length, ...data.map(({ length }) => length)])),
     box('stco', words([0, 1, FILE_TYPE.length + 8])))
-  const edits = skippedFrames ? box('edts', box('elst', words([0, 1, frameCount - skippedFrames, skippedFrames, 0x10000]))) : []
+  const editList = box('elst', words([0, 1, frameCount - skippedFrames, skippedFrames, 0x10000]))
+  const edits = skippedFrames ? box('edts', editList) : []
   const movie = box('moov',
     box('mvhd', timing, words([0x10000, 0x1000000, 0, 0]), IDENTITY_MATRIX, zeros(24), words([2])),
     box('trak', TRACK_HEADER, edits,

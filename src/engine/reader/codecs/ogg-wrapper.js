@@ -15,7 +15,8 @@ function page (packetsData, { serialNumber, number, granule, flags }) {
     for (let rest = length; rest >= 0; rest -= SEGMENT_BYTES) lacing.push(Math.min(rest, SEGMENT_BYTES))
   }
   const bytes = joinBytes([
-    textBytes('OggS'), [0, flags], littleEndian(granule, 8), littleEndian(serialNumber, 4), littleEndian(number, 4), littleEndian(0, 4),
+    textBytes('OggS'), [0, flags], littleEndian(granule, 8),
+    littleEndian(serialNumber, 4), littleEndian(number, 4), littleEndian(0, 4),
     [lacing.length], lacing, ...packetsData
   ])
   bytes.set(littleEndian(crc32(bytes), 4), CHECKSUM_OFFSET)
@@ -24,7 +25,8 @@ function page (packetsData, { serialNumber, number, granule, flags }) {
 
 // Gives a function that makes a whole Ogg file of some packets, whose sound starts at `startFrame`.
 export function oggWrapper (headers, serialNumber = 1) {
-  const headerPages = headers.map((header, number) => page([header], { serialNumber, number, granule: 0, flags: number ? 0 : FIRST_PAGE }))
+  const headerPages = headers.map((header, number) =>
+    page([header], { serialNumber, number, granule: 0, flags: number ? 0 : FIRST_PAGE }))
 
   return (packets, startFrame) => {
     const pages = [...headerPages]

@@ -26,8 +26,10 @@ function countFrames (data) {
 // quad with a silent centre, and 5.1 without its low frequencies, which stereo leaves out anyway.
 function asFiveChannels (header) {
   const streams = [...header.subarray(CHANNEL_MAP_OFFSET)]
-  const map = { 4: [streams[0], SILENT_CHANNEL, ...streams.slice(1, 4)], 6: streams.slice(0, 5) }[header[CHANNELS_OFFSET]]
-  return map ? joinBytes([header.subarray(0, CHANNEL_MAP_OFFSET), map]).fill(5, CHANNELS_OFFSET, CHANNELS_OFFSET + 1) : header
+  const maps = { 4: [streams[0], SILENT_CHANNEL, ...streams.slice(1, 4)], 6: streams.slice(0, 5) }
+  const map = maps[header[CHANNELS_OFFSET]]
+  if (!map) return header
+  return joinBytes([header.subarray(0, CHANNEL_MAP_OFFSET), map]).fill(5, CHANNELS_OFFSET, CHANNELS_OFFSET + 1)
 }
 
 // `header` is the stream's OpusHead.

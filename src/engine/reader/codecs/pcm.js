@@ -1,8 +1,8 @@
-import { decodeBytes, DECODES_ALAC } from '@platform/audio/decoder'
+import { decodeBytes } from '@platform/audio/decoder'
 import { joinBytes, littleEndian, textBytes, totalLength } from '../bytes'
 import { dataOf } from '../packets'
 import { refuseCodec } from '../refuse'
-import { fitsAlac, resampleAsAlac } from './pcm-as-alac'
+import { resample16Bits } from './pcm-as-flac'
 
 const SAMPLE_BYTES = { signed: [1, 2, 3, 4], unsigned: [1], float: [4, 8], alaw: [1], ulaw: [1] }
 export const WAV_TAGS = { signed: 1, unsigned: 1, float: 3, alaw: 6, ulaw: 7 }
@@ -58,7 +58,7 @@ export function pcmCodec (format) {
   if (!SAMPLE_BYTES[encoding]?.includes(sampleBytes)) refuseCodec()
   const frameBytes = channels * sampleBytes
   const decodeAt = (packets, outputRateHz, skippedFrames) =>
-    resampleAsAlac(joinBytes(dataOf(packets)).subarray(skippedFrames * frameBytes), format, outputRateHz)
+    resample16Bits(joinBytes(dataOf(packets)).slice(skippedFrames * frameBytes), format, outputRateHz)
   return {
     sampleRateHz,
     channels,
@@ -68,6 +68,7 @@ export function pcmCodec (format) {
     preRollFrames: 0,
     countFrames: data => Math.floor(data.length / frameBytes),
     decode: packets => (isBigEndian ? decodeBigEndian : decodeLittleEndian)(dataOf(packets), format),
-    decodeAt: DECODES_ALAC && fitsAlac(format) ? decodeAt : undefined
+    // The commonest kind is resampled without being decoded first.
+    decodeAt: encoding === 'signed' && sampleBytes === 2 && channels <= 2 ? decodeAt : undefined
   }
 }

@@ -25,13 +25,15 @@ export function splitVorbisHeaders (laced) {
 // Whether each mode uses the long block. The modes end the setup header, so reading backwards avoids its codebooks.
 function readModes (setup) {
   const bitAt = position => (setup[position >> 3] >> (position & 7)) & 1
-  const field = (start, length) => Array.from({ length }, (_, bit) => bitAt(start + bit) * 2 ** bit).reduce((sum, value) => sum + value)
+  const field = (start, length) =>
+    Array.from({ length }, (_, bit) => bitAt(start + bit) * 2 ** bit).reduce((sum, value) => sum + value)
   let end = setup.length * 8 - 1
   while (end > 0 && !bitAt(end)) end--
 
   const candidates = []
   let modes = null
-  for (let start = end - MODE_BITS; start > 0 && candidates.length < MAX_MODES && !field(start + 1, 32); start -= MODE_BITS) {
+  const isModeAt = start => start > 0 && !field(start + 1, 32)
+  for (let start = end - MODE_BITS; candidates.length < MAX_MODES && isModeAt(start); start -= MODE_BITS) {
     candidates.unshift(bitAt(start))
     if (field(start - 6, 6) + 1 === candidates.length) modes = [...candidates]
   }

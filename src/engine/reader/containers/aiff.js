@@ -19,7 +19,8 @@ const COMPRESSIONS = new Map(Object.entries({
 }))
 
 // An 80-bit float: a biased exponent, then a mantissa with its leading one.
-const extendedAt = (bytes, offset) => bigEndianAt(bytes, offset + 2, 4) * 2 ** (bigEndianAt(bytes, offset, 2) - 16383 - 31)
+const extendedAt = (bytes, offset) =>
+  bigEndianAt(bytes, offset + 2, 4) * 2 ** (bigEndianAt(bytes, offset, 2) - 16383 - 31)
 
 export async function openAiff (file) {
   const isCompressed = textAt(await file.read(8, 4), 0) === 'AIFC'
@@ -37,5 +38,6 @@ export async function openAiff (file) {
   })
   const { start, sizeBytes } = chunks.get('SSND')
   const leadBytes = SOUND_HEADER_BYTES + bigEndianAt(await file.read(start, 4), 0, 4)
-  return samplesStream(file, { start: start + leadBytes, sizeBytes: Math.max(0, sizeBytes - leadBytes) }, codec, bigEndianAt)
+  const samples = { start: start + leadBytes, sizeBytes: Math.max(0, sizeBytes - leadBytes) }
+  return samplesStream(file, samples, codec, bigEndianAt)
 }

@@ -11,7 +11,8 @@ const isChunkName = name => /^[\w ]{4}$/.test(name)
 // By name. The size of the whole, which recorders often leave wrong, is not consulted.
 export async function listChunks (file, numberAt) {
   const chunks = new Map()
-  for (let offset = FIRST_CHUNK_OFFSET, count = 0; offset + HEADER_BYTES <= file.sizeBytes && count < MAX_CHUNKS; count++) {
+  let offset = FIRST_CHUNK_OFFSET
+  for (let count = 0; offset + HEADER_BYTES <= file.sizeBytes && count < MAX_CHUNKS; count++) {
     const header = await file.read(offset, HEADER_BYTES)
     const chunk = { start: offset + HEADER_BYTES, sizeBytes: numberAt(header, 4, 4) }
     if (!chunks.has(textAt(header, 0))) chunks.set(textAt(header, 0), chunk)
@@ -27,7 +28,8 @@ async function trueSizeBytes (file, { start, sizeBytes }, numberAt) {
   const available = file.sizeBytes - start
   if (sizeBytes >= available) return available
   const after = await file.read(start + sizeBytes, HEADER_BYTES + 1)
-  const isChunkAt = offset => isChunkName(textAt(after, offset)) && numberAt(after, offset + 4, 4) <= available - sizeBytes + 1
+  const isChunkAt = offset =>
+    isChunkName(textAt(after, offset)) && numberAt(after, offset + 4, 4) <= available - sizeBytes + 1
   const isTag = /^(TAG|ID3|APETAGEX|LIST|id3 )/.test(textAt(after, 0, 8))
   const isSlack = sizeBytes > 0 && available - sizeBytes < HEADER_BYTES
   return isChunkAt(0) || isChunkAt(sizeBytes % 2) || isTag || isSlack ? sizeBytes : available
@@ -40,7 +42,8 @@ export async function samplesStream (file, chunk, codec, numberAt) {
     spans: [spanBetween(0, frameCount)],
     async packets (startFrame, endFrame) {
       const frames = Math.min(endFrame, frameCount) - startFrame
-      return [{ startFrame, frames, data: await file.read(chunk.start + startFrame * codec.frameBytes, frames * codec.frameBytes) }]
+      const data = await file.read(chunk.start + startFrame * codec.frameBytes, frames * codec.frameBytes)
+      return [{ startFrame, frames, data }]
     }
   }
 }

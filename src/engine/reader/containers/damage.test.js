@@ -9,7 +9,8 @@ import { storedIndexAt } from './stored-index'
 const media = useMediaFolder()
 
 const SEED = 20270106
-const RUNS = 500
+const RUNS = Number(process.env.DAMAGE_RUNS ?? 100)
+const TIMEOUT_MS = 1200 * RUNS
 const MAX_READS = 3000
 
 function fileOf (bytes) {
@@ -70,7 +71,7 @@ test.each([
 ])('damaged %s %s', async (name, options) => {
   const original = new Uint8Array(readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) })))
   await expectDamageToBeHarmless(original)
-}, 120000)
+}, TIMEOUT_MS)
 
 test.each(['a.mp4', 'a.mkv'])('damaged %s with a picture, and AAC and ALAC that start late', async name => {
   const sources = [
@@ -78,12 +79,12 @@ test.each(['a.mp4', 'a.mkv'])('damaged %s with a picture, and AAC and ALAC that 
     ...['alac', 'aac'].map(codec => [media.make('a.m4a', { seconds: 0.3, options: ['-c:a', codec] }), 0.2])
   ]
   await expectDamageToBeHarmless(new Uint8Array(readFileSync(media.combine(name, sources))))
-}, 120000)
+}, TIMEOUT_MS)
 
 test.each(['a.flac', 'a.ogg', 'a.aac'])('damaged %s with another joined on', async name => {
   const parts = [[], ['-ar', '48000', '-ac', '3']].map(options => readFileSync(media.make(name, { seconds: 0.4, options })))
   await expectDamageToBeHarmless(new Uint8Array(Buffer.concat(parts)))
-}, 120000)
+}, TIMEOUT_MS)
 
 test("sound that looks like the header of another of FLAC's packets is not taken for one", async () => {
   const bytes = new Uint8Array(readFileSync(media.make('a.flac', { seconds: 1 })))
@@ -99,4 +100,4 @@ test('noise is refused, whatever it begins like', () => fc.assert(fc.asyncProper
   fc.uint8Array({ maxLength: 3000, size: 'max' }),
   async (signature, noise) => {
     expect(await expectRefusalOrStream(Uint8Array.from([...Buffer.from(signature, 'latin1'), ...noise]))).toBe(false)
-  }), { seed: SEED, numRuns: RUNS }), 120000)
+  }), { seed: SEED, numRuns: RUNS }), TIMEOUT_MS)

@@ -49,7 +49,8 @@ export function demuxedBatches ({ sink, packetAt, codec, originSeconds, finalNum
   }
 
   async function * batchesAt (frame) {
-    let packet = (frame > 0 && await packetAt(originSeconds + frame / sampleRateHz).catch(nullIfDamaged)) || await sink.getFirstPacket()
+    const sought = frame > 0 && await packetAt(originSeconds + frame / sampleRateHz).catch(nullIfDamaged)
+    let packet = sought || await sink.getFirstPacket()
     const startsClip = joinFinder()
     for (let previous = null; packet;) {
       // A copy, because the view keeps a whole cluster of picture alive.

@@ -65,7 +65,9 @@ const openInput = file => new Input({
 
 async function paddedFrames ({ format, file, codec, finalPacket }, last) {
   const { sampleRateHz } = codec
-  if (format === MP4 || format === QTFF) return finalPacket.duration ? last.frames - finalPacket.duration * sampleRateHz : 0
+  if (format === MP4 || format === QTFF) {
+    return finalPacket.duration ? last.frames - finalPacket.duration * sampleRateHz : 0
+  }
   return await readDiscardSeconds(file, finalPacket) * sampleRateHz
 }
 
@@ -77,7 +79,8 @@ async function openSound (file, track, knownCodec) {
   const { timestamp: originSeconds } = codec.firstPacketIsSilent ? await sink.getNextPacket(firstPacket) : firstPacket
   const packetAt = await packetFinder(file, track, sink)
   const finalPacket = await packetAt(Infinity)
-  const { frameAt, batchesAt } = demuxedBatches({ sink, packetAt, codec, originSeconds, finalNumber: finalPacket.sequenceNumber })
+  const finalNumber = finalPacket.sequenceNumber
+  const { frameAt, batchesAt } = demuxedBatches({ sink, packetAt, codec, originSeconds, finalNumber })
   const packets = packetWalker(batchesAt, codec)
 
   const finalFrame = frameAt(finalPacket.timestamp)

@@ -16,7 +16,8 @@ function findFileHeaders (bytes) {
 
 // Sound can look like a header by chance, but not like a first and a second in a row.
 const findFirstPackets = bytes => findFlacHeaders(bytes).filter(({ number, frames }, index, all) =>
-  number === 0 && all.slice(index + 1, index + 3).some(next => next.frames === frames && (next.number === 1 || next.number === frames)))
+  number === 0 &&
+  all.slice(index + 1, index + 3).some(next => next.frames === frames && (next.number === 1 || next.number === frames)))
 
 async function * walkParts (file) {
   let [headerOffset, start] = [0, 0]
@@ -24,7 +25,8 @@ async function * walkParts (file) {
   let followsHeader = true
   for (let base = 0; base < file.sizeBytes; base += WALK_BLOCK_BYTES) {
     const bytes = await file.read(base, WALK_BLOCK_BYTES + LOOK_AHEAD_BYTES)
-    const marks = [...findFileHeaders(bytes), ...findFirstPackets(bytes)].filter(({ index }) => index < WALK_BLOCK_BYTES)
+    const marks = [...findFileHeaders(bytes), ...findFirstPackets(bytes)]
+      .filter(({ index }) => index < WALK_BLOCK_BYTES)
     for (const { index, isFileHeader } of marks.sort((first, second) => first.index - second.index)) {
       if (base + index > start && (isFileHeader || !followsHeader)) {
         yield [headerOffset, start, base + index]

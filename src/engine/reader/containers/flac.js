@@ -39,19 +39,26 @@ async function scanner (file, { audioOffset, channels, probeBytes }) {
   const unitFrames = framesPerNumber(findHeaders(await file.read(audioOffset, probeBytes), channels))
   return async (start, length, knownOffset = audioOffset) => {
     const bytes = await file.read(start, length)
-    const found = findHeaders(bytes, channels).map(({ index, number, frames }) => ({ offset: start + index, startFrame: number * unitFrames, frames }))
+    const found = findHeaders(bytes, channels)
+      .map(({ index, number, frames }) => ({ offset: start + index, startFrame: number * unitFrames, frames }))
     // Sound can look like a header by chance, but not like one that fits its neighbours.
-    const fits = (packet, index) => found.slice(Math.max(0, index - 2), index).some(earlier => endOf(earlier) === packet.startFrame) ||
+    const fits = (packet, index) =>
+      found.slice(Math.max(0, index - 2), index).some(earlier => endOf(earlier) === packet.startFrame) ||
       found.slice(index + 1, index + 3).some(later => later.startFrame === endOf(packet))
     return found
       .filter((packet, index) => packet.offset === knownOffset || fits(packet, index))
-      .map((packet, index, all) => ({ ...packet, data: bytes.subarray(packet.offset - start, all[index + 1] && all[index + 1].offset - start) }))
+      .map((packet, index, all) => {
+        const next = all[index + 1]
+        return { ...packet, data: bytes.subarray(packet.offset - start, next && next.offset - start) }
+      })
   }
 }
 
 // The length of the file's last packet without any tags after it, or undefined if it is cut short.
-const wholeLength = data => [data.length, ...TRAILING_TAGS.map(tag => findText(data, tag, Math.max(0, tag === 'TAG' ? data.length - 128 : 0)))]
-  .find(length => length > 0 && crc16(data.subarray(0, length)) === 0)
+function wholeLength (data) {
+  const tagOffsets = TRAILING_TAGS.map(tag => findText(data, tag, tag === 'TAG' ? Math.max(0, data.length - 128) : 0))
+  return [data.length, ...tagOffsets].find(length => length > 0 && crc16(data.subarray(0, length)) === 0)
+}
 
 // The header's own count is zero in a file that was piped and too high in one cut short.
 async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
@@ -59,7 +66,8 @@ async function findEnd (file, scan, { audioOffset, probeBytes, statedFrames }) {
     const start = Math.max(audioOffset, file.sizeBytes - length)
     const last = lastOf(await scan(start, length))
     if (last) {
-      const lastBytes = wholeLength(last.data.subarray(0, LONGEST_PACKET_BYTES)) ?? (endOf(last) === statedFrames ? last.data.length : 0)
+      const lastBytes = wholeLength(last.data.subarray(0, LONGEST_PACKET_BYTES)) ??
+        (endOf(last) === statedFrames ? last.data.length : 0)
       return { offset: last.offset + lastBytes, startFrame: lastBytes ? endOf(last) : last.startFrame }
     }
     if (start === audioOffset) break
@@ -88,9 +96,11 @@ async function openPart (file, streamInfo, audioOffset) {
   async function seek (frame) {
     let low = lastOf(recent.filter(({ startFrame }) => startFrame <= frame)) ?? beginning
     let high = end
-    for (let step = 0; step < MAX_SEARCH_STEPS && frame - low.startFrame > 2 * blockFrames && high.offset - low.offset > layout.probeBytes; step++) {
+    const isFar = () => frame - low.startFrame > 2 * blockFrames && high.offset - low.offset > layout.probeBytes
+    for (let step = 0; step < MAX_SEARCH_STEPS && isFar(); step++) {
       const share = step % 3 === 2 ? 0.5 : Math.min(1, (frame - low.startFrame) / (high.startFrame - low.startFrame))
-      const offset = Math.max(low.offset + 1, Math.floor(low.offset + share * (high.offset - low.offset) - layout.probeBytes / 2))
+      const guess = low.offset + share * (high.offset - low.offset)
+      const offset = Math.max(low.offset + 1, Math.floor(guess - layout.probeBytes / 2))
       const packets = await scan(offset, layout.probeBytes)
       const before = lastOf(packets.filter(({ startFrame }) => startFrame <= frame))
       if (before) low = position(before)
@@ -116,18 +126,21 @@ async function openPart (file, streamInfo, audioOffset) {
   // A quick look, which spares nearly every file a walk from end to end.
   async function isOneRecording () {
     if (end.startFrame !== layout.statedFrames) return false
-    const probes = await Promise.all(ORDER_PROBES.map(share => scan(Math.floor(audioOffset + share * (end.offset - audioOffset)), layout.probeBytes)))
+    const probes = await Promise.all(ORDER_PROBES.map(share =>
+      scan(Math.floor(audioOffset + share * (end.offset - audioOffset)), layout.probeBytes)))
     const frames = probes.flatMap(packets => packets.slice(0, 1)).map(({ startFrame }) => startFrame)
     return frames.every((frame, index) => !index || frame > frames[index - 1])
   }
 
-  return { codec: { ...codec, channels }, spans: [spanBetween(beginning.startFrame, end.startFrame)], packets, isOneRecording }
+  const spans = [spanBetween(beginning.startFrame, end.startFrame)]
+  return { codec: { ...codec, channels }, spans, packets, isOneRecording }
 }
 
 export async function openFlac (file, indexOf) {
   async function open ({ headerOffset, start, end }) {
     const part = partOf(file, start, end)
-    return openPart(part, await file.read(headerOffset + STREAM_INFO_OFFSET, STREAM_INFO_BYTES), start === headerOffset ? await skipMetadata(part) : 0)
+    const streamInfo = await file.read(headerOffset + STREAM_INFO_OFFSET, STREAM_INFO_BYTES)
+    return openPart(part, streamInfo, start === headerOffset ? await skipMetadata(part) : 0)
   }
   const whole = await open({ headerOffset: 0, start: 0, end: file.sizeBytes }).catch(nullIfDamaged)
   return await whole?.isOneRecording() ? whole : openEach(await findFlacParts(file, indexOf), open)

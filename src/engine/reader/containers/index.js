@@ -53,7 +53,8 @@ async function openUnsigned (file, indexOf) {
   const bytes = await file.read(0, LEADING_JUNK_BYTES)
   const flacOffset = findText(bytes, 'fLaC')
   if (findText(bytes, 'OggS\0\x02') >= 0) return openOgg(file, indexOf)
-  return flacOffset >= 0 && startsFlacFile(bytes, flacOffset) ? openFlac(partOf(file, flacOffset), indexOf) : openMpegAudio(file, indexOf)
+  const isFlac = flacOffset >= 0 && startsFlacFile(bytes, flacOffset)
+  return isFlac ? openFlac(partOf(file, flacOffset), indexOf) : openMpegAudio(file, indexOf)
 }
 
 // Taggers put ID3 in front of anything.
@@ -63,7 +64,8 @@ async function afterTags (file) {
     const header = await file.read(offset, ID3_HEADER_BYTES)
     if (textAt(header, 0, 3) !== 'ID3') break
     const hasFooter = header[5] & 0x10
-    offset += header.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0) + ID3_HEADER_BYTES * (hasFooter ? 2 : 1)
+    const bodyBytes = header.subarray(6).reduce((size, byte) => size * 128 + (byte & 0x7f), 0)
+    offset += bodyBytes + ID3_HEADER_BYTES * (hasFooter ? 2 : 1)
   }
   return offset < file.sizeBytes ? partOf(file, offset) : file
 }

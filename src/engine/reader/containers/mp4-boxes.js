@@ -17,7 +17,8 @@ export async function childrenOf (file, parent, lastType) {
     const sizeBytes = isLong ? bigEndianAt(header, HEADER_BYTES, 8) : statedBytes || parent.end - offset
     if (sizeBytes < HEADER_BYTES) break
     const type = textAt(header, 4)
-    boxes.push({ type, start: offset + (isLong ? LONG_HEADER_BYTES : HEADER_BYTES), end: Math.min(parent.end, offset + sizeBytes) })
+    const start = offset + (isLong ? LONG_HEADER_BYTES : HEADER_BYTES)
+    boxes.push({ type, start, end: Math.min(parent.end, offset + sizeBytes) })
     if (type === lastType) break
     offset += sizeBytes
   }

@@ -1,6 +1,6 @@
 // Which parts of an MP4 track are meant to be heard.
 import { bigEndianAt, findText, textAt } from '../bytes'
-import { lastOf, spanBetween } from '../packets'
+import { spanBetween } from '../packets'
 import { refuseDamaged } from '../refuse'
 import { childrenOf, contentOf, findBox } from './mp4-boxes'
 
@@ -33,7 +33,8 @@ async function readGaplessTag (file, movie) {
   for (const item of list ? await childrenOf(file, list) : []) {
     const content = item.type === '----' ? await contentOf(file, item) : null
     const nameOffset = content ? findText(content, GAPLESS_TAG) : -1
-    const fields = nameOffset >= 0 && /[\da-f]{8} ([\da-f]{8}) [\da-f]{8} ([\da-f]{16})/i.exec(textAt(content, nameOffset, 128))
+    const text = nameOffset >= 0 ? textAt(content, nameOffset, 128) : ''
+    const fields = /[\da-f]{8} ([\da-f]{8}) [\da-f]{8} ([\da-f]{16})/i.exec(text)
     if (fields) return { delayTicks: parseInt(fields[1], 16), lengthTicks: parseInt(fields[2], 16) }
   }
   return null
@@ -56,8 +57,9 @@ export async function readEditedSpans (file, { movie, track, framesPerTick, samp
     const startFrame = toFrames(startTicks)
     // An edit's length is rounded to the movie's coarser clock, and zero means all.
     const stopsEarly = movieTicks > 0 && startFrame + frames + framesPerMovieTick <= frameCount
-    spans.push({ offsetFrames, startFrame, frames: stopsEarly ? Math.round(frames) : Math.max(0, frameCount - startFrame) })
-    offsetFrames += lastOf(spans).frames
+    const heardFrames = stopsEarly ? Math.round(frames) : Math.max(0, frameCount - startFrame)
+    spans.push({ offsetFrames, startFrame, frames: heardFrames })
+    offsetFrames += heardFrames
   }
 
   const [first = spanBetween(0, frameCount)] = spans

@@ -15,7 +15,8 @@ export async function openTable (file, box, { rowBytes, countOffset = 4 }) {
   const start = box.start + countOffset + 4
   const statedRows = bigEndianAt(await file.read(start - 4, 4), 0, 4)
   const rows = Math.max(0, Math.min(statedRows, Math.floor((box.end - start) / rowBytes)))
-  const read = async (first, count) => viewOf(await file.read(start + first * rowBytes, Math.min(count, rows - first) * rowBytes))
+  const read = async (first, count) =>
+    viewOf(await file.read(start + first * rowBytes, Math.min(count, rows - first) * rowBytes))
   return { rows, statedRows, read }
 }
 
@@ -81,9 +82,11 @@ async function openChunks (file, tables, chunkCount) {
   async function holding (first, end) {
     const chunks = []
     for (const page of pages.filter(({ firstPacket, endPacket }) => endPacket > first && firstPacket < end)) {
-      walkPage(await table.read(page.firstRow, RUNS_PER_PAGE + 1), 0, page.firstPacket, (firstChunk, endChunk, runStart, packetsEach) => {
+      const view = await table.read(page.firstRow, RUNS_PER_PAGE + 1)
+      walkPage(view, 0, page.firstPacket, (firstChunk, endChunk, runStart, packetsEach) => {
         if (runStart >= end || !packetsEach) return
-        for (let step = Math.max(0, Math.floor((first - runStart) / packetsEach)); firstChunk + step < endChunk; step++) {
+        const firstStep = Math.max(0, Math.floor((first - runStart) / packetsEach))
+        for (let step = firstStep; firstChunk + step < endChunk; step++) {
           const firstPacket = runStart + step * packetsEach
           if (firstPacket >= end) return
           chunks.push({ chunk: firstChunk + step, firstPacket, endPacket: Math.min(end, firstPacket + packetsEach) })
@@ -122,9 +125,10 @@ export async function openPacketTable (file, tables) {
 
   // A file cut short lists more than it holds.
   let packetCount = 0
-  for (let tooMany = listedCount + 1, guess = listedCount; packetCount + 1 < tooMany; guess = Math.floor((packetCount + tooMany) / 2)) {
+  for (let tooMany = listedCount + 1, guess = listedCount; packetCount + 1 < tooMany;) {
     if ((await locate(guess - 1, guess)).length) packetCount = guess
     else tooMany = guess
+    guess = Math.floor((packetCount + tooMany) / 2)
   }
   return { packetCount, listedCount, locate: (first, end) => locate(first, Math.min(end, packetCount)) }
 }

@@ -31,7 +31,8 @@ async function * walkParts (file) {
     const offsets = []
     let count = 0
     const lengthAt = framingOf(await file.read(start, MAX_PACKET_BYTES))
-    start = await walkPackets(file, { start, lengthAt, blockBytes: WALK_BLOCK_BYTES }, (bytes, offset, length, fileOffset) => {
+    const walk = { start, lengthAt, blockBytes: WALK_BLOCK_BYTES }
+    start = await walkPackets(file, walk, (bytes, offset, length, fileOffset) => {
       if (count++ % PACKETS_PER_ENTRY === 0) offsets.push(fileOffset)
     })
     yield [count].concat(offsets)
@@ -76,11 +77,15 @@ async function openPart (file, count, offsets) {
       const end = Math.min(packetCount, Math.ceil(endFrame / frames))
       const entry = Math.floor((headerCount + firstWanted) / PACKETS_PER_ENTRY)
       const start = offsets[entry]
-      const blockBytes = Math.min(MAX_BLOCK_BYTES, (offsets[Math.ceil((headerCount + end) / PACKETS_PER_ENTRY)] ?? file.sizeBytes) - start)
+      const endOffset = offsets[Math.ceil((headerCount + end) / PACKETS_PER_ENTRY)] ?? file.sizeBytes
+      const blockBytes = Math.min(MAX_BLOCK_BYTES, endOffset - start)
       const packets = []
       let number = entry * PACKETS_PER_ENTRY - headerCount
       await walkPackets(file, { start, blockBytes, lengthAt }, (bytes, offset, length) => {
-        if (number >= firstWanted) packets.push({ data: payloadOf(bytes.subarray(offset, offset + length)), startFrame: number * frames, frames })
+        if (number >= firstWanted) {
+          const data = payloadOf(bytes.subarray(offset, offset + length))
+          packets.push({ data, startFrame: number * frames, frames })
+        }
         return ++number >= end
       })
       return packets

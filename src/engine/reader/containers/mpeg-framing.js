@@ -12,7 +12,8 @@ export const isAdts = header => (header[1] & 0xf6) === 0xf0
 // The third byte has the profile and the rate, and with the fourth the channels.
 function adtsFraming ([, , third, fourth]) {
   return (bytes, offset) => {
-    if (bytes[offset] !== SYNC || (bytes[offset + 1] & 0xf6) !== 0xf0 || (bytes[offset + 2] ^ third) & 0xfd || (bytes[offset + 3] ^ fourth) & 0xc0) return 0
+    if (bytes[offset] !== SYNC || (bytes[offset + 1] & 0xf6) !== 0xf0) return 0
+    if ((bytes[offset + 2] ^ third) & 0xfd || (bytes[offset + 3] ^ fourth) & 0xc0) return 0
     const length = ((bytes[offset + 3] & 3) << 11) | (bytes[offset + 4] << 3) | (bytes[offset + 5] >> 5)
     return length > 9 ? length : 0
   }

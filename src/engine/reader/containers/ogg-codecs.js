@@ -20,4 +20,5 @@ const OGG_CODECS = [{
   create: ([head]) => flacCodec(head.subarray(STREAM_INFO_OFFSET, STREAM_INFO_OFFSET + STREAM_INFO_BYTES))
 }]
 
-export const oggCodecOf = firstPacket => firstPacket && OGG_CODECS.find(({ signature }) => textAt(firstPacket, 0, signature.length) === signature)
+export const oggCodecOf = firstPacket =>
+  firstPacket && OGG_CODECS.find(({ signature }) => textAt(firstPacket, 0, signature.length) === signature)

@@ -11,7 +11,8 @@ const DOUBTFUL_STEP_FRAMES = 2 ** 20
 const linkAt = ({ offset, serialNumber }, headerOffset) =>
   ({ headerOffset, start: offset, end: offset, serialNumber, granule: 0, entries: [] })
 
-const asNumbers = ({ headerOffset, start, end, serialNumber, entries }) => [headerOffset, start, end, serialNumber].concat(entries)
+const asNumbers = ({ headerOffset, start, end, serialNumber, entries }) =>
+  [headerOffset, start, end, serialNumber].concat(entries)
 
 async function * walkLinks (file) {
   const isIntact = pageChecker()
@@ -39,7 +40,8 @@ async function * walkLinks (file) {
           link = linkAt(page, link.headerOffset)
         }
         Object.assign(link, { granule: page.granule, lastPage: page })
-        if (page.offset >= (lastOf(link.entries) ?? link.start) + ENTRY_SPACING_BYTES) link.entries.push(page.granule, page.offset)
+        const lastEntryOffset = lastOf(link.entries) ?? link.start
+        if (page.offset >= lastEntryOffset + ENTRY_SPACING_BYTES) link.entries.push(page.granule, page.offset)
       }
       link.end = page.offset + page.bytes.length
     }
@@ -61,6 +63,7 @@ function lookUp (entries, granule) {
 export async function findLinks (file, indexOf) {
   return (await indexOf(file, walkLinks)).map(numbers => {
     const [headerOffset, start, end, serialNumber] = numbers
-    return { headerOffset, start, end, serialNumber, offsetBefore: granule => lookUp(numbers.subarray(4), granule) ?? start }
+    const offsetBefore = granule => lookUp(numbers.subarray(4), granule) ?? start
+    return { headerOffset, start, end, serialNumber, offsetBefore }
   })
 }

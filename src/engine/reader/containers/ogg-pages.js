@@ -17,7 +17,8 @@ const MAX_BAD_PAGES = 500
 export function pageChecker () {
   const badOffsets = new Set()
   return ({ bytes, offset }) => {
-    if (crc32(bytes.slice().fill(0, CHECKSUM_OFFSET, CHECKSUM_OFFSET + 4)) === viewOf(bytes).getUint32(CHECKSUM_OFFSET, true)) return true
+    const stated = viewOf(bytes).getUint32(CHECKSUM_OFFSET, true)
+    if (crc32(bytes.slice().fill(0, CHECKSUM_OFFSET, CHECKSUM_OFFSET + 4)) === stated) return true
     if (badOffsets.add(offset).size > MAX_BAD_PAGES) refuseDamaged()
     return false
   }

@@ -46,7 +46,8 @@ async function * placePackets (pages, { codec, isSound, isIntact, originGranule 
     if (!page.followsOn) before = null
     const sound = page.packets.filter(isSound)
     if (!sound.length) continue
-    const packets = sound.map((data, index) => ({ data, frames: codec.countFrames(data, sound[index - 1] ?? before?.data) }))
+    const packets = sound.map((data, index) =>
+      ({ data, frames: codec.countFrames(data, sound[index - 1] ?? before?.data) }))
     const countedStart = packets.reduce((granule, { frames }) => granule - frames, page.granule)
     if (!(Math.abs(countedStart - before?.granule) <= JITTER_SECONDS * codec.sampleRateHz) && !isIntact(page)) {
       before = null
@@ -69,13 +70,15 @@ async function findEndFrame (batches, originGranule, { sampleRateHz }) {
   for await (const batch of batches) last = batch
   if (!last) return 0
   const [countedFrame, statedFrame] = [endOf(lastOf(last.packets)), last.granule - originGranule]
-  return statedFrame < countedFrame && statedFrame > Math.max(0, countedFrame - MAX_PADDING_SECONDS * sampleRateHz) ? statedFrame : countedFrame
+  const earliestFrame = Math.max(0, countedFrame - MAX_PADDING_SECONDS * sampleRateHz)
+  return statedFrame < countedFrame && statedFrame > earliestFrame ? statedFrame : countedFrame
 }
 
 async function openLink (file, link, isIntact) {
   const pagesFrom = offset => walkPages(file, link, offset, isIntact)
   const { codec, isSound } = await readHeaders(pagesFrom(link.headerOffset))
-  const batchesFrom = (offset, originGranule) => placePackets(pagesFrom(offset), { codec, isSound, isIntact, originGranule })
+  const batchesFrom = (offset, originGranule) =>
+    placePackets(pagesFrom(offset), { codec, isSound, isIntact, originGranule })
   const { value: first = refuseSilent() } = await batchesFrom(link.start, 0).next()
   // Above zero in a recording that joined a broadcast. Below zero, the start is meant to be left out.
   const originGranule = first.packets[0].startFrame

@@ -12,16 +12,21 @@ export function packetWalker (batchesAt, { sampleRateHz }) {
   let batches = null
 
   function hold (packet, previous) {
-    if (previous?.frames > 0 && Math.abs(packet.startFrame - endOf(previous)) < DRIFT_SECONDS * sampleRateHz) packet.startFrame = endOf(previous)
+    const inStep = previous?.frames > 0 && Math.abs(packet.startFrame - endOf(previous)) < DRIFT_SECONDS * sampleRateHz
+    if (inStep) packet.startFrame = endOf(previous)
     if (previous?.frames === 0) previous.startFrame = packet.startFrame
     held.push(packet)
   }
 
   return async (startFrame, endFrame) => {
-    if (!held.length || startFrame < held[0].startFrame || startFrame > endOf(lastOf(held))) [held, batches] = [[], batchesAt(startFrame)]
-    const dropEarly = () => { held = held.filter((packet, index) => endOf(packet) >= startFrame || index === held.length - 1) }
+    const isHeld = held.length && startFrame >= held[0].startFrame && startFrame <= endOf(lastOf(held))
+    if (!isHeld) [held, batches] = [[], batchesAt(startFrame)]
+    function dropEarly () {
+      held = held.filter((packet, index) => endOf(packet) >= startFrame || index === held.length - 1)
+    }
+    const needsMore = () => !held.length || endOf(lastOf(held)) < endFrame || !lastOf(held).frames
     dropEarly()
-    while (!held.length || ((endOf(lastOf(held)) < endFrame || !lastOf(held).frames) && held.length < MAX_HELD_PACKETS)) {
+    while (needsMore() && held.length < MAX_HELD_PACKETS) {
       const { value: batch } = await batches.next().catch(error => {
         // The generator is spent, so the next call must seek.
         held = []

@@ -31,9 +31,12 @@ const fragmentFinder = trackId => bytes => {
     if (textAt(bytes, name + 8) !== 'mfhd') continue
     const fragment = bytes.subarray(name - 4, name - 4 + bigEndianAt(bytes, name - 4, 4))
     let header = findText(fragment, 'tfhd')
-    while (header >= 0 && bigEndianAt(fragment, header + 8, 4) !== trackId) header = findText(fragment, 'tfhd', header + 1)
+    while (header >= 0 && bigEndianAt(fragment, header + 8, 4) !== trackId) {
+      header = findText(fragment, 'tfhd', header + 1)
+    }
     const time = header < 0 ? -1 : findText(fragment, 'tfdt', header)
-    if (time >= 0 && time + 16 <= fragment.length) return { offset: name - 4, ticks: bigEndianAt(fragment, time + 8, fragment[time + 4] ? 8 : 4) }
+    if (time < 0 || time + 16 > fragment.length) continue
+    return { offset: name - 4, ticks: bigEndianAt(fragment, time + 8, fragment[time + 4] ? 8 : 4) }
   }
   return null
 }
@@ -58,8 +61,10 @@ async function findLastBefore (file, find, ticks) {
 }
 
 function tableOf ({ id, cuePoints, fragmentLookupTable, demuxer }) {
-  if (cuePoints) return { rows: cuePoints, find: findCluster, rowOf: ({ offset, ticks }) => ({ time: ticks, clusterPosition: offset }) }
-  if (demuxer?.isFragmented) return { rows: fragmentLookupTable, find: fragmentFinder(id), rowOf: ({ offset, ticks }) => ({ timestamp: ticks, moofOffset: offset }) }
+  const cuePoint = ({ offset, ticks }) => ({ time: ticks, clusterPosition: offset })
+  const fragmentRow = ({ offset, ticks }) => ({ timestamp: ticks, moofOffset: offset })
+  if (cuePoints) return { rows: cuePoints, find: findCluster, rowOf: cuePoint }
+  if (demuxer?.isFragmented) return { rows: fragmentLookupTable, find: fragmentFinder(id), rowOf: fragmentRow }
   return null
 }
 

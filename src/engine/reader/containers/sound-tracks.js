@@ -19,7 +19,8 @@ export async function openSoundTracks (tracks, open) {
   const canStandIn = track =>
     !chosen.length || failed.some(other => other.track.isDefault && areAlternatives(other.track, track))
 
-  for (const track of [...tracks.filter(({ isDefault }) => isDefault), ...tracks.filter(({ isDefault }) => !isDefault)]) {
+  const inOrder = [...tracks.filter(({ isDefault }) => isDefault), ...tracks.filter(({ isDefault }) => !isDefault)]
+  for (const track of inOrder) {
     if (chosen.some(other => areAlternatives(other.track, track)) || !(track.isDefault || canStandIn(track))) continue
     const stream = await openWithSound(track).catch(error => {
       failed.push({ track, error })

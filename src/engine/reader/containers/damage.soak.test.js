@@ -1,0 +1,2 @@
+process.env.DAMAGE_RUNS = 2000
+require('./damage.test')
