@@ -12,7 +12,7 @@ import useReveal from './use-reveal'
 function Hint () {
   return (
     <Text variant='note' tone='muted' style={styles.hint}>
-      Drag a dot to place it. Pinch for distance, double-tap to centre.
+      Drag or pinch a dot. Double-tap to centre it.
     </Text>
   )
 }

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 
 import Pad from '@components/pad'
-import { themedStyles } from '@styles'
+import { HAIRLINE, themedStyles } from '@styles'
 
 // The dark ground, which the pad fills. `initialBox` serves until it has been laid out.
 export default function PadWell ({ initialBox, style }) {
@@ -14,5 +14,11 @@ export default function PadWell ({ initialBox, style }) {
 }
 
 const useStyles = themedStyles(theme => ({
-  well: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: theme.well }
+  well: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderBottomWidth: HAIRLINE,
+    borderColor: theme.hairline,
+    backgroundColor: theme.well
+  }
 }))
