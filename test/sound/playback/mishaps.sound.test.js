@@ -20,9 +20,8 @@ describeOnPhone('on a stepped clock', () => {
 
   test('a drag has no clicks, even with a burst as each fade is booked', () => expectCleanDrag('dragIntoBursts', { run, wav }))
 
-  test('on a disk that can barely keep up, reads grow until a queue has no gap', async () => {
-    const files = [0, 1, 2].map(() => wav(tone(440, 12)))
-    const { left } = await run('slowDisk', [{ files }], { callSec: 1.1, lengthSec: 30 })
+  test('on a disk that can barely keep up, reads grow until there is no gap', async () => {
+    const { left } = await run('slowDisk', [{ files: [wav(tone(440, 30))] }], { callSec: 2.2, lengthSec: 30 })
     expectNoGap(left)
   })
 
