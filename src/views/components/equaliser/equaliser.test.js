@@ -13,9 +13,12 @@ const BASS = 'Bass, 60 hertz'
 const LIMITER_CUE = 'The limiter is turning the mix down'
 const mockRowRenders = jest.fn()
 
-jest.mock('@components/track-row/marks', () => {
-  const marks = jest.requireActual('@components/track-row/marks')
-  return { ...marks, __esModule: true, default: props => { mockRowRenders(); return marks.default(props) } }
+jest.mock('@components/track-row/track-row', () => {
+  const TrackRow = jest.requireActual('@components/track-row/track-row').default
+  return props => {
+    mockRowRenders()
+    return <TrackRow {...props} />
+  }
 })
 
 usePretendPhone()
