@@ -8,6 +8,7 @@ import { Mixer } from './playback/mixer'
 import { Scheduler } from './playback/scheduler'
 import { Player } from './playback/player'
 import { sleepFadeFor } from './playback/sleep-deadline'
+import { recoverFromUnderruns } from './playback/underruns'
 import { probeFile } from './reader'
 import { TrackSettings } from './track-settings'
 
@@ -92,6 +93,7 @@ export class AudioEngine extends TrackSettings {
   }
 
   positionMs (trackId) {
+    this.checkUnderruns()
     return this.players.get(trackId)?.positionMs
   }
 
@@ -128,7 +130,8 @@ export class AudioEngine extends TrackSettings {
   async settled () {
     for (;;) {
       await new Promise(resolve => resolve(this.scheduler.stopping))
-      const work = [this.scheduler.starting, this.scheduler.pendingTick, ...[...this.players.values()].flatMap(player => player.reads)].filter(Boolean)
+      const reads = [...this.players.values()].flatMap(player => player.reads)
+      const work = [this.scheduler.starting, this.scheduler.pendingTick, ...reads].filter(Boolean)
       if (!work.length) return
       await Promise.all(work)
     }
@@ -158,8 +161,17 @@ export class AudioEngine extends TrackSettings {
 
   withPlayer (trackId, act) {
     if (!this.players.has(trackId)) return
+    this.checkUnderruns()
     act(this.players.get(trackId))
     this.scheduler.soon()
+  }
+
+  // Before any track's place is used, as after a stall a tap may be handled ahead of the next tick.
+  checkUnderruns () {
+    const { turnSec } = this.scheduler
+    if (turnSec === this.checkedAtSec) return
+    this.checkedAtSec = turnSec
+    recoverFromUnderruns([...this.players.values()], turnSec)
   }
 
   playingIds () {
@@ -168,6 +180,7 @@ export class AudioEngine extends TrackSettings {
 
   step (context) {
     const nowSec = context.currentTime
+    this.checkUnderruns()
     if (this.sleepDeadline) this.followSleepDeadline(nowSec)
     if (nowSec >= this.reportAtSec) {
       // On a fixed grid, so that uneven ticks do not add up to fewer reports.

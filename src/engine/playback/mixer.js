@@ -6,7 +6,6 @@ import { NodeFactory } from '../graph/node-factory'
 import { CommonStart } from './common-start'
 import { METER_INTERVAL_MS } from './meters'
 import { BUSY_INTERVAL_MS, EDITS_PER_STEP } from './scheduler'
-import { recoverFromUnderruns } from './underruns'
 
 // With a fifth of a step's budget spent, the rest of the phone's queues have room for this many.
 const MOST_STARTS_PER_STEP = 32
@@ -34,24 +33,31 @@ export class Mixer {
     const { factory, context } = this
     const playing = [...players.values()].filter(player => player.isPlaying)
     factory.leadSec = scheduler.leadSec
-    recoverFromUnderruns(playing, scheduler.turnSec)
     const silent = context.currentTime >= this.quietAtSec
     // While the sound is stopping the master stays as it is: a sleep fade must not open again on the last moments.
     let isBusy = playing.length > 0 && this.master.follow({ gain: masterGain, sleepFade }, { silent })
 
     for (const player of playing) if (!this.strips.has(player)) this.strips.set(player, { quietAtSec: 0 })
-    for (const [player, strip] of [...this.strips]) isBusy = !this.hasBudget || this.stepStrip(player, strip, yawRad) || isBusy
+    for (const [player, strip] of [...this.strips]) {
+      isBusy = !this.hasBudget || this.stepStrip(player, strip, yawRad) || isBusy
+    }
     this.startCued(playing.filter(player => player.isCued))
-    if ([...this.strips.keys()].some(player => player.isSounding)) this.quietAtSec = context.currentTime + DRAIN_SEC + POSITION_INTERVAL_MS / 1000
+    const isSounding = [...this.strips.keys()].some(player => player.isSounding)
+    if (isSounding) this.quietAtSec = context.currentTime + DRAIN_SEC + POSITION_INTERVAL_MS / 1000
 
     const isMetering = this.meters.step(factory, context.destination, {
       gainReduction: playing.length ? this.master.gainReduction : undefined,
-      trackInput: trackId => players.get(trackId)?.isPlaying ? this.strips.get(players.get(trackId))?.chain?.input : undefined
+      trackInput: trackId => this.inputOf(players.get(trackId))
     })
     const edited = factory.editCount > 0
     factory.editCount = 0
     if (!this.strips.size) this.quietAtSec = 0
-    return { edited, intervalMs: this.strips.size && (isBusy ? BUSY_INTERVAL_MS : isMetering ? METER_INTERVAL_MS : POSITION_INTERVAL_MS) }
+    const steadyIntervalMs = isMetering ? METER_INTERVAL_MS : POSITION_INTERVAL_MS
+    return { edited, intervalMs: this.strips.size && (isBusy ? BUSY_INTERVAL_MS : steadyIntervalMs) }
+  }
+
+  inputOf (player) {
+    return player?.isPlaying ? this.strips.get(player)?.chain?.input : undefined
   }
 
   // Says whether it needs calling again soon.
@@ -80,7 +86,7 @@ export class Mixer {
     if (verdict === 'waiting' || (verdict === 'together' && !hasRoom)) return
 
     const starting = ready.slice(0, hasRoom ? MOST_STARTS_PER_STEP : 1)
-    starting.forEach(player => player.buildNext(this.factory, this.strips.get(player).chain.input))
+    starting.forEach(player => player.buildNext(this.factory, this.inputOf(player)))
     const atSec = Math.max(...starting.map(player => player.nextStartSec))
     starting.forEach(player => player.begin(atSec))
     this.onStarted(atSec + LIMITER_LATENCY_FRAMES / SAMPLE_RATE_HZ)

@@ -17,7 +17,8 @@ export class QueueStream {
     this.frame = cursor.frame
   }
 
-  // Resolves with pieces, { itemId, frame, left, right }, of about `wantedFrames` in all; fewer if it ends or is blocked.
+  // Resolves with pieces, { itemId, frame, left, right }, of about `wantedFrames` in all.
+  // There are fewer, perhaps none, if it ends or is blocked.
   read (wantedFrames) {
     return this.readers.inTurn(async () => {
       const pieces = []

@@ -12,7 +12,9 @@ export function openOutput ({ sampleRate, onTick, onStopped }) {
 
   let shouldRun = false
   // A browser stops a context by itself, for a call or a lost device.
-  context.onstatechange = () => shouldRun && context.state !== 'running' && onStopped(new Error(`The output is ${context.state}`))
+  context.onstatechange = () => {
+    if (shouldRun && context.state !== 'running') onStopped(new Error(`The output is ${context.state}`))
+  }
 
   function stop (how) {
     shouldRun = false

@@ -87,8 +87,8 @@ export function testMishaps ({ run, stems, wav }) {
     expect(positionSec(moments.at(-1).right[0] - moments.at(-6).right[0], 8)).toBeGreaterThan(10)
   })
 
-  test('after JavaScript stalls for 7 s, tracks go on together from where the first ran out', async () => {
-    const heard = await run('stallJavaScript', stems(2), { stallSec: 7 })
+  test.each([[[]], [['pause', 'play']]])('after JavaScript stalls for 7 s, and the calls %j, tracks go on together', async calls => {
+    const heard = await run('stallJavaScript', stems(2), { stallSec: 7, calls })
     expect(Math.min(...windowPeaks(between(heard.right, 2), 0.1))).toBeLessThan(1e-7)
     expectEndsTogether(heard)
     expectNothingSkipped(heard)

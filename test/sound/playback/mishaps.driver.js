@@ -77,10 +77,12 @@ export const moveTogether = (setup, { pauses, skipsMs, callSec }) => playing(set
   return { moments }
 })
 
-export const stallJavaScript = (setup, { stallSec }) => playing(setup, async phone => {
+// The `calls` are of taps made during the stall, which come before the next tick.
+export const stallJavaScript = (setup, { stallSec, calls }) => playing(setup, async phone => {
   await steady(phone)
   await phone.clock.wait(0.5)
   phone.clock.stall(stallSec)
+  calls.forEach(call => phone.toAll(id => phone.engine[call](id)))
   await phone.clock.wait(0.3)
   await steady(phone)
   await phone.clock.wait(1)
