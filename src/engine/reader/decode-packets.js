@@ -35,7 +35,7 @@ export function splitIntoRuns (packets, codec) {
 export async function ifIntact (decoding, { codec, frames, ratio = 1 }) {
   const channels = await decoding.catch(() => null)
   const isWhole = channels && Math.abs(channels[0].length - frames * ratio) <= HELD_BACK_FRAMES * Math.max(1, ratio)
-  return isWhole && !(isLossy(codec) && hasBlast(channels)) ? channels : null
+  return isWhole && !(isLossy(codec) && hasBlast(channels, codec.blastLevel)) ? channels : null
 }
 
 async function decodeWhole (packets, codec) {

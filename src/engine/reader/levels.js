@@ -1,7 +1,7 @@
 // Questions about loudness, answered without looking at each sample in JavaScript.
 const GROUP_SAMPLES = 8
-// Just under 18 dB over full scale, which is where MP3 clips even when it is decoded turned down.
-const BLAST_LEVEL = 7.5
+// 18 dB over full scale.
+const BLAST_LEVEL = 8
 // Several samples of even a short block are looked at.
 const STRIDE_FRAMES = 23
 const LOUD_LEVEL = 0.4
@@ -23,10 +23,10 @@ export function fullScaleOf (samples) {
 }
 
 // A damaged packet can decode without complaint to noise far over full scale.
-export const hasBlast = channels => channels.some(samples => {
+export const hasBlast = (channels, blastLevel = BLAST_LEVEL) => channels.some(samples => {
   for (let frame = 0, { length } = samples; frame < length; frame += STRIDE_FRAMES) {
     const sample = samples[frame]
-    if (!(sample < BLAST_LEVEL && sample > -BLAST_LEVEL)) return true
+    if (!(sample < blastLevel && sample > -blastLevel)) return true
   }
   return false
 })

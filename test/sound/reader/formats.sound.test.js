@@ -111,6 +111,11 @@ describe('pictures', () => {
     await expectToMatchFfmpeg(file, { boundDb: -100, slackFrames: name === 'a.webm' ? 1024 : 0 })
   })
 
+  test.each(['png', 'mjpeg'])('a track of chapter pictures in %s is not video', async codec => {
+    const file = make('a.mov', `-c:v ${codec}`, { inputs: ['-t', '0.3', ...PICTURE] })
+    expect((await reader.probe(file)).kind).toBe('audio')
+  })
+
   test.each(['a.mp3', 'a.m4a', 'a.flac'])('cover art in %s is not video', async name => {
     const file = make(name, '-map 0 -map 1 -c:v png -disposition:v attached_pic', { inputs: ['-t', '0.1', ...PICTURE] })
     expect((await reader.probe(file)).kind).toBe('audio')
@@ -129,8 +134,8 @@ test.each([
 test('an MP3 is not clipped where it is loud, and gains no hiss where it is quiet', async () => {
   const file = make('a.mp3', '', { channels: Array(2).fill('(0.01+1.3*between(t,1,2)*sin(PI*t))*sin(2*PI*440*t)') })
   const [sound, expected] = [await reader.read(file, { pieceFrames: [22050] }), decodeWithFfmpeg(file)]
-  // Decoded 18 dB down, the steps of a 16-bit decoder are that much larger.
-  expect(worstErrorDb(sound, expected)).toBeLessThan(mp3BoundDb(-118) + 18)
+  // Decoded 12 dB down, the steps of a 16-bit decoder are that much larger.
+  expect(worstErrorDb(sound, expected)).toBeLessThan(mp3BoundDb(-112) + 12)
   expect(worstErrorDb(sound, expected, { to: 22050 })).toBeLessThan(mp3BoundDb(-100))
   expect(worstErrorDb(sound, expected, { from: 3 * 44100 })).toBeLessThan(mp3BoundDb(-100))
 })

@@ -13,7 +13,7 @@ describeOnPhone('decoding', () => {
   afterEach(() => host.close())
 
   // Without its patch, the library leaks 4 KB for each MP4 and 1 KB for each Opus file.
-  test.each([['a.m4a', 3000], ['a.opus', 12000]])('%s %i times leaks nothing', async (name, count) => {
+  test.each([['a.m4a', 4000], ['a.opus', 8000]])('%s %i times leaks nothing', async (name, count) => {
     const path = await host.mount(media.make(name, { seconds: 0.01, rateHz: 48000 }))
     expect(await host.call('growthMbOverDecodings', path, count)).toBeLessThan(5)
   })

@@ -11,15 +11,15 @@ const READ_FRAMES = 1000
 
 // The first round fills the allocator's pools.
 async function growthMb (count, step, stepsPerCollection = 100) {
-  const afterRound = async () => {
-    for (let done = 1; done <= count; done++) {
+  const afterRound = async steps => {
+    for (let done = 1; done <= steps; done++) {
       await step(done)
       if (done % stepsPerCollection === 0) globalThis.gc()
     }
     return residentMb()
   }
-  const warmMb = await afterRound()
-  return await afterRound() - warmMb
+  const warmMb = await afterRound(count / 4)
+  return await afterRound(count) - warmMb
 }
 
 // Short reads, as a leak goes by their number.

@@ -14,8 +14,8 @@ const MPEG_1_AUDIO = 0x6b
 const RESERVOIR_BYTES = 511
 const OVERLAPPING_PACKETS = 2
 const MAX_PRE_ROLL_PACKETS = { mpeg1: 12, mpeg2: 90 }
-// Each step of a block's global gain is 1.5 dB. What still clips after 18 dB counts as a blast.
-const HEADROOM_STEPS = 12
+// Each step of a block's global gain is 1.5 dB. What still clips after 12 dB counts as a blast.
+const HEADROOM_STEPS = 8
 const HEADROOM = 2 ** (HEADROOM_STEPS / 4)
 
 const isMpeg1 = header => (header[1] & 0x18) === 0x18
@@ -83,6 +83,7 @@ export function mp3Codec (header) {
     stepFrames: packetFrames,
     preRollFrames: packetFrames * (isMpeg1(header) ? MAX_PRE_ROLL_PACKETS.mpeg1 : MAX_PRE_ROLL_PACKETS.mpeg2),
     dropSparePreRoll,
+    blastLevel: 0.95 * HEADROOM,
     countFrames: () => packetFrames,
     channelsOf,
     decode: packets => decodeAt(packets, sampleRateHz),

@@ -45,7 +45,7 @@ async function readThrough (bytes, failingRead, fail) {
 }
 
 describe.each([
-  ['a.wav', '', 5], ['a.flac', '', 5], ['a.mp3', '-b:a 320k', 25], ['a.m4a', '-c:a alac', 5], ['a.oga', '-c:a flac', 5],
+  ['a.wav', '', 5], ['a.flac', '', 10], ['a.mp3', '-b:a 320k', 25], ['a.m4a', '-c:a alac', 5], ['a.oga', '-c:a flac', 10],
   ['a.webm', '-b:a 500k -vbr off -compression_level 0 -live 1 -cluster_time_limit 500', 25],
   ['a.mp4', '-c:a alac -movflags empty_moov+skip_trailer -frag_duration 500000', 10]
 ])('%s %s', (name, options, seconds) => {

@@ -41,7 +41,7 @@ async function readMiddle () {
 
 test.each([
   ['a.mp3', {}], ['a.aac', {}], ['a.m4a', {}], ['a.flac', { laps: 30 }], ['a.opus', { encoding: ['-b:a', '256k'] }], ['a.webm', {}],
-  ['a.webm', { options: ['-live', '1'] }], ['a.mp4', { options: ['-movflags', 'empty_moov+skip_trailer', '-frag_duration', '2000000'] }]
+  ['a.webm', { options: ['-live', '1'], laps: 2 * LAPS }], ['a.mp4', { options: ['-movflags', 'empty_moov+skip_trailer', '-frag_duration', '2000000'] }]
 ])('opening %s %j in the middle reads little of it', async (name, recipe) => {
   store(name, recipe)
   await readMiddle()
