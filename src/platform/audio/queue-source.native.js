@@ -1,25 +1,32 @@
 import { copyPieces, countFrames, silentPiece } from './pcm-pieces'
 import { QUANTUM_FRAMES } from './constants'
 
-// The source does not resample, but its stretcher sizes its windows by the buffer's stated rate.
-// Stating twice the rate doubles them, which keeps a minor chord within 5 cents where it was 12 to 24 out.
-const WINDOW_SCALE = 2
-// The stretcher is silent until it holds 140 ms. These quanta at four times the speed fill it; one more makes it drop out.
-const PRIMING_SPEED = 4
-const PRIMING_QUANTA = 6 * WINDOW_SCALE
-// At the lowest speeds it stumbles 40 ms after its first sound, so it starts that much earlier, unheard.
-const STUMBLING_BELOW_SPEED = 0.35
-const STUMBLING_QUANTA = 14 * WINDOW_SCALE
+// The stretcher splices windows of 20 ms, and searches 30 ms for each splice. Longer ones keep chords and bass in
+// tune; shorter ones keep consonants, and drop or double fewer beats. docs/measurements.md has the figures.
+function windowScale (speed) {
+  if (speed < 0.75) return 2
+  if (speed < 0.9) return 1.25
+  return speed <= 1.5 ? 1 : 0.5
+}
+
+// A new stretcher is silent until it has taken in this much, so it is first primed at a high speed.
+// Priming it with any more makes it drop out.
+const quantaToFill = speed => 24 * windowScale(speed)
+const HIGHEST_SPEED = 4
+const primingQuanta = speed => Math.ceil(quantaToFill(speed) / HIGHEST_SPEED)
+// At the lowest speeds it glitches 40 ms after its first sound. So it starts early, unheard, and has to be faded in.
+const GLITCHES_BELOW_SPEED = 0.35
+const GLITCH_QUANTA = 28
 
 // The library takes in a whole number of frames a quantum. At any other speed it builds up a backlog.
 export const playedSpeed = speed => Math.round(speed * QUANTUM_FRAMES) / QUANTUM_FRAMES
 
-export const startsAbruptly = speed => speed < STUMBLING_BELOW_SPEED
+export const startsAbruptly = speed => speed < GLITCHES_BELOW_SPEED
 
 // How long before its first sound a source has to be started.
 export function sourceLeadSec (speed, sampleRate) {
   if (speed === 1) return 0
-  return (1 + PRIMING_QUANTA + (startsAbruptly(speed) ? STUMBLING_QUANTA : 0)) * QUANTUM_FRAMES / sampleRate
+  return (1 + primingQuanta(speed) + (startsAbruptly(speed) ? GLITCH_QUANTA : 0)) * QUANTUM_FRAMES / sampleRate
 }
 
 // Plays what is enqueued, without a gap and at a fixed speed. It starts on a quantum's edge.
@@ -27,9 +34,11 @@ export function createQueueSource (context, speed) {
   const { sampleRate } = context
   const quantumSec = QUANTUM_FRAMES / sampleRate
   const node = context.createBufferQueueSource({ pitchCorrection: speed !== 1 })
+  // The source never resamples, but its stretcher sizes its windows by the rate that the buffer states.
+  const statedRateHz = Math.round(windowScale(speed) * sampleRate)
 
   function enqueue (pieces) {
-    const buffer = context.createBuffer(2, countFrames(pieces), WINDOW_SCALE * sampleRate)
+    const buffer = context.createBuffer(2, countFrames(pieces), statedRateHz)
     copyPieces(pieces, buffer.getChannelData(0), buffer.getChannelData(1))
     node.enqueueBuffer(buffer)
   }
@@ -45,8 +54,8 @@ export function createQueueSource (context, speed) {
         changeRate(1, atSec - quantumSec / 2)
       } else {
         const primeSec = atSec - sourceLeadSec(speed, sampleRate) + quantumSec / 2
-        changeRate(PRIMING_SPEED, primeSec)
-        changeRate(playedSpeed(speed), primeSec + PRIMING_QUANTA * quantumSec)
+        changeRate(quantaToFill(speed) / primingQuanta(speed), primeSec)
+        changeRate(playedSpeed(speed), primeSec + primingQuanta(speed) * quantumSec)
       }
       node.start(0, 0)
     },

@@ -6,8 +6,14 @@ const FEED_FRAMES = 1024
 const COARSE_STEP_FRAMES = 8
 const FINER_STEPS = [[-4, 4], [-2, 2], [-1, 1]]
 
-// The library's quick search for a splice tries a dozen places, and its full one is too slow for the audio thread.
 class CloselySearchedStretch extends Stretch {
+  // The library tapers only one of the two pieces that it compares, which shifts the best match and detunes bass.
+  preCalculateCorrelationReferenceStereo () {
+    this.refMidBuffer.set(this.midBuffer)
+    this.refMidBufferEnergy = this.midBuffer.reduce((sum, sample) => sum + sample * sample, 0)
+  }
+
+  // Its quick search for a splice tries a dozen places, and its full one is too slow for the audio thread.
   getQuickScanOffsets (stage) {
     if (stage) return FINER_STEPS[stage - 1]
     return Array.from({ length: this.seekLength / COARSE_STEP_FRAMES }, (_, step) => step * COARSE_STEP_FRAMES)
