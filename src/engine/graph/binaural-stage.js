@@ -33,7 +33,7 @@ function buildFarLane (factory, direction) {
 // would only make the sound louder: a shelf takes it off again.
 function buildNearLane (factory, direction) {
   const fader = buildFader(factory, MONO)
-  const shelf = factory.biquad(HEAD_SHADOW_SHELF)
+  const shelf = factory.biquad(HEAD_SHADOW_SHELF, MONO)
   const nearSide = factory.chain(fader, shelf, factory.junction(MONO))
   const farSide = factory.chain(nearSide, factory.gain(0, MONO))
   const [left, right] = direction < DIRECTION_COUNT / 2 ? [farSide, nearSide] : [nearSide, farSide]
@@ -69,7 +69,7 @@ export function binauralStage (azimuthRad, distanceM, gain) {
 // All tracks share one mono bus for each ear. The phone has no channel merger, so the two are made stereo by
 // putting the right ear on both sides, and adding (left - right) on the left.
 export function buildEarBuses (factory, stereoBus) {
-  const [leftEar, rightEar] = [MONO, MONO].map(channels => factory.keptAwake(factory.junction(channels)))
+  const [leftEar, rightEar] = [MONO, MONO].map(channels => factory.bus(channels))
   const negatedRight = factory.chain(rightEar, factory.gain(-1, LEFT_ONLY))
   factory.chain([leftEar, negatedRight], factory.junction(MONO_TO_LEFT), stereoBus)
   factory.chain(rightEar, stereoBus)

@@ -15,8 +15,9 @@ function swapSides (factory, source) {
 }
 
 function buildLane (factory, channels, filterCount) {
-  const fader = buildFader(factory, channels === 'mono' ? MONO : STEREO)
-  const filters = EQ_FILTERS.slice(0, filterCount).map(filter => factory.biquad(filter))
+  const layout = channels === 'mono' ? MONO : STEREO
+  const fader = buildFader(factory, layout)
+  const filters = EQ_FILTERS.slice(0, filterCount).map(filter => factory.biquad(filter, layout))
   return {
     fader,
     outputs: { stereo: factory.chain(channels === 'swapped' ? swapSides(factory, fader) : fader, ...filters) },

@@ -10,7 +10,7 @@ const SLEEP_CHANGE_FADE_SEC = 0.6
 // buses > master volume > limiter > sleep fade > output
 export class Master {
   constructor (factory) {
-    const [sum, limiterInput, output] = Array.from({ length: 3 }, () => factory.keptAwake(factory.junction(STEREO)))
+    const [sum, limiterInput, output] = Array.from({ length: 3 }, () => factory.bus(STEREO))
     const limiter = buildLimiter(factory, limiterInput)
     this.buses = { stereo: sum, ...buildEarBuses(factory, sum) }
     this.volume = new Crossfader(factory, sum, { stereo: limiterInput })

@@ -1,6 +1,6 @@
 import {
   AnalyserNode, BiquadFilterNode, ConstantSourceNode, GainNode, WaveShaperNode,
-  createDelay, createIir, createJunction, createShortIir
+  createBus, createDelay, createIir, createJunction, createShortIir
 } from '@platform/audio/nodes'
 import { SCHEDULING_LEAD_SEC } from './fade'
 
@@ -27,7 +27,7 @@ export class NodeFactory {
 
   constructor (context) {
     this.context = context
-    // Never started, so it gives silence. See `keptAwake`.
+    // Never started, so it gives stereo silence. See `keptAwake`.
     this.idleSource = this.counted(new ConstantSourceNode(context, { offset: 0 }))
   }
 
@@ -44,6 +44,9 @@ export class NodeFactory {
   // Sums its inputs, and does nothing else.
   junction (channels) { return this.counted(createJunction(this.context, channels)) }
 
+  // A junction whose inputs come and go.
+  bus (channels) { return this.keptAwake(this.counted(createBus(this.context, channels))) }
+
   // An IIR filter whose impulse response has died away within `tailFrames`.
   shortIir (filter, tailFrames, channels) {
     return this.counted(createShortIir(this.context, filter, tailFrames, channels))
@@ -52,8 +55,11 @@ export class NodeFactory {
   // The phone ignores a curve that is given to the constructor.
   shaper (curve, channels) { return this.counted(Object.assign(new WaveShaperNode(this.context, channels), { curve })) }
 
-  biquad ({ type, frequencyHz, q }) {
-    return this.counted(new BiquadFilterNode(this.context, { type, frequency: frequencyHz, Q: q }), 'biquad')
+  // It filters its input's buffer in place, so nothing else may read that input. The phone still clears a buffer
+  // of `channelCount` channels for it in every quantum.
+  biquad ({ type, frequencyHz, q }, { channelCount }) {
+    const options = { type, frequency: frequencyHz, Q: q, channelCount }
+    return this.counted(new BiquadFilterNode(this.context, options), 'biquad')
   }
 
   // Gives a node whose inputs come and go a silent input that stays.

@@ -10,7 +10,7 @@ const positionStage = ({ mode, gain, pan, azimuthRad, distance }, yawRad) =>
 // input > swap or mono > equaliser > volume > balance or two ears > the master's buses
 export class TrackChain {
   constructor (factory, buses) {
-    const [input, equalised] = [STEREO, STEREO].map(channels => factory.keptAwake(factory.junction(channels)))
+    const [input, equalised] = [STEREO, STEREO].map(channels => factory.bus(channels))
     this.input = input
     this.equaliser = new Crossfader(factory, input, { stereo: equalised }, EQUALISER_FADE_SEC)
     this.position = new Crossfader(factory, equalised, buses)

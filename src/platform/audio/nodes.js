@@ -7,6 +7,7 @@ export const createDelay = (context, frames, options) => new globalThis.DelayNod
 })
 
 export const createJunction = (context, options) => new GainNode(context, options)
+export const createBus = createJunction
 
 export const createIir = (context, filter, options) => new globalThis.IIRFilterNode(context, { ...options, ...filter })
 

@@ -1,4 +1,4 @@
-import { AudioNode, DelayNode } from 'react-native-audio-api'
+import { AudioNode, DelayNode, WaveShaperNode } from 'react-native-audio-api'
 import { QUANTUM_FRAMES } from './constants'
 
 export { AnalyserNode, BiquadFilterNode, ConstantSourceNode, GainNode, WaveShaperNode } from 'react-native-audio-api'
@@ -12,6 +12,9 @@ export const createDelay = (context, frames, options) => new DelayNode(context, 
 
 // The library works out a gain for every sample, even a constant one. A delay of zero frames costs far less.
 export const createJunction = (context, options) => createDelay(context, 0, options)
+
+// A wave shaper with no curve costs less again, but cannot add channels: one of its inputs must have them all.
+export const createBus = (context, options) => new WaveShaperNode(context, options)
 
 // The library does not export IIRFilterNode, and its `createIIRFilter` takes no channel options. Its native one does.
 export const createIir = (context, filter, options) =>

@@ -1,4 +1,5 @@
-import { AnalyserNode, GainNode, OfflineAudioContext } from 'react-native-audio-api'
+import { AnalyserNode, OfflineAudioContext } from 'react-native-audio-api'
+import { createIir } from './nodes'
 import { createQueueSource } from './queue-source'
 import { QUANTUM_FRAMES } from './constants'
 
@@ -7,10 +8,13 @@ const BLOCK_FRAMES = 16384
 const STOPS_BOOKED_AHEAD = 64
 const FIRST_BOOKING_WAIT_MS = 100
 
-// Gives the last block that `node` put out. An analyser hears mono, so the right is twice the middle less the left.
+// Gives a function that reads the last block that `node` put out. An analyser hears mono, and there is no channel
+// splitter, so the right is worked out as (left + right) - left. A filter of one tap is the cheapest fixed gain.
 function tapStereo (context, node) {
-  const mono = (gain, channelInterpretation) =>
-    node.connect(new GainNode(context, { gain, channelCount: 1, channelCountMode: 'explicit', channelInterpretation }))
+  function mono (gain, channelInterpretation) {
+    const channels = { channelCount: 1, channelCountMode: 'explicit', channelInterpretation }
+    return node.connect(createIir(context, { feedforward: [gain], feedback: [1] }, channels))
+  }
   const analysers = [[mono(1, 'discrete')], [mono(2, 'speakers'), mono(-1, 'discrete')]].map(parts => {
     const analyser = new AnalyserNode(context, { fftSize: BLOCK_FRAMES })
     parts.forEach(part => part.connect(analyser))
@@ -58,6 +62,20 @@ async function stepInBlocks (context, blockCount) {
   return { renderBlock, finish, abandon }
 }
 
+// A track's source, which can be read for while a block renders. The library is given the samples only between blocks.
+function createFeed (context, { speed, supply }) {
+  const source = createQueueSource(context, speed)
+  const waiting = []
+  return {
+    source,
+    readUntil: frame => supply({ enqueue: pieces => waiting.push(pieces) }, frame),
+    enqueueWaiting: () => waiting.splice(0).forEach(source.enqueue)
+  }
+}
+
+// Like Promise.all, but a failure waits for the others, so that nothing is still running during the clean-up.
+const allFinished = promises => Promise.allSettled(promises).then(() => Promise.all(promises))
+
 // Renders `frameCount` frames in flat memory, and hands them to `onBlock` in order.
 export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix, onBlock }) {
   // The library hangs if too much is built with no rendering in between, so each track gets a silent block of its own.
@@ -68,27 +86,33 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
   const { renderBlock, finish, abandon } = await stepInBlocks(context, blockCount)
   const mix = buildMix(context)
   const readBlock = tapStereo(context, mix.output)
-  const sources = []
+  const feeds = []
 
   try {
     await renderBlock()
-    for (const [index, { speed, supply }] of tracks.entries()) {
-      const source = createQueueSource(context, speed)
-      sources.push(source)
-      source.node.connect(mix.buildChain(index))
-      await supply(source, BLOCK_FRAMES)
-      source.start(silentBlocks * BLOCK_FRAMES / sampleRate)
+    for (const [index, track] of tracks.entries()) {
+      const feed = createFeed(context, track)
+      feeds.push(feed)
+      feed.source.node.connect(mix.buildChain(index))
+      await feed.readUntil(BLOCK_FRAMES)
+      feed.enqueueWaiting()
+      feed.source.start(silentBlocks * BLOCK_FRAMES / sampleRate)
       await renderBlock()
     }
+    // Each block is rendered on the library's thread while the one before is encoded and the one after is read.
+    let deliverLastBlock = async () => {}
     for (let frame = 0; frame < frameCount; frame += BLOCK_FRAMES) {
-      await Promise.all(tracks.map(({ supply }, index) => supply(sources[index], frame + BLOCK_FRAMES)))
-      await renderBlock()
-      await onBlock(...readBlock().map(samples => samples.subarray(0, frameCount - frame)))
+      feeds.forEach(feed => feed.enqueueWaiting())
+      const nextEndFrame = frame + 2 * BLOCK_FRAMES
+      await allFinished([renderBlock(), deliverLastBlock(), ...feeds.map(feed => feed.readUntil(nextEndFrame))])
+      const block = readBlock().map(samples => samples.subarray(0, frameCount - frame))
+      deliverLastBlock = async () => onBlock(...block)
     }
+    await deliverLastBlock()
     await finish()
   } catch (error) {
     mix.output.disconnect()
-    sources.forEach(source => source.dispose())
+    feeds.forEach(({ source }) => source.dispose())
     await abandon()
     throw error
   }

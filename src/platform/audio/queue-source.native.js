@@ -6,7 +6,7 @@ import { QUANTUM_FRAMES } from './constants'
 function windowScale (speed) {
   if (speed < 0.75) return 2
   if (speed < 0.9) return 1.25
-  return speed <= 1.5 ? 1 : 0.5
+  return speed <= 1.3 ? 1 : 0.5
 }
 
 // A new stretcher is silent until it has taken in this much, so it is first primed at a high speed.
@@ -36,11 +36,19 @@ export function createQueueSource (context, speed) {
   const node = context.createBufferQueueSource({ pitchCorrection: speed !== 1 })
   // The source never resamples, but its stretcher sizes its windows by the rate that the buffer states.
   const statedRateHz = Math.round(windowScale(speed) * sampleRate)
+  let staging = null
 
+  function createStaging (frames) {
+    const buffer = context.createBuffer(2, frames, statedRateHz)
+    return { buffer, left: buffer.getChannelData(0), right: buffer.getChannelData(1) }
+  }
+
+  // The library copies what is enqueued, so one buffer serves for as long as the reads are of one length.
   function enqueue (pieces) {
-    const buffer = context.createBuffer(2, countFrames(pieces), statedRateHz)
-    copyPieces(pieces, buffer.getChannelData(0), buffer.getChannelData(1))
-    node.enqueueBuffer(buffer)
+    const frames = countFrames(pieces)
+    if (staging?.left.length !== frames) staging = createStaging(frames)
+    copyPieces(pieces, staging.left, staging.right)
+    node.enqueueBuffer(staging.buffer)
   }
 
   return {

@@ -1,10 +1,17 @@
 import { Stretch } from '@soundtouchjs/core'
 
-// A narrower search pulls the notes of a chord out of tune.
-const STRETCH_SETTINGS = { sequenceMs: 80, seekWindowMs: 35, overlapMs: 16 }
 const FEED_FRAMES = 1024
 const COARSE_STEP_FRAMES = 8
 const FINER_STEPS = [[-4, 4], [-2, 2], [-1, 1]]
+
+// A long search for each splice keeps chords and bass in tune. Short sequences keep consonants, and drop or double
+// fewer beats. docs/measurements.md has the figures.
+function windowsFor (speed) {
+  if (speed < 0.5) return { sequenceMs: 80, seekWindowMs: 35, overlapMs: 16 }
+  if (speed < 1) return { sequenceMs: 60, seekWindowMs: 30, overlapMs: 20 }
+  if (speed <= 1.5) return { sequenceMs: 40, seekWindowMs: 20, overlapMs: 20 }
+  return { sequenceMs: 20, seekWindowMs: 14, overlapMs: 10 }
+}
 
 class CloselySearchedStretch extends Stretch {
   // The library tapers only one of the two pieces that it compares, which shifts the best match and detunes bass.
@@ -28,7 +35,7 @@ export class StretchQueue {
   constructor ({ speed, sampleRate }) {
     if (speed === 1) return
     this.stretch = new CloselySearchedStretch({ sampleRate, createBuffers: true })
-    this.stretch.setStretchParameters(STRETCH_SETTINGS)
+    this.stretch.setStretchParameters(windowsFor(speed))
     this.stretch.tempo = speed
     this.feed = { left: new Float32Array(FEED_FRAMES), right: new Float32Array(FEED_FRAMES) }
     this.interleaved = new Float32Array(2 * FEED_FRAMES)
