@@ -103,7 +103,7 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
     let deliverLastBlock = async () => {}
     for (let frame = 0; frame < frameCount; frame += BLOCK_FRAMES) {
       feeds.forEach(feed => feed.enqueueWaiting())
-      const nextEndFrame = frame + 2 * BLOCK_FRAMES
+      const nextEndFrame = Math.min(frameCount, frame + 2 * BLOCK_FRAMES)
       await allFinished([renderBlock(), deliverLastBlock(), ...feeds.map(feed => feed.readUntil(nextEndFrame))])
       const block = readBlock().map(samples => samples.subarray(0, frameCount - frame))
       deliverLastBlock = async () => onBlock(...block)
