@@ -38,8 +38,11 @@ function bandEnvelopes (samples, stepFrames) {
   for (let start = 0; start < samples.length; start += stepFrames) {
     for (let frame = 0; frame < WINDOW_FRAMES; frame++) windowed[frame] = HANN[frame] * padded[start + frame]
     fft.realTransform(bins, windowed)
-    envelopes.forEach((envelope, band) =>
-      envelope.push(Math.hypot.apply(null, bins.subarray(2 * BAND_EDGE_BINS[band], 2 * BAND_EDGE_BINS[band + 1]))))
+    envelopes.forEach((envelope, band) => {
+      let power = 0
+      for (let index = 2 * BAND_EDGE_BINS[band]; index < 2 * BAND_EDGE_BINS[band + 1]; index++) power += bins[index] * bins[index]
+      envelope.push(power ** 0.5)
+    })
   }
   return envelopes
 }
@@ -49,12 +52,12 @@ function segmentCorrelation (a, b, from) {
   for (let hop = from; hop < from + HOPS_PER_SEGMENT; hop++) {
     sumA += a[hop]
     sumB += b[hop]
-    sumAA += a[hop] ** 2
-    sumBB += b[hop] ** 2
+    sumAA += a[hop] * a[hop]
+    sumBB += b[hop] * b[hop]
     sumAB += a[hop] * b[hop]
   }
   const covariance = (products, first, second) => products - first * second / HOPS_PER_SEGMENT
-  return covariance(sumAB, sumA, sumB) / Math.sqrt(covariance(sumAA, sumA, sumA) * covariance(sumBB, sumB, sumB))
+  return covariance(sumAB, sumA, sumB) / (covariance(sumAA, sumA, sumA) * covariance(sumBB, sumB, sumB)) ** 0.5
 }
 
 // The mean correlation of six band envelopes with the source's, over 380 ms segments, after the intelligibility

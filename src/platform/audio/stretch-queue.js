@@ -7,10 +7,9 @@ const FINER_STEPS = [[-4, 4], [-2, 2], [-1, 1]]
 // A long search for each splice keeps chords and bass in tune. Short sequences keep consonants, and drop or double
 // fewer beats. docs/measurements.md has the figures.
 function windowsFor (speed) {
-  if (speed < 0.5) return { sequenceMs: 80, seekWindowMs: 35, overlapMs: 16 }
-  if (speed < 1) return { sequenceMs: 60, seekWindowMs: 30, overlapMs: 20 }
+  if (speed < 1) return { sequenceMs: 60, seekWindowMs: 40, overlapMs: 20 }
   if (speed <= 1.5) return { sequenceMs: 40, seekWindowMs: 20, overlapMs: 20 }
-  return { sequenceMs: 20, seekWindowMs: 14, overlapMs: 10 }
+  return { sequenceMs: 14, seekWindowMs: 14, overlapMs: 7 }
 }
 
 class CloselySearchedStretch extends Stretch {

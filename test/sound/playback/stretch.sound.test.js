@@ -79,8 +79,7 @@ describe('pitch', () => {
     return figure(Math.max(...notesHz.map(hz => Math.abs(1200 * Math.log2(pitchHz(heard, hz) / hz)))))
   }
 
-  // Each is the lowest speed of one window length, where the error is greatest.
-  describe.each([0.5, 0.75, 0.9])('at %dx', speed => {
+  describe.each([0.5, 0.6, 0.75, 0.9])('at %dx', speed => {
     test.each([
       ['A major', [440, 554.37, 659.26]],
       ['A minor', [220, 261.63, 329.63]],
