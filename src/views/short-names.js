@@ -10,6 +10,7 @@ const VISIBLE_LENGTH = 11
 const LAST_DIGITS = /\d{1,6}$/
 const LAST_SHORT_WORD = /(?:^|[\s_.-])([^\s_.-]{0,10})$/
 const WORD_BEFORE_NUMBER = /(?:^|[\s_.-])([^\s_.-]{1,7}[\s_.-]?)$/
+const COPY_ENDING = / copy(?: \d+)?$/
 const HALF_AN_EMOJI = /[\ud800-\udbff]?$/
 
 function commonLength (name, other = '') {
@@ -58,15 +59,13 @@ const join = ({ name, head, tail }) => tail === name ? name : `${head}…${tail}
 // Gives the short form of each name, in the same order. Names that differ still differ.
 export function shortNames (names) {
   const sorted = [...new Set(names)].sort()
-  let original = null
-  const parts = forksOf(sorted).map((fork, index) => {
+  const parts = forksOf(sorted).map((fork, index, forks) => {
     const name = sorted[index]
-    const isCopy = original !== null && name.startsWith(`${original.name} `)
-    if (!isCopy) original = { name, fork }
+    const originalIndex = COPY_ENDING.test(name) ? sorted.indexOf(name.replace(COPY_ENDING, '')) : -1
     return {
       name,
       // "…copy" alone would not say of what.
-      head: isCopy ? headFrom(original.name, original.fork) : '',
+      head: originalIndex < 0 ? '' : headFrom(sorted[originalIndex], forks[originalIndex]),
       tail: wordStart(name, fork) > VISIBLE_LENGTH ? tailFrom(name, fork) : name
     }
   })
@@ -74,7 +73,7 @@ export function shortNames (names) {
   // Two books may each have a "Chapter 1".
   for (const alike of groupBy(parts, ({ tail }) => tail).filter(group => group.length > 1)) {
     const forks = forksOf(alike.map(({ name }) => name))
-    alike.forEach((part, index) => { part.head = headFrom(part.name, forks[index]) })
+    alike.forEach((part, index) => { part.head ||= headFrom(part.name, forks[index]) })
   }
 
   const shortByName = new Map(groupBy(parts, join)

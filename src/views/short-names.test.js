@@ -12,6 +12,10 @@ test.each([
   [['houndofthebaskervilles_11_doyle', 'houndofthebaskervilles_12_doyle'], ['…11_doyle', '…12_doyle']],
   [['Rain on the roof, heavy', 'Rain on the roof, hail'], ['…heavy', '…hail']],
   [[HOUND, `${HOUND} copy`, `${HOUND} copy 2`], [HOUND, 'The Hound…copy', 'The Hound…copy 2']],
+  [
+    [HOUND, `${HOUND} - Chapter 08`, `${HOUND} - Chapter 09`, `${HOUND} - Chapter 09 copy`, `${HOUND} copy`],
+    [HOUND, '…Chapter 08', '…Chapter 09', 'Chapter 09…copy', 'The Hound…copy']
+  ],
   [['Meditation 1', 'Meditation 10', 'Meditation 12'], ['Meditation 1', 'Meditation 10', 'Meditation 12']],
   [[HOUND, HOUND], [HOUND, HOUND]],
   [['おやすみ前の耳かきと添い寝の音声作品その1', 'おやすみ前の耳かきと添い寝の音声作品その2'], ['…1', '…2']],
