@@ -60,6 +60,16 @@ test('fingers drag, pinch and centre a dot', async () => {
   await eventually(async () => expect((await pointOn(dot(app, 'Birds'))).x).toBeLessThan(100))
   await app.touch.doubleTap(dot(app, 'Birds'))
   await expectPlace(app, 'Birds', 'centre, centre, 2.4 metres')
+
+  // The second half of a double tap that closes a sheet takes no dot. A pinch shows which is selected afterwards.
+  const brook = await pointOn(dot(app, 'Brook'))
+  await app.press('Add sounds')
+  await app.button('Choose files').waitFor()
+  await app.touch.tapTwice(brook, () => app.button('Choose files').waitFor({ state: 'detached' }))
+  await pinch(app, await padPoint(app, 0.4, 0.85), 100, 80)
+  await expectSelected(app, 'Birds\n3.0 m')
+  await app.touch.tap(brook)
+  await expectSelected(app, 'Brook')
 })
 
 test('of 16 tracks on one point each can be told and taken, and making room moves no sound', async () => {

@@ -1,16 +1,30 @@
 import { useState } from 'react'
+import { makeMutable } from 'react-native-reanimated'
+
+import { touchTimeMs } from '@platform/ui/touch-time'
 
 const DOUBLE_TAP_GAP_MS = 350
 const SAME_SPOT_PT = 24
 
 let lastTouch = null
+// The last tap on a control, by the gestures' clock and where the UI thread can read it.
+const lastTap = makeMutable({ x: 0, y: 0, timeMs: -Infinity })
 
 // A browser's click spells its time differently from a touch.
 const touchOf = ({ nativeEvent: { pageX, pageY, timestamp, timeStamp } = {} } = {}) =>
   ({ x: pageX, y: pageY, timeMs: timestamp ?? timeStamp })
 
-const repeatsLastTouch = ({ x, y, timeMs }) => lastTouch !== null &&
-  timeMs - lastTouch.timeMs < DOUBLE_TAP_GAP_MS && Math.hypot(x - lastTouch.x, y - lastTouch.y) < SAME_SPOT_PT
+function repeats ({ x, y, timeMs }, earlier) {
+  'worklet'
+  return Boolean(earlier) &&
+    timeMs - earlier.timeMs < DOUBLE_TAP_GAP_MS && Math.hypot(x - earlier.x, y - earlier.y) < SAME_SPOT_PT
+}
+
+// The guard for a gesture that runs on the UI thread. Asked as a finger lands.
+export function isSecondTap ({ absoluteX, absoluteY }) {
+  'worklet'
+  return repeats({ x: absoluteX, y: absoluteY, timeMs: touchTimeMs() }, lastTap.value)
+}
 
 function createTapGuard () {
   let ownTouch = null
@@ -20,7 +34,7 @@ function createTapGuard () {
     onStartShouldSetResponderCapture (event) {
       const touch = touchOf(event)
       // A run of taps on one spot belongs to the control that had the first.
-      ownTouch = lastTouch = { ...touch, owner: repeatsLastTouch(touch) ? lastTouch.owner : guard }
+      ownTouch = lastTouch = { ...touch, owner: repeats(touch, lastTouch) ? lastTouch.owner : guard }
       return false
     }
   }
@@ -30,6 +44,7 @@ function createTapGuard () {
     if (!ownTouch || ownTouch !== lastTouch) return true
     ownTouch = null
     lastTouch.timeMs = touchOf(liftEvent).timeMs ?? lastTouch.timeMs
+    lastTap.value = { x: lastTouch.x, y: lastTouch.y, timeMs: touchTimeMs() }
     return lastTouch.owner === guard
   }
 

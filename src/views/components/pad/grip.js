@@ -101,6 +101,7 @@ export function fingerDown (grip, finger, pad) {
 
 export function fingersMoved (grip, touches, frame) {
   'worklet'
+  if (grip.fingers.length === 0) return grip
   const fingers = grip.fingers.map(finger => touches.find(touch => touch.id === finger.id) ?? finger)
   const next = { ...grip, fingers, undone: null }
   if (!grip.dot) return next

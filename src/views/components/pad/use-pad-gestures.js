@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { watchWheel } from '@platform/ui/wheel'
+import { isSecondTap } from '@views/use-tap-guard'
 
 import { gapBetween } from './geometry'
 import { broughtNearer, centred, fingerDown, fingersMoved, fingersUp, NO_GRIP, targetAt } from './grip'
@@ -53,6 +54,11 @@ export default function usePadGestures ({ viewRef, frame, dots, selectedId, isHe
       .onTouchesDown(({ changedTouches }) => {
         'worklet'
         for (const touch of changedTouches) {
+          // The first tap closed whatever lay over the pad.
+          if (isSecondTap(touch)) {
+            lastTwoDowns.value = []
+            continue
+          }
           const pad = padNow()
           changeGrip(fingerDown(grip.value, touch, pad))
           const trackId = grip.value.fingers.length === 1 ? grip.value.dot?.id : undefined
