@@ -5,9 +5,11 @@ import { snapToRange } from './range'
 import { DRAG_SLOP, draggedValue, extendStroke, isSafeToUndo, NEW_STROKE, SCROLL_SLOP } from './stroke'
 
 export const RAIL_INSET = 8
+// A scroll that sets off sideways has turned by then. Until then nothing changes, unless the stroke is plainly level.
+const UNDECIDED_MS = 150
 
 // Apart from the gesture, where Babel would make worklets of them, each with its own copy of `drag`.
-function createHandlers (latest, widthRef) {
+export function createHandlers (latest, widthRef) {
   const railWidth = () => Math.max(1, widthRef.current - 2 * RAIL_INSET)
   let landing
   let drag = null
@@ -22,10 +24,20 @@ function createHandlers (latest, widthRef) {
     drag.value = value
   }
 
+  function follow () {
+    const { followsFinger, onHold } = latest.current
+    const { x, stroke, startValue } = drag
+    drag.isDecided = true
+    change(followsFinger ? valueUnder(x) : draggedValue(stroke, startValue, latest.current, railWidth()))
+    onHold(drag.value)
+  }
+
   function finish (isKept) {
     if (!drag) return
+    clearTimeout(drag.timer)
     const { taper, onHold, onRelease, onTouched } = latest.current
     if (isKept) {
+      follow()
       onRelease?.(drag.value)
       onTouched?.()
     } else if (isSafeToUndo(drag.stroke, taper)) {
@@ -39,9 +51,8 @@ function createHandlers (latest, widthRef) {
     if (!drag) return
     drag.stroke = extendStroke(drag.stroke, absoluteX - landing.absoluteX, absoluteY - landing.absoluteY)
     if (drag.stroke.isScroll) return finish(false)
-    const { followsFinger, onHold } = latest.current
-    change(followsFinger ? valueUnder(x) : draggedValue(drag.stroke, drag.startValue, latest.current, railWidth()))
-    onHold(drag.value)
+    drag.x = x
+    if (drag.isDecided || drag.stroke.isLevel) follow()
   }
 
   function land (event) {
@@ -50,7 +61,7 @@ function createHandlers (latest, widthRef) {
 
   function start (event) {
     const { value } = latest.current
-    drag = { stroke: NEW_STROKE, startValue: value, value }
+    drag = { stroke: NEW_STROKE, startValue: value, value, timer: setTimeout(follow, UNDECIDED_MS) }
     move(event)
   }
 
