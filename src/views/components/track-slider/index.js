@@ -26,6 +26,8 @@ const FIELDS = {
 
 // One of a track's numbers. Further props take the place of the field's own.
 function TrackSlider ({ trackId, field, value, isCompact = false, onEdit, ...overrides }) {
+  // A restore that changes the theme redraws this once more, for a track that has gone.
+  if (value === undefined) return null
   const { show, speak = show, ...props } = { ...TRACK_RANGES[field], ...FIELDS[field], ...overrides }
   const Control = isCompact ? Slider : SliderRow
   return (
