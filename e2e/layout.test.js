@@ -97,7 +97,7 @@ test('with 16 tracks on a small phone, two rows show, the selected one among the
   // The banner takes room from the list, but not from the row that was tapped.
   await app.press(`Hear ${tracks[13].name} alone`, 'switch')
   await eventually(async () => expect(await rowsInView(app)).toEqual(['…Chapter 14']))
-  await app.press('Hear all')
+  await app.press('Stop')
 
   await app.openTrack(tracks[13].name)
   for (const control of [app.slider('Speed'), app.slider('Distance'), app.control('switch', 'Repeat')]) {
@@ -165,7 +165,7 @@ test('the keyboard alone opens a track, changes it, closes a dialog and comes ba
 
   await tabTo('Hear Birds alone')
   await keyboard.press('Space')
-  await tabTo('Hear all')
+  await tabTo('Stop')
   await keyboard.press('Enter')
   expect(await app.control('switch', 'Hear Birds alone').isChecked()).toBe(false)
 })

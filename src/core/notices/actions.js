@@ -5,8 +5,9 @@ export const noticeActions = {
   DISMISS: 'notices/DISMISS',
 
   // `detail` is a second line. A sticky notice stays until the listener dismisses it.
-  show: (message, { detail, kind = 'info', isSticky = false } = {}) =>
-    ({ type: noticeActions.SHOW, payload: { id: newId(), message, detail, kind, isSticky } }),
+  // `undo` is an action, which the notice offers on a button.
+  show: (message, { detail, kind = 'info', isSticky = false, undo } = {}) =>
+    ({ type: noticeActions.SHOW, payload: { id: newId(), message, detail, kind, isSticky, undo } }),
 
   showError: (message, options) => noticeActions.show(message, { ...options, kind: 'error' }),
 

@@ -2,7 +2,7 @@ import { List, Record } from 'immutable'
 
 import { noticeActions } from './actions'
 
-const Notice = Record({ id: null, message: '', detail: null, kind: 'info', isSticky: false })
+const Notice = Record({ id: null, message: '', detail: null, kind: 'info', isSticky: false, undo: null })
 
 // A new notice takes the place of the others. One that must not be missed waits behind it.
 const outlasts = (old, newest) =>

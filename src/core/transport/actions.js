@@ -8,6 +8,7 @@ export const transportActions = {
   TOGGLE_ONE: 'transport/TOGGLE_ONE',
   TOGGLE_SOLO: 'transport/TOGGLE_SOLO',
   SEEK: 'transport/SEEK',
+  JUMP: 'transport/JUMP',
   SKIP: 'transport/SKIP',
   SKIP_ALL: 'transport/SKIP_ALL',
   PREVIOUS_ITEM: 'transport/PREVIOUS_ITEM',
@@ -43,6 +44,9 @@ export const transportActions = {
   toggleSolo: trackId => ({ type: transportActions.TOGGLE_SOLO, payload: { trackId } }),
 
   seek: (trackId, positionMs) => ({ type: transportActions.SEEK, payload: { trackId, positionMs } }),
+
+  // A seek that a stray touch can make. If it leaves a place that is hard to find again, it offers the way back.
+  jump: (trackId, positionMs) => ({ type: transportActions.JUMP, payload: { trackId, positionMs } }),
 
   skip: (trackId, byMs) => ({ type: transportActions.SKIP, payload: { trackId, byMs } }),
 

@@ -3,6 +3,6 @@ export { transportReducer } from './reducer'
 export { transportSagas } from './sagas'
 export { SKIP_BACK_MS, SKIP_FORWARD_MS } from './seeking'
 export {
-  getIsInterrupted, getIsSounding, getIsTrackFinished, getIsTrackSounding, getListenerYawRad, getPictureItem,
-  getSoloTrackId, getSoundingIds, getTracksInMix
+  getIsInterrupted, getIsPlaceWorthKeeping, getIsSoloOfPausedMix, getIsSounding, getIsTrackFinished, getIsTrackSounding,
+  getListenerYawRad, getPictureItem, getSoloTrackId, getSoundingIds, getTracksInMix
 } from './selectors'

@@ -8,7 +8,7 @@ import { retryAll, retryOne } from './missing-files'
 import {
   leaveMix, playAll, playOne, restartAll, resumeAfterInterruption, toggleAll, toggleOne, toggleSolo
 } from './playing'
-import { seekToItem, stayAtEitherEnd } from './seeking'
+import { jump, seekToItem, stayAtEitherEnd } from './seeking'
 import { runSleepClock } from './sleep-clock'
 
 const TRACKS_MAY_LEAVE = [sceneActions.CREATE, sceneActions.SWITCH_TO, sceneActions.REMOVE, mixTrackActions.REMOVE]
@@ -24,6 +24,7 @@ function * watchTransport () {
   yield takeEvery(transportActions.TOGGLE_ONE, toggleOne)
   yield takeEvery(transportActions.TOGGLE_SOLO, toggleSolo)
   yield takeEvery(transportActions.END_INTERRUPTION, resumeAfterInterruption)
+  yield takeEvery(transportActions.JUMP, jump)
   yield takeEvery(transportActions.PREVIOUS_ITEM, seekToItem, getPreviousItem)
   yield takeEvery(transportActions.NEXT_ITEM, seekToItem, getNextItem)
   yield takeEvery(transportActions.SEEK, rejoinIfRewound)

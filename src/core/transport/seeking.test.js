@@ -1,12 +1,13 @@
 /* eslint-env jest */
 import { mediaActions } from '@core/media'
+import { getCurrentNotice } from '@core/notices'
 import { getNextItem, getPositionMs } from '@core/positions'
 import { getQueueItems, queueActions } from '@core/queue'
 import { mixTrackActions } from '@core/tracks'
 import { launchWithTracks, ownFile, usePretendPhone } from '@test/support/app-store'
 import { getIsTrackFinished, transportActions } from '.'
 
-const { nextItem, playAll, previousItem, seek, skip } = transportActions
+const { jump, nextItem, playAll, previousItem, seek, skip } = transportActions
 
 usePretendPhone()
 
@@ -61,4 +62,12 @@ test('a finished track stays finished when its last part is moved', async () => 
   await app.play(2000)
   expect(await positionAfter(queueActions.moveItem(book, 2, 0))).toBe(90000)
   expect(app.get(getIsTrackFinished, book)).toBe(true)
+})
+
+test('jumps from far into a work can be undone, back to where the first began', async () => {
+  await app.pick([ownFile('4.mp3', { durationMs: 3600000 })], book)
+  await app.do(jump(book, 60000), jump(book, 900000), jump(book, 930000))
+  expect(app.get(getCurrentNotice)?.undo).toBeFalsy()
+  expect(await positionAfter(previousItem(book), jump(book, 2000000), jump(book, 2050000))).toBe(2050000)
+  expect(await positionAfter(app.get(getCurrentNotice).undo)).toBe(930000)
 })

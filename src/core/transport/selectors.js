@@ -1,6 +1,8 @@
-import { getCurrentItem, getIsAtEnd } from '@core/positions'
+import { getCurrentItem, getIsAtEnd, getPositionMs } from '@core/positions'
 import { getIsTrackPlayable } from '@core/queue'
 import { getActiveTracks, getMixTrack } from '@core/tracks'
+
+const HARD_TO_FIND_MS = 5 * 60 * 1000
 
 // A Set of the tracks that are playing now, those that a solo silences included.
 export const getSoundingIds = state => state.transport.soundingIds
@@ -18,10 +20,20 @@ export const getSolo = state => state.transport.solo
 
 export const getSoloTrackId = state => getSolo(state)?.trackId ?? null
 
+// True for a solo that began while the mix was paused, and whose end is therefore silence.
+export const getIsSoloOfPausedMix = state => Boolean(getSolo(state)?.isMixPaused)
+
 export const getListenerYawRad = state => state.transport.listenerYawRad
 
 export const getIsTrackFinished = (state, trackId) =>
   getMixTrack(state, trackId)?.repeat === false && !getIsTrackSounding(state, trackId) && getIsAtEnd(state, trackId)
+
+// True far into a work. A place in a single looping file is worth nothing.
+export function getIsPlaceWorthKeeping (state, trackId) {
+  if (getPositionMs(state, trackId) < HARD_TO_FIND_MS || getIsTrackFinished(state, trackId)) return false
+  const { repeat, queue } = getMixTrack(state, trackId)
+  return !repeat || queue.length > 1
+}
 
 const hasPlayable = (state, tracks) => tracks.some(({ id }) => getIsTrackPlayable(state, id))
 

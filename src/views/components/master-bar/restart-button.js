@@ -4,16 +4,13 @@ import { useStore } from 'react-redux'
 import ConfirmDialog from '@components/confirm-dialog'
 import IconButton from '@components/icon-button'
 import { getPositionMs } from '@core/positions'
-import { getIsTrackFinished, getTracksInMix, transportActions } from '@core/transport'
+import { getIsPlaceWorthKeeping, getTracksInMix, transportActions } from '@core/transport'
 import { formatDuration } from '@views/format'
 
-const HARD_TO_FIND_MS = 5 * 60 * 1000
-
-// The place that a restart would lose, if it is far into a work. A place in a single looping file is worth nothing.
-const findPlaceAtRisk = state => getTracksInMix(state)
-  .filter(({ id, repeat, queue }) => (!repeat || queue.length > 1) && !getIsTrackFinished(state, id))
-  .map(({ id, name }) => ({ name, positionMs: getPositionMs(state, id) }))
-  .find(({ positionMs }) => positionMs >= HARD_TO_FIND_MS)
+function findPlaceAtRisk (state) {
+  const track = getTracksInMix(state).find(({ id }) => getIsPlaceWorthKeeping(state, id))
+  return track && { name: track.name, positionMs: getPositionMs(state, track.id) }
+}
 
 // One tap, unless a stray one would cost the listener their place in a book.
 function RestartButton () {

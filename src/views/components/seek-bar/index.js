@@ -15,5 +15,5 @@ export default connect(
     durationMs: getTrackDurationMs(state, trackId),
     isDisabled: !getIsTrackPlayable(state, trackId)
   }),
-  (dispatch, { trackId }) => ({ onSeek: positionMs => dispatch(transportActions.seek(trackId, positionMs)) })
+  (dispatch, { trackId }) => ({ onSeek: positionMs => dispatch(transportActions.jump(trackId, positionMs)) })
 )(SeekBar)

@@ -5,15 +5,17 @@ import Touchable from '@components/touchable'
 import { SPACE, themedStyles } from '@styles'
 
 // Shown while one track is heard alone, wherever its row is. A tap anywhere on it brings the mix back.
-export default function SoloBanner ({ trackId, shortName, onToggle }) {
+export default function SoloBanner ({ trackId, shortName, isMixPaused, onToggle }) {
   const styles = useStyles()
   if (!trackId) return null
   const words = `Only ${shortName}`
+  // A paused mix comes back paused, and "Hear all" would promise sound.
+  const title = isMixPaused ? 'Stop' : 'Hear all'
   return (
-    <Touchable label='Hear all' accessibilityHint={words} onPress={() => onToggle(trackId)} style={styles.banner}>
+    <Touchable label={title} accessibilityHint={words} onPress={() => onToggle(trackId)} style={styles.banner}>
       <Icon name='headphones' size={20} tone='accent' />
       <Text variant='button' numberOfLines={1} style={styles.words}>{words}</Text>
-      <Pill isActive title='Hear all' />
+      <Pill isActive title={title} />
     </Touchable>
   )
 }

@@ -6,5 +6,5 @@ import ToastFrame from './toast'
 
 export default connect(
   state => ({ notice: getCurrentNotice(state) }),
-  { onDismiss: noticeActions.dismiss }
+  { onDismiss: noticeActions.dismiss, onUndo: action => action }
 )(ToastFrame)

@@ -4,20 +4,22 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import Icon from '@components/icon'
 import IconButton from '@components/icon-button'
+import Pill from '@components/pill'
 import Text from '@components/text'
 import { HAIRLINE, SPACE, themedStyles } from '@styles'
 import { UiToast } from '@views/ui'
 
 const SHORTEST_MS = 5000
+const UNDO_MS = 12000
 const READING_MS_PER_CHARACTER = 70
 
-function Toast ({ notice: { id, message, detail, kind, isSticky }, onDismiss, onHeight }) {
+function Toast ({ notice: { id, message, detail, kind, isSticky, undo }, onDismiss, onUndo, onHeight }) {
   const styles = useStyles()
   const words = [message, detail].filter(Boolean).join('. ')
   useEffect(() => { AccessibilityInfo.announceForAccessibility(words) }, [words])
 
   const dismiss = () => onDismiss(id)
-  const shownMs = Math.max(SHORTEST_MS, words.length * READING_MS_PER_CHARACTER)
+  const shownMs = Math.max(undo ? UNDO_MS : SHORTEST_MS, words.length * READING_MS_PER_CHARACTER)
   return (
     <UiToast visible position='bottom' autoDismiss={isSticky ? undefined : shownMs} onDismiss={dismiss}>
       <View role='alert' onLayout={event => onHeight(event.nativeEvent.layout.height)} style={styles.toast}>
@@ -26,6 +28,7 @@ function Toast ({ notice: { id, message, detail, kind, isSticky }, onDismiss, on
           <Text numberOfLines={isSticky ? undefined : 3}>{message}</Text>
           {Boolean(detail) && <Text variant='caption' tone='muted' numberOfLines={6}>{detail}</Text>}
         </View>
+        {undo && <Pill isActive title='Undo' onPress={() => { dismiss(); onUndo(undo) }} />}
         <IconButton icon='close' label='Dismiss' size={20} tone='muted' onPress={dismiss} />
       </View>
     </UiToast>
@@ -33,7 +36,7 @@ function Toast ({ notice: { id, message, detail, kind, isSticky }, onDismiss, on
 }
 
 // The toast gets a strip of its own below the screens, so that it covers no control.
-export default function ToastFrame ({ notice, onDismiss, children }) {
+export default function ToastFrame ({ notice, onDismiss, onUndo, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const [height, setHeight] = useState(0)
@@ -49,7 +52,7 @@ export default function ToastFrame ({ notice, onDismiss, children }) {
       {notice && (
         <View style={[styles.strip, clearance]}>
           <View style={{ height }}>
-            <Toast key={notice.id} notice={notice} onDismiss={onDismiss} onHeight={setHeight} />
+            <Toast key={notice.id} notice={notice} onDismiss={onDismiss} onUndo={onUndo} onHeight={setHeight} />
           </View>
         </View>
       )}

@@ -1,6 +1,6 @@
 import { connect } from 'react-redux'
 
-import { getSelectedTrackId, getSelectionCount } from '@core/selection'
+import { getSelectedTrackId, getSelectionCount, selectionActions } from '@core/selection'
 import { getActiveTrackIds } from '@core/tracks'
 
 import TrackList from './track-list'
@@ -9,4 +9,4 @@ export default connect(state => ({
   trackIds: getActiveTrackIds(state),
   selectedId: getSelectedTrackId(state),
   selectionCount: getSelectionCount(state)
-}))(TrackList)
+}), { onSelect: selectionActions.select })(TrackList)

@@ -17,9 +17,9 @@ function Hint () {
   )
 }
 
-function Rows ({ trackIds, selectedId, selectionCount, onOpen }) {
+function Rows ({ trackIds, selectedId, selectionCount, onSelect, onOpen }) {
   const [rowHeight, setRowHeight] = useState(0)
-  const revealProps = useReveal({ trackIds, selectedId, selectionCount, rowHeight })
+  const revealProps = useReveal({ trackIds, selectedId, selectionCount, rowHeight, onSelect })
 
   const renderRow = useCallback(({ item, index }) => (
     <View onLayout={({ nativeEvent }) => index === 0 && setRowHeight(nativeEvent.layout.height)}>

@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react'
 const offsetShowing = (index, { offset, height, rowHeight }) =>
   Math.min(index * rowHeight, Math.max(offset, (index + 1) * rowHeight - height))
 
-// Props for the list that bring the selected row, and a newly added one, into view. Rows are all of one height.
-export default function useReveal ({ trackIds, selectedId, selectionCount, rowHeight }) {
+// Props for the list that select a newly added row, and bring the selected one into view. Rows are all of one height.
+export default function useReveal ({ trackIds, selectedId, selectionCount, rowHeight, onSelect }) {
   const ref = useRef()
   const view = useRef({ offset: 0, height: 0 })
   const laidOutIds = useRef(trackIds)
@@ -33,7 +33,10 @@ export default function useReveal ({ trackIds, selectedId, selectionCount, rowHe
     onContentSizeChange () {
       const before = laidOutIds.current
       laidOutIds.current = trackIds
-      if (trackIds[0] === before[0]) reveal(trackIds.findLastIndex(id => !before.includes(id)), { animated: false })
+      const addedIndex = trackIds.findLastIndex(id => !before.includes(id))
+      if (addedIndex < 0 || trackIds[0] !== before[0]) return
+      reveal(addedIndex, { animated: false })
+      onSelect(trackIds[addedIndex])
     }
   }
 }

@@ -6,7 +6,7 @@ import { importActions } from '@core/importing'
 import { getCurrentItem } from '@core/positions'
 import { getQueueItems, getTrackDurationMs, queueActions } from '@core/queue'
 import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
-import { getIsTrackFinished, getIsTrackSounding, transportActions } from '@core/transport'
+import { getIsPlaceWorthKeeping, getIsTrackFinished, getIsTrackSounding, transportActions } from '@core/transport'
 import useTrackValue from '@views/use-track-value'
 
 import QueueEditor from './queue-editor'
@@ -25,12 +25,13 @@ export default function BoundQueueEditor () {
     items: useTrackValue(getQueueItems),
     durationMs: useTrackValue(getTrackDurationMs),
     currentItem: useTrackValue(getCurrentItem),
+    isPlaceWorthKeeping: useTrackValue(getIsPlaceWorthKeeping),
     status: useTrackValue(getStatus)
   }
   const handlers = useMemo(() => ({
     onAdd: () => dispatch(importActions.pickFiles(trackId)),
     onMove: (fromIndex, toIndex) => dispatch(queueActions.moveItem(trackId, fromIndex, toIndex)),
-    onJump: positionMs => dispatch(transportActions.seek(trackId, positionMs)),
+    onJump: positionMs => dispatch(transportActions.jump(trackId, positionMs)),
     onRemove: itemId => dispatch(queueActions.removeItem(trackId, itemId)),
     onDeleteTrack: () => dispatch(mixTrackActions.remove(trackId))
   }), [dispatch, trackId])

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@components/button'
+import ConfirmDialog from '@components/confirm-dialog'
 import DeleteTrackDialog from '@components/delete-track-dialog'
 import JobStatus from '@components/job-status'
 import Text from '@components/text'
@@ -11,9 +12,14 @@ import { formatCount, formatDuration } from '@views/format'
 
 import QueueList from './queue-list'
 
-export default function QueueEditor ({ trackName, items, durationMs, onAdd, onRemove, onDeleteTrack, ...listProps }) {
+export default function QueueEditor ({
+  trackName, items, durationMs, isPlaceWorthKeeping, onAdd, onRemove, onDeleteTrack, ...listProps
+}) {
   const [isAsking, setAsking] = useState(false)
   const ask = useCallback(() => setAsking(true), [])
+  const [askedItemId, setAskedItemId] = useState(null)
+  const guardedId = isPlaceWorthKeeping ? listProps.currentItem.id : null
+  const removeOrAsk = useCallback(id => id === guardedId ? setAskedItemId(id) : onRemove(id), [guardedId, onRemove])
   const summary = (
     <View style={styles.summary}>
       <Text variant='heading' numberOfLines={1}>{trackName}</Text>
@@ -27,7 +33,16 @@ export default function QueueEditor ({ trackName, items, durationMs, onAdd, onRe
   return (
     <Page title='Queue' scrolls={false} toolbar={summary} footer={footer}>
       <JobStatus />
-      <QueueList {...listProps} items={items} onRemove={items.length > 1 ? onRemove : ask} />
+      <QueueList {...listProps} items={items} onRemove={items.length > 1 ? removeOrAsk : ask} />
+      {askedItemId && (
+        <ConfirmDialog
+          title='Remove this part?'
+          message='The track is in it, so you will lose your place.'
+          confirmTitle='Remove'
+          onConfirm={() => { setAskedItemId(null); onRemove(askedItemId) }}
+          onCancel={() => setAskedItemId(null)}
+        />
+      )}
       <DeleteTrackDialog
         isOpen={isAsking}
         name={trackName}

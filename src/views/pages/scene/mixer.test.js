@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { lifecycleActions } from '@core/lifecycle'
 import { getPositionMs } from '@core/positions'
 import { getSelectedTrackId, selectionActions } from '@core/selection'
 import { mixTrackActions } from '@core/tracks'
@@ -49,6 +50,11 @@ test('one tap hears a track alone, which is plain while it lasts, and one brings
   await press('Hear all')
   expect(rowNotes()).toEqual(['Playing', 'Playing'])
   expect(screen.queryByText('Only a')).toBeNull()
+
+  await press('Pause all')
+  await press('Hear a alone', 'switch')
+  await press('Stop')
+  expect(rowNotes()).toEqual(['Ready', 'Ready'])
 })
 
 test("the bar under the pad serves the selected track, which a row's number or page selects", async () => {
@@ -65,6 +71,11 @@ test("the bar under the pad serves the selected track, which a row's number or p
   expect(screen.getByLabelText('Select b')).not.toBeSelected()
   await press('Open b')
   expect(app.get(getSelectedTrackId)).toBe(app.trackIds[1])
+
+  await press('Back')
+  await act(() => app.pick([ownFile('Book.mp3')]))
+  fireEvent(screen.getByTestId('track-list'), 'contentSizeChange', 390, 300)
+  expect(screen.getByLabelText('Back 10 seconds in Book')).toBeTruthy()
 })
 
 test('Restart takes one tap, and asks only where it would lose a place far into a work', async () => {
@@ -110,4 +121,25 @@ test('in a three-hour work, row and page say the part, and the page moves by par
   expect(positionsMs(app)).toEqual([7987000])
   await press('Back')
   expect(rowNotes()).toEqual(['Ready, Part 3 of 3'])
+})
+
+test('in the queue, a stray tap on a part can be undone, and removing the part under way asks first', async () => {
+  const app = await launchWithTracks(HOUR)
+  await app.pick([ownFile('Outro.mp3', HOUR)], app.trackIds[0])
+  await app.do(transportActions.seek(app.trackIds[0], 4000000))
+  await showApp(app)
+  for (const name of ['Open a', 'Open queue', 'Go to Outro.mp3']) await press(name)
+  expect(positionsMs(app)).toEqual([3600000])
+  for (const name of ['Undo', 'Remove Outro.mp3']) await press(name)
+  expect(positionsMs(app)).toEqual([4000000])
+  await press('Remove')
+  expect(app.tracks[0].queue).toHaveLength(1)
+})
+
+test('the screen survives a restore that changes the theme and every track at once', async () => {
+  const app = await showTracks(HOUR)
+  await act(() => app.wait())
+  const other = JSON.parse(JSON.stringify(await app.stored()).replaceAll(app.trackIds[0], 'other'))
+  await act(() => app.do(lifecycleActions.documentLoaded({ ...other, settings: { ...other.settings, theme: 't3' } })))
+  expect([app.trackIds, rowNotes()]).toEqual([['other'], ['Ready']])
 })
