@@ -8,6 +8,7 @@ import { sceneActions } from '@core/scenes'
 import { ACCEPTED, REFUSED } from '@test/support/altered-backups'
 import { launchApp, launchWithTracks, ownFile, storedMedia, usePretendPhone, wipePhone } from '@test/support/app-store'
 import { backUp, cachedFiles, chooseBackup, libraryOf, restore } from '@test/support/backups'
+import { SaveSchedule } from '../persistence/save-schedule'
 import { backupActions, getBackupJob } from '.'
 
 usePretendPhone()
@@ -134,6 +135,15 @@ test('if the document cannot be stored, the unpacked files go and the old data s
   expect(app.notices).toEqual(["Can't restore. Nothing was changed."])
   expectOnly(current)
   expect(libraryOf(await launchApp())).toEqual(current)
+})
+
+test('a throw after the document is stored does not cost its media', async () => {
+  console.error.mockImplementation(() => {})
+  jest.spyOn(SaveSchedule.prototype, 'tried').mockImplementationOnce(() => { throw new Error('A bug') })
+  await restore(app, zip)
+  expect(console.error.mock.calls.splice(0)).toHaveLength(1)
+  app = await launchApp()
+  expectOnly(backedUp)
 })
 
 test('if the app is stopped with every file in place and the document not yet stored, the old data is whole', async () => {

@@ -46,16 +46,21 @@ function * save (writer, schedule, isQuiet) {
   return true
 }
 
-function * replace (writer, schedule, incoming) {
-  const { settings: { lastPickerFolder, seededSamples }, sleepTimer } = yield select(getDocument)
-  const settings = { ...incoming.settings, lastPickerFolder, seededSamples, seededDemo: true }
-  const document = { ...incoming, settings, sleepTimer }
-  yield call(writer.saveDocument, document)
+function * swapIn (schedule, document) {
   const unused = filesLeftOut(yield select(), document)
   yield put(lifecycleActions.documentLoaded(document))
   schedule.tried(yield select())
   schedule.saved(yield select())
   yield call(discardMedia, pathsOf(unused))
+}
+
+function * replace (writer, schedule, incoming) {
+  const { settings: { lastPickerFolder, seededSamples }, sleepTimer } = yield select(getDocument)
+  const settings = { ...incoming.settings, lastPickerFolder, seededSamples, seededDemo: true }
+  const document = { ...incoming, settings, sleepTimer }
+  yield call(writer.saveDocument, document)
+  // No failure may reach the caller from here on: it would delete the media that the stored document now names.
+  yield call(attempt, swapIn, schedule, document)
 }
 
 function * answerReplace (writer, schedule, document) {

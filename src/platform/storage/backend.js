@@ -12,6 +12,9 @@ let connection = null
 const connect = () => (connection ??= openDB('spatial-sound-mixer', 1, {
   upgrade: database => database.createObjectStore(TABLE),
   terminated: () => { connection = null }
+}).catch(error => {
+  connection = null
+  throw error
 }))
 
 // async-storage's browser builds do not wait for the disk: localStorage gets there up to 15 s after a write.
