@@ -121,15 +121,6 @@ export class InstalledApp {
 
   openTrack (name) { return this.press(`Open ${name}`) }
 
-  async deleteAllTracks () {
-    for (let count = await this.trackRows().count(); count > 0; count--) {
-      await this.trackRows().first().getByRole('button', { name: /^Open / }).tap()
-      await this.press('Delete track')
-      await this.press('Delete')
-      await this.trackRows().nth(count - 1).waitFor({ state: 'detached' })
-    }
-  }
-
   // Saves a picture in $SCREENSHOT_DIR, if that is set.
   async screenshot (name) {
     if (process.env.SCREENSHOT_DIR) await this.page.screenshot({ path: path.join(process.env.SCREENSHOT_DIR, `${name}.png`) })

@@ -3,7 +3,7 @@ import { InstalledApp } from './app'
 import { serveBuild } from './serve'
 
 export { PHONE, SMALL_PHONE, TABLET } from './app'
-export { fileNamed, goToTime, positionMs, pressKeys, replaceDemo, waitUntilHeard } from './scenes'
+export { fileNamed, goToTime, positionMs, pressKeys, waitUntilHeard } from './scenes'
 export { pointOn } from './touch'
 export { eventually } from './wait'
 

@@ -3,12 +3,6 @@ import { eventually } from './wait'
 // A file for the picker, under any name.
 export const fileNamed = (name, buffer) => ({ name, buffer, mimeType: 'application/octet-stream' })
 
-// Leaves the scene with just these files in it.
-export async function replaceDemo (app, files) {
-  await app.deleteAllTracks()
-  await app.addFiles(files)
-}
-
 // A track's position on its own timeline, as its progress bar gives it.
 export const positionMs = (app, name) => app.sliderValue(`Progress of ${name}`)
 
