@@ -21,7 +21,7 @@ export async function exportToFile (scene, durationMs, outPath, job) {
   }
 
   try {
-    await renderMix(scene, frameCount, { onBlock })
+    await renderMix(scene, frameCount, { onBlock, beforeRetry: stopIfCancelled })
     stopIfCancelled()
     await encoder.finish()
   } catch (error) {

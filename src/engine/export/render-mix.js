@@ -9,41 +9,57 @@ import { TrackChain } from '../graph/track-chain'
 import { NodeFactory } from '../graph/node-factory'
 import { OpenReaders } from '../playback/open-readers'
 import { QueueStream } from '../playback/queue-stream'
+import { RETRY_INTERVAL_SEC } from '../playback/read-ahead'
 import { startOf } from '../playback/timeline'
 import { LOOKAHEAD_FRAMES } from '../playback/voice'
+import { isFault } from '../reader'
 import { syncTrack } from '../sync-track'
 import { TrackSettings } from '../track-settings'
 
 const READ_FRAMES = 4 * SAMPLE_RATE_HZ
 const FROM_SILENCE = { silent: true }
+const LONGEST_OUTAGE_SEC = 10
 
-// Playback skips an item that it cannot read. An export that did so would pass for whole.
-function stopAtFailure (path, error) {
-  throw Object.assign(fault(error.code, error.message, error), { path })
-}
-
-function offlineTrack (settings) {
+function offlineTrack (settings, beforeRetry) {
   const readers = new OpenReaders()
-  const stream = new QueueStream(settings, startOf(settings.files[0]), readers, stopAtFailure)
+  const stream = new QueueStream(settings, startOf(settings.files[0]), readers, onFailure)
   let suppliedFrames = 0
+  let waitedSec = 0
+
+  // Playback skips an item that it cannot play. An export that did so would pass for whole.
+  function onFailure (path, error) {
+    if (!isFault(error) && waitedSec < LONGEST_OUTAGE_SEC) return
+    throw Object.assign(fault(error.code, error.message, error), { path })
+  }
+
+  async function waitForDisk () {
+    await new Promise(resolve => setTimeout(resolve, 1000 * RETRY_INTERVAL_SEC.min))
+    waitedSec += RETRY_INTERVAL_SEC.min
+    beforeRetry?.()
+  }
 
   // Gives the source enough to play until `outputFrames`.
   async function supply (source, outputFrames) {
     while (!stream.isEnded && suppliedFrames < outputFrames * playedSpeed(settings.speed) + LOOKAHEAD_FRAMES) {
       const pieces = await stream.read(READ_FRAMES)
       suppliedFrames += countFrames(pieces)
-      source.enqueue(stream.isEnded ? [...pieces, silentPiece(LOOKAHEAD_FRAMES)] : pieces)
+      if (stream.isEnded) pieces.push(silentPiece(LOOKAHEAD_FRAMES))
+      if (pieces.length) {
+        source.enqueue(pieces)
+        waitedSec = 0
+      }
+      if (stream.isBlocked) await waitForDisk()
     }
   }
   return { settings, readers, speed: settings.speed, supply }
 }
 
 // Plays a scene from its beginning through the same graph as playback, as fast as it can, into `onBlock(left, right)`.
-// If a file cannot be read, it rejects with an error that has the file's `path`.
-export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCount, { onBlock }) {
+// If a file cannot be read, it rejects with an error that has the file's `path`. `beforeRetry()` may throw to stop it.
+export async function renderMix ({ masterVolume, tracks: sceneTracks }, frameCount, { onBlock, beforeRetry }) {
   const table = new TrackSettings()
   sceneTracks.forEach(track => syncTrack(table, track))
-  const tracks = [...table.settings.values()].map(offlineTrack)
+  const tracks = [...table.settings.values()].map(settings => offlineTrack(settings, beforeRetry))
 
   function buildMix (context) {
     const factory = new NodeFactory(context)
