@@ -7,6 +7,7 @@ import { Voice } from './voice'
 
 // Shorter trouble with the disk is not heard, so it is not worth a notice.
 const REPORT_FAILING_AFTER_SEC = 5
+const FIRST_EXTRA_LEAD_SEC = 0.05
 
 // One track's transport: where it is, and which voice should be heard. Its calls only take note;
 // the graph is touched in `step`, `buildNext` and `begin`, which the mixer runs.
@@ -18,6 +19,7 @@ export class Player {
   next = null // { voice, takesOverFromSec }: reading its first samples
   fading = []
   reportFailingAtSec = null
+  extraLeadSec = 0 // for a voice that replaces a late one
 
   // `clock` is the scheduler.
   constructor (settings, { clock, onRead, onFailure, onEnded }) {
@@ -127,6 +129,8 @@ export class Player {
     const { voice } = this.next
     this.retireVoice(voice.start(atSec))
     Object.assign(this, { voice, next: null, isFollowingVoice: true })
+    // Each replacement gets twice the time, or on a slow phone they would all be late, and follow one another for ever.
+    this.extraLeadSec = voice.isLate ? Math.max(FIRST_EXTRA_LEAD_SEC, 2 * this.extraLeadSec) : 0
     if (voice.isLate) this.catchUp()
   }
 
@@ -150,7 +154,7 @@ export class Player {
   // The new voice skips what the old one plays until they cross.
   takeOver (factory, input) {
     if (!this.isNextReady()) return
-    const atSec = this.nextStartSec
+    const atSec = this.nextStartSec + quantumAfter(this.extraLeadSec)
     const skippedFrames = this.voice.playedFrames(atSec) - this.voice.playedFrames(this.next.takesOverFromSec)
     if (!this.next.voice.prepare(skippedFrames)) return
     this.buildNext(factory, input, skippedFrames)

@@ -6,7 +6,8 @@ const READ_SEC = { min: 2, max: 6 }
 const BUFFERED_SEC = { min: 4, max: 12 }
 // How much of the slowest read's time still counts after each further read.
 const SLOWNESS_KEPT = 0.9
-const RETRY_INTERVAL_SEC = 0.25
+// Grows by a second for each minute of failure, so that a bad file does not keep the disk busy all night.
+export const RETRY_INTERVAL_SEC = { min: 0.25, max: 5 }
 
 const within = ({ min, max }, value) => Math.max(min, Math.min(max, value))
 
@@ -27,6 +28,7 @@ export class ReadAhead {
   reading = null
   slowestReadSec = 0
   retryAtSec = 0
+  failingSinceSec = null
 
   constructor (stream, { framesPerSec, clock, onRead }) {
     Object.assign(this, { stream, framesPerSec, clock, onRead })
@@ -59,8 +61,11 @@ export class ReadAhead {
     this.reading = this.stream.read(Math.ceil(lengthSec * this.framesPerSec)).then(pieces => {
       const { nowSec } = this.clock
       this.pieces = this.pieces.concat(pieces)
-      this.slowestReadSec = Math.max(nowSec - fromSec, SLOWNESS_KEPT * this.slowestReadSec)
-      if (this.stream.isBlocked) this.retryAtSec = nowSec + RETRY_INTERVAL_SEC
+      // Capped, or a read that hung for minutes would be followed by one of minutes of sound.
+      this.slowestReadSec = within({ min: SLOWNESS_KEPT * this.slowestReadSec, max: READ_SEC.max }, nowSec - fromSec)
+      const { isBlocked } = this.stream
+      this.failingSinceSec = isBlocked ? this.failingSinceSec ?? nowSec : null
+      if (isBlocked) this.retryAtSec = nowSec + within(RETRY_INTERVAL_SEC, (nowSec - this.failingSinceSec) / 60)
       this.reading = null
       this.onRead(pieces)
     })

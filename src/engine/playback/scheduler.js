@@ -74,9 +74,12 @@ export class Scheduler {
   }
 
   reopen (error) {
+    const mayGoOn = this.mayReopen() && !(this.watchdog?.stallsInARow > MOST_REOPENINGS)
+    // A new context that is slow to open is waited for, as the next would be no quicker.
+    if (mayGoOn && this.starting && !this.hasOutputRun) return
     this.dropOutput()
-    if (!this.mayReopen() || this.watchdog?.stallsInARow > MOST_REOPENINGS) this.giveUp(error)
-    else this.start()
+    if (mayGoOn) this.start()
+    else this.giveUp(error)
   }
 
   giveUp (error) {

@@ -5,14 +5,19 @@ import { BUSY_INTERVAL_MS, Scheduler } from './scheduler'
 let outputs, system, onStopped, scheduler
 
 function openOutput ({ onTick }) {
-  const resume = async () => { if (system.refuses) throw new Error('Refused') }
-  outputs.push({ context: { currentTime: 0 }, onTick, resume, suspend () {}, close: jest.fn(), setTickInterval () {} })
+  const context = { currentTime: 0, isRunning: false }
+  async function resume () {
+    if (system.openingMs) await new Promise(resolve => setTimeout(resolve, system.openingMs))
+    if (system.refuses) throw new Error('Refused')
+    context.isRunning = true
+  }
+  outputs.push({ context, onTick, resume, suspend () {}, close: jest.fn(), setTickInterval () {} })
   return outputs.at(-1)
 }
 
 async function pass (durationMs, { isClockMoving }) {
   for (let ms = 0; ms < durationMs; ms += 100) {
-    if (isClockMoving) outputs.at(-1).context.currentTime += 0.1
+    if (isClockMoving && outputs.at(-1).context.isRunning) outputs.at(-1).context.currentTime += 0.1
     await jest.advanceTimersByTimeAsync(100)
   }
 }
@@ -49,6 +54,19 @@ test('it outlasts an audio server that takes 6 s to come back', async () => {
   system.refuses = false
   await pass(3000, { isClockMoving: true })
   expect([scheduler.isAwake, onStopped.mock.calls]).toEqual([true, []])
+})
+
+test('a new context that takes 5 s to open is waited for', async () => {
+  system.openingMs = 5000
+  await pass(2000, { isClockMoving: false })
+  await pass(20000, { isClockMoving: true })
+  expect([outputs.length, scheduler.isAwake, onStopped.mock.calls]).toEqual([2, true, []])
+})
+
+test('a new context that does not open is given up, and stays closed if it opens later', async () => {
+  system.openingMs = 20000
+  await pass(30000, { isClockMoving: false })
+  expect([scheduler.output, scheduler.isAwake, onStopped.mock.calls.length]).toEqual([null, false, 1])
 })
 
 test.each([[false], [true]])('it gives up, once, if no context plays (refused: %s)', async refuses => {

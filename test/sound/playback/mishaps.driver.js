@@ -101,6 +101,31 @@ export const stallInStart = setup => playing(setup, async phone => {
   await phone.clock.wait(1)
 })
 
+// Each source takes `buildSec` to make, as on a slow phone, and an edit has the tracks' voices replaced.
+export const buildSlowly = (setup, { buildSec }) => playing(setup, async phone => {
+  const { engine, clock } = phone
+  const { context } = engine.scheduler.output
+  const { createBufferQueueSource } = context
+  const counts = { built: 0, freed: 0 }
+  context.createBufferQueueSource = options => {
+    clock.stall(buildSec)
+    const node = createBufferQueueSource.call(context, options)
+    const { clearBuffers } = node
+    counts.built++
+    node.clearBuffers = () => {
+      counts.freed++
+      clearBuffers.call(node)
+    }
+    return node
+  }
+  await steady(phone)
+  phone.toAll(id => engine.setRepeat(id, true))
+  await clock.wait(4)
+  const builtEarlier = counts.built
+  await clock.wait(2)
+  return { ...counts, builtEarlier }
+})
+
 async function applyInTurn (phone, changes, afterEach) {
   let [track] = phone.tracks
   await listen(phone)
@@ -174,7 +199,8 @@ export const loseStream = (setup, { whilePaused }) => playing(setup, async phone
   await steady(phone)
   spectrumCount = 0
   await clock.wait(1)
-  return { spectrumCount }
+  const [{ tap }] = engine.meters.watches
+  return { spectrumCount, isMeterOnNewContext: tap.analysers[0].context === engine.scheduler.output.context }
 })
 
 const NEWS = {

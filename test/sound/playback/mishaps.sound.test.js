@@ -53,6 +53,13 @@ describeOnPhone('on a stepped clock', () => {
     expectEndsTogether(heard)
   })
 
+  test('voices that are slow to build stop replacing one another, and each old one is freed', async () => {
+    const heard = await run('buildSlowly', stems(2), { buildSec: 0.07 })
+    expect(heard.built).toBeGreaterThan(2)
+    expect([heard.built, heard.freed]).toEqual([heard.builtEarlier, heard.built - 2])
+    expectEndsTogether(heard)
+  })
+
   test('a wall clock that is put back does not lift the sleep fade', async () => {
     const { left } = await run('jumpWallClock', [{ files: [wav(tone(1000, 9))] }], { timerSec: 4, fadeSec: 4, jumpSec: -60, lengthSec: 4 })
     expect(peakDb(between(left, 2))).toBeLessThan(-25.9)
@@ -75,6 +82,7 @@ describeOnPhone('on a speaker that takes 2,048 frames at a time', () => {
     expectEndsTogether(heard)
     expectNothingSkipped(heard)
     expect(heard.spectrumCount).toBeGreaterThan(0)
+    expect(heard.isMeterOnNewContext).toBe(true)
     expect(heard.events).toEqual([])
   })
 
