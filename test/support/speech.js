@@ -3,6 +3,7 @@ const { execFileSync } = require('child_process')
 const fs = require('fs')
 const path = require('path')
 const FFT = require('fft.js')
+const { floatsOf } = require('./media')
 const { RATE_HZ } = require('./signals')
 
 // 25 s of a LibriVox reading, from Debian's pocketsphinx-testdata.
@@ -19,7 +20,6 @@ const BAND_EDGE_BINS = BAND_EDGES_HZ.map(hz => Math.ceil(hz * WINDOW_FRAMES / RA
 
 const decode = (file, ...options) =>
   execFileSync('ffmpeg', ['-v', 'error', '-i', file, ...options, '-ar', String(RATE_HZ), '-f', 'f32le', '-'], { maxBuffer: Infinity })
-const floatsOf = bytes => new Float32Array(new Uint8Array(bytes).buffer)
 
 function readSpeech () {
   const names = fs.readdirSync(SPEECH_FOLDER).filter(name => name.endsWith('.wav')).sort()

@@ -1,7 +1,7 @@
 import { buildFader } from './crossfader'
 import table from './hrtf-table.json'
 import { NEAR_FIELD_M, nearFieldGains } from './near-field'
-import { LEFT_ONLY, MONO, MONO_TO_LEFT } from './node-factory'
+import { MONO, MONO_TO_LEFT } from './node-factory'
 
 // A direction is a row of the table: they run clockwise from straight ahead.
 const DIRECTION_COUNT = table.rightEar.length
@@ -52,7 +52,8 @@ export function binauralStage (azimuthRad, distanceM, gain) {
   const turns = azimuthRad / (2 * Math.PI)
   const direction = Math.round((turns - Math.floor(turns)) * DIRECTION_COUNT) % DIRECTION_COUNT
   if (distanceM >= NEAR_FIELD_M || isCentred(direction)) {
-    return { kind: `far ears ${direction}`, build: factory => buildFarLane(factory, direction), gain, tailSec: TAIL_SEC }
+    const build = factory => buildFarLane(factory, direction)
+    return { kind: `far ears ${direction}`, build, gain, tailSec: TAIL_SEC }
   }
 
   // By the rounded direction, or each tremor of a tracked head would start a crossfade.
@@ -70,7 +71,8 @@ export function binauralStage (azimuthRad, distanceM, gain) {
 // putting the right ear on both sides, and adding (left - right) on the left.
 export function buildEarBuses (factory, stereoBus) {
   const [leftEar, rightEar] = [MONO, MONO].map(channels => factory.bus(channels))
-  const negatedRight = factory.chain(rightEar, factory.gain(-1, LEFT_ONLY))
+  // On the phone, a filter of one tap costs less than a gain.
+  const negatedRight = factory.chain(rightEar, factory.iir({ feedforward: [-1], feedback: [1] }, MONO))
   factory.chain([leftEar, negatedRight], factory.junction(MONO_TO_LEFT), stereoBus)
   factory.chain(rightEar, stereoBus)
   return { leftEar, rightEar }

@@ -15,11 +15,15 @@ function strictFader (context, nextStallSec) {
     if (startSec < fader.busyUntilSec) throw new Error('Overlaps a curve')
     Object.assign(fader, { level, busyUntilSec: startSec + lengthSec })
   }
-  fader.gain = { setValueAtTime: (level, atSec) => schedule(level, atSec, 0), setValueCurveAtTime: (curve, ...times) => schedule(curve.at(-1), ...times) }
+  fader.gain = {
+    setValueAtTime: (level, atSec) => schedule(level, atSec, 0),
+    setValueCurveAtTime: (curve, ...times) => schedule(curve.at(-1), ...times)
+  }
   return fader
 }
 
-const steps = fc.array(fc.record({ lane: fc.nat(2), gain: fc.constantFrom(0.5, 1, 2), silent: fc.boolean(), waitMs: fc.nat(60) }), { minLength: 1, maxLength: 40 })
+const step = fc.record({ lane: fc.nat(2), gain: fc.constantFrom(0.5, 1, 2), silent: fc.boolean(), waitMs: fc.nat(60) })
+const steps = fc.array(step, { minLength: 1, maxLength: 40 })
 
 test('however late its events come, no fades overlap and only the last stage is left open', () => fc.assert(fc.property(
   steps, fc.infiniteStream(fc.constantFrom(0, 0, 0.004, 0.1)),
@@ -41,6 +45,7 @@ test('however late its events come, no fades overlap and only the last stage is 
     }
     const last = changes.at(-1)
     while (crossfader.follow(stageOf(last), { silent: false })) context.currentTime += 0.008
-    expect(faders.filter(({ level }) => Math.abs(level) > 1e-6).map(({ lane, level }) => [lane, level])).toEqual([[last.lane, last.gain]])
+    const open = faders.filter(({ level }) => Math.abs(level) > 1e-6)
+    expect(open.map(({ lane, level }) => [lane, level])).toEqual([[last.lane, last.gain]])
   }
 ), { seed: 3, numRuns: 300 }))

@@ -18,9 +18,12 @@ const RELEASE_SEC = 0.15
 // At least the smoothing's span. The browser takes a delay as float seconds, and 257 frames survive that exactly.
 export const LIMITER_LATENCY_FRAMES = 257
 
+// A wave shaper's range is -1 to 1, so the input must come scaled down by this. The output is at full level again.
+export const LIMITER_INPUT_GAIN = 1 / HIGHEST_LEVEL
+
 let reductionCurve = null
 
-// From a sample, scaled down by HIGHEST_LEVEL to fit a wave shaper's range, to the reduction that it needs.
+// From an input sample to the reduction that it needs.
 function makeReductionCurve () {
   const centre = HIGHEST_LEVEL * CURVE_POINTS_PER_UNIT
   const curve = new Float32Array(2 * centre + 1)
@@ -40,7 +43,7 @@ const bend = (factory, slopeBelow, slopeAbove, channels = MONO) =>
 // max(left, right) = left + 2 * max(0, middle - left). The middle is what a mono node makes of a stereo input.
 function louderSideReduction (factory, input) {
   reductionCurve ??= makeReductionCurve()
-  const sides = factory.chain(input, factory.gain(1 / HIGHEST_LEVEL, STEREO), factory.shaper(reductionCurve, STEREO))
+  const sides = factory.chain(input, factory.shaper(reductionCurve, STEREO))
   const negatedLeft = factory.chain(sides, bend(factory, -1, -1, LEFT_ONLY))
   const negatedExcess = factory.chain([sides, negatedLeft], bend(factory, 0, -2))
   return { terms: [negatedLeft, negatedExcess], sign: -1 }
@@ -68,10 +71,10 @@ function release (factory, { terms, sign }) {
   return { terms: [...terms, excess], sign }
 }
 
-// Nodes whose sum is minus the mean over the last SMOOTHING_FRAMES. A filter adds up the first few frames, and each
+// Nodes whose sum is `scale` times the mean over SMOOTHING_FRAMES. A filter adds up the first few frames, and each
 // delay doubles the span. The hold is longer, so the mean has reached the full reduction when the delayed peak arrives.
-function negatedMean (factory, { terms, sign }) {
-  const feedforward = Array(SMOOTHING_FILTER_TAPS).fill(-sign / SMOOTHING_FRAMES)
+function smooth (factory, { terms, sign }, scale) {
+  const feedforward = Array(SMOOTHING_FILTER_TAPS).fill(scale * sign / SMOOTHING_FRAMES)
   const sums = [factory.chain(terms, factory.iir({ feedforward, feedback: [1] }, MONO))]
   for (let span = SMOOTHING_FILTER_TAPS; span < SMOOTHING_FRAMES; span *= 2) {
     sums.push(factory.chain(sums, factory.delay(span, MONO)))
@@ -82,7 +85,8 @@ function negatedMean (factory, { terms, sign }) {
 // `gainReduction` is for a meter, and costs nothing while none is connected to it.
 export function buildLimiter (factory, input) {
   const reduction = release(factory, hold(factory, louderSideReduction(factory, input)))
-  const output = factory.chain(input, factory.delay(LIMITER_LATENCY_FRAMES, STEREO), factory.gain(1, STEREO))
-  factory.chain(negatedMean(factory, reduction), output.gain)
+  const delayed = factory.chain(input, factory.delay(LIMITER_LATENCY_FRAMES, STEREO))
+  const output = factory.chain(delayed, factory.gain(HIGHEST_LEVEL, STEREO))
+  factory.chain(smooth(factory, reduction, -HIGHEST_LEVEL), output.gain)
   return { output, gainReduction: factory.chain(reduction.terms, factory.gain(reduction.sign, MONO)) }
 }

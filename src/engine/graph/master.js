@@ -1,6 +1,6 @@
 import { buildEarBuses } from './binaural-stage'
 import { Crossfader } from './crossfader'
-import { buildLimiter } from './limiter'
+import { LIMITER_INPUT_GAIN, buildLimiter } from './limiter'
 import { plainStage } from './plain-stage'
 import { sleepStage } from './sleep-stage'
 import { STEREO } from './node-factory'
@@ -22,7 +22,7 @@ export class Master {
   // Moves towards these settings. Returns true while it needs calling again soon.
   follow ({ gain, sleepFade }, conditions) {
     return [
-      this.volume.follow(plainStage(gain), conditions),
+      this.volume.follow(plainStage(gain * LIMITER_INPUT_GAIN), conditions),
       this.sleep.follow(sleepFade ? sleepStage(sleepFade) : plainStage(1), conditions)
     ].includes(true)
   }

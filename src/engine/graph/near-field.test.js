@@ -16,7 +16,7 @@ function seriesGain (distanceM, cosine) {
 
 const within = (min, max) => fc.nat(1000).map(step => min + (max - min) * step / 1000)
 
-test("anywhere inside 1 m, the ears keep their power and differ as the sphere's series says", () => fc.assert(fc.property(
+test("the ears keep their power and differ as the sphere's series says", () => fc.assert(fc.property(
   within(0, Math.PI), within(0.2, 1),
   (azimuthRad, distanceM) => {
     const { nearEar, farEar } = nearFieldGains(azimuthRad, distanceM)

@@ -19,7 +19,8 @@ function createSegmentSource ({ speed, supply }, sampleRate) {
   const queue = new StretchQueue({ speed, sampleRate })
   const source = { enqueue: pieces => queue.enqueue(joinPieces(pieces)) }
   const runUpFrames = RUN_UP_SEC * sampleRate
-  const buffer = new globalThis.AudioBuffer({ numberOfChannels: 2, length: runUpFrames + SEGMENT_SEC * sampleRate, sampleRate })
+  const length = runUpFrames + SEGMENT_SEC * sampleRate
+  const buffer = new globalThis.AudioBuffer({ numberOfChannels: 2, length, sampleRate })
   let framesPulled = 0
 
   return async function nextSegment (context) {
@@ -53,7 +54,8 @@ export async function renderOffline ({ sampleRate, frameCount, tracks, buildMix,
     }
     const rendered = await context.startRendering()
     for (let at = runUpFrames; at < rendered.length; at += SLICE_SEC * sampleRate) {
-      await onBlock(...[0, 1].map(channel => rendered.getChannelData(channel).subarray(at, at + SLICE_SEC * sampleRate)))
+      const slice = channel => rendered.getChannelData(channel).subarray(at, at + SLICE_SEC * sampleRate)
+      await onBlock(slice(0), slice(1))
     }
   }
 }

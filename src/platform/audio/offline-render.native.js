@@ -48,7 +48,8 @@ async function stepInBlocks (context, blockCount) {
     if (rendered++) context.context.resume()
     else rendering = context.startRendering()
     await Promise.race([stops.shift(), ...stops.slice(0, 1)])
-    if (Math.round(context.currentTime * context.sampleRate) !== rendered * BLOCK_FRAMES) throw new Error('Rendering ran past a stop')
+    const stoppedAtFrame = Math.round(context.currentTime * context.sampleRate)
+    if (stoppedAtFrame !== rendered * BLOCK_FRAMES) throw new Error('Rendering ran past a stop')
     bookStops()
   }
 
