@@ -3,6 +3,7 @@ import { applyMiddleware, combineReducers, legacy_createStore as createStore } f
 import createSagaMiddleware from 'redux-saga'
 import { all } from 'redux-saga/effects'
 import { mediaActions, mediaReducer } from '@core/media'
+import { noticesReducer } from '@core/notices'
 import { getPositionsMs, positionSagas, positionsReducer } from '@core/positions'
 import { queueSagas } from '@core/queue'
 import { getActiveSceneId, getScenes, sceneActions, scenesReducer } from '@core/scenes'
@@ -27,7 +28,13 @@ const CROWD_COUNT = 32
 function openStore (engine, onError) {
   const sagas = createSagaMiddleware({ context: { engine }, onError })
   const store = createStore(combineReducers({
-    media: mediaReducer, positions: positionsReducer, scenes: scenesReducer, sleepTimer: sleepTimerReducer, tracks: mixTracksReducer, transport: transportReducer
+    media: mediaReducer,
+    notices: noticesReducer,
+    positions: positionsReducer,
+    scenes: scenesReducer,
+    sleepTimer: sleepTimerReducer,
+    tracks: mixTracksReducer,
+    transport: transportReducer
   }), applyMiddleware(sagas))
   sagas.run(function * () { yield all([...bridgeSagas, ...mixTrackSagas, ...positionSagas, ...queueSagas, ...transportSagas]) })
   return store

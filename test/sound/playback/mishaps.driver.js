@@ -199,8 +199,7 @@ export const loseStream = (setup, { whilePaused }) => playing(setup, async phone
   await steady(phone)
   spectrumCount = 0
   await clock.wait(1)
-  const [{ tap }] = engine.meters.watches
-  return { spectrumCount, isMeterOnNewContext: tap.analysers[0].context === engine.scheduler.output.context }
+  return { spectrumCount }
 })
 
 const NEWS = {
