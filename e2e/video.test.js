@@ -57,7 +57,7 @@ test('acceptance 5: an audio item runs into a video item with no gap, and only t
   expect(pitchHz(between(sound, 3.01, 3.5), 500, 0.5)).toBeCloseTo(600, -1)
   const levelsDb = Array.from({ length: 400 }, (_, step) => rmsDb(between(sound, 2.8 + step / 1000, 2.805 + step / 1000)))
   expect(Math.min(...levelsDb)).toBeGreaterThan(-18)
-  expect(screens.filter(({ hasPicture, positionMs }) => hasPicture !== positionMs >= 3000)).toEqual([])
+  expect(screens.filter(({ hasPicture, positionMs }) => hasPicture !== (positionMs >= 3000))).toEqual([])
   expect(screens.find(({ hasPicture }) => hasPicture).recordedFrames / RATE_HZ - firstSoundSec(left)).toBeGreaterThan(2.5)
 
   // The last second is heard whole, and the picture goes with it.

@@ -9,7 +9,7 @@ let nowMs = 0
 const newControl = () => renderHook(useTapGuard).result.current
 
 function tap ({ guardProps, allowsTap }, { afterMs = 5000, heldMs = 50, x = 100 } = {}) {
-  const eventIn = ms => ({ nativeEvent: { pageX: x, pageY: 100, timestamp: nowMs += ms } })
+  const eventIn = ms => ({ nativeEvent: { pageX: x, pageY: 100, timestamp: (nowMs += ms) } })
   guardProps.onStartShouldSetResponderCapture(eventIn(afterMs))
   return allowsTap(eventIn(heldMs))
 }

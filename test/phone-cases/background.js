@@ -5,7 +5,7 @@ import path from 'path'
 import { rig } from 'react-native-audio-api'
 import RNFS from 'react-native-fs'
 import { backupActions } from '@core/backup'
-import { exportActions, getIsExporting } from '@core/export'
+import { exportActions, getExportJob } from '@core/export'
 import { importActions } from '@core/importing'
 import { getIsAnyJobRunning } from '@core/jobs'
 import { getCurrentNotice } from '@core/notices'
@@ -74,7 +74,7 @@ export function describeBackground (os, launch) {
       expect(app.system.lockScreen.subtitle).toBe('Exporting the mix')
 
       await app.after(() => finish())
-      expect(app.select(getIsExporting)).toBe(false)
+      expect(app.select(getExportJob).state).not.toBe('rendering')
       expect(app.system.device.isKeptAlive).toBe(false)
       expect(app.system.lockScreen).toBeNull()
     })

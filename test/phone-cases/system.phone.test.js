@@ -1,7 +1,7 @@
 /* eslint-env jest */
 import fs from 'fs'
 import { rig } from 'react-native-audio-api'
-import { exportActions, getExportJob, getIsExporting } from '@core/export'
+import { exportActions, getExportJob } from '@core/export'
 import { sleepTimerActions } from '@core/sleep-timer'
 import { transportActions } from '@core/transport'
 import { AudioEngine } from '@engine'
@@ -80,7 +80,7 @@ describe.each(['ios', 'android'])('what is heard on %s', os => {
   test('an export hands the whole minute to the encoder', async () => {
     const app = await launch({ tracks: { B: { x: 1 } } })
     await app.after(exportActions.start(1))
-    await app.until(state => !getIsExporting(state))
+    await app.until(state => getExportJob(state).state !== 'rendering')
 
     const samples = new Float32Array(new Uint8Array(fs.readFileSync(absolutePath(app.select(getExportJob).outputPath))).buffer)
     const [left, right] = [0, 1].map(channel => between(samples.filter((_, at) => at % 2 === channel), 59))

@@ -10,7 +10,9 @@ import { settingsActions } from '@core/settings'
 import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { manifestOf } from '@test/support/altered-backups'
-import { launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone } from '@test/support/app-store'
+import {
+  launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone
+} from '@test/support/app-store'
 import { backUp, cachedFiles, chooseBackup, libraryOf, restore } from '@test/support/backups'
 import { expectedOfFrozen, FROZEN_BACKUPS } from '@test/support/frozen-backups'
 import { packZip, unpackZip } from '@test/support/zip-bytes'
@@ -29,7 +31,11 @@ async function launchWithTwoScenes () {
     sceneActions.create('夜 / "late"'),
     settingsActions.change({ theme: 't3', eqPresets: [{ id: 'p', name: 'Mine', eq: [1, 2, 3, 4, 5] }] })
   )
-  await app.pick([ownFile('雨 #1 100% [a]?.mp3'), ownFile('01.mp3', { durationMs: 1000 }), ownFile('01.mp3', { durationMs: 2000 })])
+  await app.pick([
+    ownFile('雨 #1 100% [a]?.mp3'),
+    ownFile('01.mp3', { durationMs: 1000 }),
+    ownFile('01.mp3', { durationMs: 2000 })
+  ])
   await app.do(mixTrackActions.duplicate(app.trackIds[0]))
   await app.wait()
   return app
@@ -87,7 +93,9 @@ test('the zip holds the manifest and the media, and nothing of this device', asy
   expect(Object.keys(manifestOf(zip)).sort())
     .toEqual(['createdAt', 'mediaFiles', 'missingFileIds', 'queueItems', 'scenes', 'schemaVersion', 'settings', 'tracks'])
   expect(manifestOf(zip).settings).not.toHaveProperty('lastPickerFolder')
-  expect(shareSheet.offers).toMatchObject([{ type: 'application/zip', file: expect.stringMatching(/\/Sound mixer backup 2026-03-0\d \d\d\.\d\d\.zip$/) }])
+  expect(shareSheet.offers).toMatchObject([
+    { type: 'application/zip', file: expect.stringMatching(/\/Sound mixer backup 2026-03-0\d \d\d\.\d\d\.zip$/) }
+  ])
 })
 
 test('only the latest backup stays in the cache, and only until the next launch', async () => {
@@ -169,5 +177,9 @@ test('a zip from which the library silently left a sound out is not offered', as
     await writeFile(file, ...rest)
     if (file.endsWith('.zip')) fs.writeFileSync(file, withoutSounds(fs.readFileSync(file)))
   })
-  expect([await backUp(app), app.notices, cachedFiles()]).toEqual([undefined, ["Can't back up. Nothing was changed."], []])
+  expect([await backUp(app), app.notices, cachedFiles()]).toEqual([
+    undefined,
+    ["Can't back up. Nothing was changed."],
+    []
+  ])
 })

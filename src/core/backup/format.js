@@ -5,9 +5,9 @@ const MIB = 2 ** 20
 const GIB = 2 ** 30
 
 export const MANIFEST_NAME = 'manifest.json'
-export const MAX_MANIFEST_BYTES = 16 * MIB
-export const MAX_MEDIA_FILES = 20000
-export const MAX_BACKUP_BYTES = 256 * GIB
+const MAX_MANIFEST_BYTES = 16 * MIB
+const MAX_MEDIA_FILES = 20000
+const MAX_BACKUP_BYTES = 256 * GIB
 
 export const totalBytes = files => files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
 

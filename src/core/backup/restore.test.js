@@ -37,7 +37,10 @@ function expectOnly (library) {
 
 test('it asks first, and "Cancel" changes nothing', async () => {
   await chooseBackup(app, zip)
-  expect(app.get(getBackupJob).toObject()).toMatchObject({ step: 'asking', summary: { sceneCount: 1, fileCount: 3, missingCount: 0 } })
+  expect(app.get(getBackupJob).toObject()).toMatchObject({
+    step: 'asking',
+    summary: { sceneCount: 1, fileCount: 3, missingCount: 0 }
+  })
   expect(libraryOf(app)).toEqual(current)
   await app.do(backupActions.cancel())
   expectOnly(current)

@@ -55,7 +55,12 @@ test('undo brings back what a reset took, bypass included', async () => {
 
 test('undo after a bypass switches the last preset on again', async () => {
   const [app, trackId] = await launchShaped()
-  await app.do(choosePreset(trackId, CLEAR_VOICE), choosePreset(trackId, SLEEP), setBypassed(trackId, true), undo(trackId))
+  await app.do(
+    choosePreset(trackId, CLEAR_VOICE),
+    choosePreset(trackId, SLEEP),
+    setBypassed(trackId, true),
+    undo(trackId)
+  )
   expect(inEngine(app, trackId)).toEqual(SLEEP.eq)
 })
 
@@ -64,7 +69,12 @@ test('undo retraces any series of changes, each as a whole, and redo makes them 
   const [id] = app.trackIds
   const drag = fc.tuple(fc.nat(4), fc.array(fc.integer({ min: -2, max: 2 }), { minLength: 1, maxLength: 4 }))
     .map(([band, valuesDb]) => [...valuesDb.map(db => dragBands(id, { [band]: db })), finishRun(id)])
-  const press = fc.constantFrom([reset(id)], [choosePreset(id, SLEEP)], [setBypassed(id, true)], [setBypassed(id, false)])
+  const press = fc.constantFrom(
+    [reset(id)],
+    [choosePreset(id, SLEEP)],
+    [setBypassed(id, true)],
+    [setBypassed(id, false)]
+  )
   const now = () => JSON.stringify(settingOf(app.tracks[0]))
 
   await fc.assert(fc.asyncProperty(fc.array(fc.oneof(drag, press), { maxLength: 8 }), async changes => {
@@ -169,12 +179,19 @@ test('own presets are saved, renamed and deleted, and all survives a duplicate a
   expect(app.notices).toEqual(['A built-in preset has this name'])
 
   const [night, day] = app.get(getOwnPresets)
-  await app.do(renamePreset(night.id, 'night'), removePreset(day.id), setBypassed(trackId, true), mixTrackActions.duplicate(trackId))
+  await app.do(
+    renamePreset(night.id, 'night'),
+    removePreset(day.id),
+    setBypassed(trackId, true),
+    mixTrackActions.duplicate(trackId)
+  )
   await app.wait(5000)
 
   const relaunched = await launchApp()
   expect(relaunched.get(getOwnPresets)).toEqual([{ id: night.id, name: 'night', eq: SHAPED }])
-  expect(relaunched.tracks.filter(({ name }) => name.startsWith('a')).map(settingOf)).toEqual(new Array(2).fill({ eq: SHAPED, eqBypassed: true }))
+  expect(relaunched.tracks.filter(({ name }) => name.startsWith('a')).map(settingOf)).toEqual(
+    new Array(2).fill({ eq: SHAPED, eqBypassed: true })
+  )
 })
 
 test.each([
@@ -189,5 +206,7 @@ test.each([
 })
 
 test('every built-in preset can be reached with the sliders', () => {
-  for (const db of BUILT_IN_PRESETS.flatMap(({ eq }) => eq)) expect(Math.abs(db) <= 12 && Number.isInteger(2 * db)).toBe(true)
+  for (const db of BUILT_IN_PRESETS.flatMap(({ eq }) => eq)) {
+    expect(Math.abs(db) <= 12 && Number.isInteger(2 * db)).toBe(true)
+  }
 })

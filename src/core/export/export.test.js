@@ -12,7 +12,9 @@ import { fault, FAULTS } from '@platform/system/fault'
 import { writeBytes } from '@platform/storage/files'
 import { launchApp, launchWithTracks, onDisk, ownFile, usePretendPhone } from '@test/support/app-store'
 import { cachedFiles } from '@test/support/backups'
-import { exportActions, getExportJob, getExportSkipsFiles, getLongestTrackMs, getPausedTrackNames, getSilenceCause } from '.'
+import {
+  exportActions, getExportJob, getExportSkipsFiles, getLongestTrackMs, getPausedTrackNames, getSilenceCause
+} from '.'
 
 usePretendPhone()
 beforeEach(() => Object.assign(shareSheet, { offers: [], isDismissed: false }))
@@ -43,14 +45,21 @@ test("a 1-minute export of the scene is offered in the share sheet, under the sc
   expect(jobOf(app)).toMatchObject({ sceneId, durationMs: 60000, progress: 1, state: 'done' })
   const [{ file, type, bytes }] = shareSheet.offers
   expect([path.basename(file), type]).toEqual(['雨 #1 100% a b.m4a', 'audio/mp4'])
-  expect(JSON.parse(bytes)).toMatchObject({ durationMs: 60000, scene: { masterVolume: 0.5, tracks: [{ volume: 1 }, { volume: 2, eq: [0, 0, 0, 0, 0] }] } })
+  expect(JSON.parse(bytes)).toMatchObject({
+    durationMs: 60000,
+    scene: { masterVolume: 0.5, tracks: [{ volume: 1 }, { volume: 2, eq: [0, 0, 0, 0, 0] }] }
+  })
 })
 
 describe('the longest non-repeating track', () => {
   test('is measured at its speed, over its whole queue', async () => {
     const app = await launchWithTracks({ durationMs: 90000 }, { durationMs: 40000 }, { durationMs: 500000 })
     await app.pick([ownFile('more.mp3', { durationMs: 20000 })], app.trackIds[1])
-    await app.do(mixTrackActions.edit(app.trackIds[1], { speed: 0.5 }), mixTrackActions.edit(app.trackIds[2], { repeat: true }), exportActions.start())
+    await app.do(
+      mixTrackActions.edit(app.trackIds[1], { speed: 0.5 }),
+      mixTrackActions.edit(app.trackIds[2], { repeat: true }),
+      exportActions.start()
+    )
     expect(offeredMs()).toEqual([120000])
   })
 

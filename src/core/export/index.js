@@ -3,5 +3,5 @@ export { EXPORT_MINUTES_RANGE, exportDurationMs, exportSizeBytes } from './expor
 export { exportReducer } from './reducer'
 export { exportSagas } from './sagas'
 export {
-  getExportJob, getExportSkipsFiles, getIsExporting, getLongestTrackMs, getPausedTrackNames, getSilenceCause
+  getExportJob, getExportSkipsFiles, getLongestTrackMs, getPausedTrackNames, getSilenceCause
 } from './selectors'

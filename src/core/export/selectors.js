@@ -8,8 +8,6 @@ import { playedSpeed } from '@engine'
 
 export const getExportJob = state => state.export
 
-export const getIsExporting = state => getExportJob(state).state === 'rendering'
-
 // Why an export would hold no sound: 'no-tracks', 'master-volume' or 'track-volumes'. Null if it would hold some.
 export function getSilenceCause (state) {
   const tracks = getTracksInMix(state)

@@ -11,7 +11,9 @@ import { getSceneTracks, mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
 import { MAX_FILE_BYTES } from '@engine/reader/limits'
 import { fault, FAULTS } from '@platform/system/fault'
-import { launchApp, launchWithTracks, onDisk, ownFile, settle, storedMedia, usePretendPhone } from '@test/support/app-store'
+import {
+  launchApp, launchWithTracks, onDisk, ownFile, settle, storedMedia, usePretendPhone
+} from '@test/support/app-store'
 import { getImportProgress, importActions, SAMPLES } from '.'
 import { inNaturalOrder, joinedName } from './file-names'
 
@@ -44,7 +46,9 @@ test('each file becomes a track with the defaults, a colour and a place of its o
   await app.pick(['Part 10.mp3', 'part 2.flac', 'Part 1.wav'].map(name => ownFile(name)))
   expect(names()).toEqual(['Part 1', 'part 2', 'Part 10'])
   for (const track of app.tracks) {
-    expect(track.toObject()).toMatchObject({ mode: 'stereo', volume: 1, speed: 1, distance: 1, x: 0, repeat: false, playing: true })
+    expect(track.toObject()).toMatchObject({
+      mode: 'stereo', volume: 1, speed: 1, distance: 1, x: 0, repeat: false, playing: true
+    })
   }
   expect(new Set(app.tracks.map(({ color }) => color)).size).toBe(3)
   expect(new Set(app.tracks.map(({ y }) => y)).size).toBe(3)
@@ -81,7 +85,11 @@ test('numbered parts sort by number, whatever is round the number', () => {
 })
 
 test('odd names and two files named alike import, and outlive their originals and a move of the storage', async () => {
-  const files = [ownFile('雨 #1 100% [a]?.mp3'), ownFile('01.mp3', { durationMs: 1000 }), ownFile('01.mp3', { durationMs: 2000 })]
+  const files = [
+    ownFile('雨 #1 100% [a]?.mp3'),
+    ownFile('01.mp3', { durationMs: 1000 }),
+    ownFile('01.mp3', { durationMs: 2000 })
+  ]
   await app.pick(files)
   await app.do(mixTrackActions.edit(app.trackIds[0], { name: 'Renamed' }))
   await app.wait()
@@ -110,7 +118,9 @@ test.each([
 ])('files refused for %j give one notice, with the reasons under it', async (reasons, message, detail) => {
   const probe = jest.spyOn(app.engine, 'probe')
   for (const reason of reasons) {
-    probe.mockRejectedValueOnce(reason ? Object.assign(fault(FAULTS.UNSUPPORTED, 'Refused'), { reason }) : new Error('EIO'))
+    probe.mockRejectedValueOnce(
+      reason ? Object.assign(fault(FAULTS.UNSUPPORTED, 'Refused'), { reason }) : new Error('EIO')
+    )
   }
   await app.pick(reasons.map((_, index) => ownFile(`${index + 1}.wma`)))
   expect([app.notices, details()]).toEqual([[message], [detail]])
@@ -157,7 +167,12 @@ test('progress is shown while a file is copied', async () => {
   const finishCopy = stallNextCopy('x'.repeat(250))
   await app.pick([file, ownFile('b.mp3')])
   await app.wait(200)
-  expect(app.get(getImportProgress).toObject()).toMatchObject({ name: 'a.mp3', fileNumber: 1, fileCount: 2, fraction: 0.25 })
+  expect(app.get(getImportProgress).toObject()).toMatchObject({
+    name: 'a.mp3',
+    fileNumber: 1,
+    fileCount: 2,
+    fraction: 0.25
+  })
   await finishCopy()
   expect(app.get(getImportProgress)).toBeNull()
 })

@@ -76,7 +76,12 @@ describe('on a slow disk', () => {
     await disk.stepUntil(() => app.get(getBackupJob).step === 'asking')
     await app.do(backupActions.confirm())
     const edit = mixTrackActions.edit(app.trackIds[0], { volume: 0.5 })
-    await app.do(edit, sceneActions.create('New'), settingsActions.change({ theme: 't2' }), importActions.addSample('rain'))
+    await app.do(
+      edit,
+      sceneActions.create('New'),
+      settingsActions.change({ theme: 't2' }),
+      importActions.addSample('rain')
+    )
     await app.do(mixTrackActions.duplicate(app.trackIds[0]), exportActions.start(1))
     expect([libraryOf(app), runningKinds(), app.engine.playingIds()]).toEqual([library, ['restore'], []])
     expect(app.notices).toEqual(['Nothing can be changed during a restore'])

@@ -50,7 +50,12 @@ test("iOS gets the four samples in the picker's folder, once", async () => {
 test('with no room for the demo the app still starts, and the demo comes when there is room', async () => {
   device.setFreeBytes(fs.statSync(`${RNFS.MainBundlePath}/stream.m4a`).size + 1000)
   const app = await launchApp()
-  expect([app.get(getLaunchStatus), app.notices, app.tracks, storedMedia()]).toEqual(['ready', ['Not enough space'], [], []])
+  expect([app.get(getLaunchStatus), app.notices, app.tracks, storedMedia()]).toEqual([
+    'ready',
+    ['Not enough space'],
+    [],
+    []
+  ])
   device.mend()
   expect((await launchApp()).tracks).toHaveLength(3)
 })
@@ -58,7 +63,9 @@ test('with no room for the demo the app still starts, and the demo comes when th
 test('a launch clears orphan and temporary files, and keeps the indexes of files in use', async () => {
   await launchApp()
   const kept = [...storedMedia(), `${storedMedia()[0]}.index`].sort()
-  for (const path of [`${storedMedia()[0]}.index`, 'media/orphan', 'media/orphan.index']) fs.writeFileSync(onDisk(path), 'x')
+  for (const path of [`${storedMedia()[0]}.index`, 'media/orphan', 'media/orphan.index']) {
+    fs.writeFileSync(onDisk(path), 'x')
+  }
   fs.mkdirSync(`${RNFS.CachesDirectoryPath}/temp/export`, { recursive: true })
   await launchApp()
   expect(storedMedia()).toEqual(kept)

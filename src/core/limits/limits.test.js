@@ -12,7 +12,8 @@ usePretendPhone()
 
 let app, sceneId, file
 const details = () => app.get(getNotices).map(({ detail }) => detail).toArray()
-const unreadFiles = length => Array.from({ length }, (_, index) => ({ uri: `content://${index}`, name: `${index}.mp3`, size: 9 }))
+const unreadFiles = length =>
+  Array.from({ length }, (_, index) => ({ uri: `content://${index}`, name: `${index}.mp3`, size: 9 }))
 
 function insertTracks (length, itemCount = 1) {
   const queue = () => Array.from({ length: itemCount }, () => newQueueItem(file))
@@ -45,7 +46,10 @@ test('a scene takes its 1,000th track, and no copy after that', async () => {
 })
 
 test('there is no 501st scene, new or copied', async () => {
-  await app.do(...Array.from({ length: 500 }, (_, index) => sceneActions.create(`${index}`)), sceneActions.duplicate(sceneId))
+  await app.do(
+    ...Array.from({ length: 500 }, (_, index) => sceneActions.create(`${index}`)),
+    sceneActions.duplicate(sceneId)
+  )
   expect([app.get(getScenes).length, details()]).toEqual([500, ['The limit is 500 scenes.']])
 })
 

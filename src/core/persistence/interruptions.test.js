@@ -7,7 +7,9 @@ import { getQueueItems, queueActions } from '@core/queue'
 import { getActiveSceneId, sceneActions } from '@core/scenes'
 import { mixTrackActions } from '@core/tracks'
 import { transportActions } from '@core/transport'
-import { launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone } from '@test/support/app-store'
+import {
+  launchApp, launchWithTracks, onDisk, ownFile, storedMedia, usePretendPhone, wipePhone
+} from '@test/support/app-store'
 
 usePretendPhone()
 
@@ -29,7 +31,8 @@ const JOBS = {
   'deletion of a scene': app => app.do(sceneActions.remove(app.get(getActiveSceneId)))
 }
 
-// Counts the writes made during `act`, and hands the one numbered `step` to the mishap. A copy that goes wrong leaves a part.
+// Counts the writes made during `act`, and hands the one numbered `step` to the mishap.
+// A copy that goes wrong leaves a part.
 async function withMishap (step, mishap, act) {
   let count = 0
   const spies = WRITES.map(([library, name]) => {
@@ -96,7 +99,9 @@ describe.each(Object.keys(MISHAPS))('at every step, %s', mishapName => {
       await withMishap(step, MISHAPS[mishapName], launchApp)
       expect(await relaunchWhole()).toEqual(demo)
       for (const name of fs.readdirSync(RNFS.MainBundlePath).filter(name => name.endsWith('.m4a'))) {
-        expect(fs.statSync(`${RNFS.DocumentDirectoryPath}/${name}`).size).toBe(fs.statSync(`${RNFS.MainBundlePath}/${name}`).size)
+        expect(fs.statSync(`${RNFS.DocumentDirectoryPath}/${name}`).size).toBe(
+          fs.statSync(`${RNFS.MainBundlePath}/${name}`).size
+        )
       }
     }
   })

@@ -36,7 +36,12 @@ test('the frozen store of format 1 opens whole, paused at its latest positions',
     document.mediaFiles.forEach(file => { file.readerVersion = 1 })
     Object.assign(document.tracks[1], { positionMs: 133000, currentItemIndex: 1 })
   }))
-  expect([app.engine.positionMs('lesson'), app.engine.playingIds(), app.notices, storedMedia()]).toEqual([133000, [], [], FROZEN_MEDIA])
+  expect([app.engine.positionMs('lesson'), app.engine.playingIds(), app.notices, storedMedia()]).toEqual([
+    133000,
+    [],
+    [],
+    FROZEN_MEDIA
+  ])
 })
 
 test.each([
@@ -58,9 +63,15 @@ test('values out of range are mended before they reach the engine', async () => 
   })
   await install({ 'document-1': asStored(document) })
   const app = await launchApp()
-  expect(app.engine.settings.get('lesson')).toMatchObject({ gain: 2, speed: 0.25, eq: [12, 0, 0, -12, 0], pan: 0, mode: 'stereo', repeat: false })
+  expect(app.engine.settings.get('lesson')).toMatchObject({
+    gain: 2, speed: 0.25, eq: [12, 0, 0, -12, 0], pan: 0, mode: 'stereo', repeat: false
+  })
   expect([app.engine.masterGain, app.engine.sleepFade, app.document.tracks[1].positionMs]).toEqual([1, null, 630000])
-  expect(app.document.settings).toMatchObject({ theme: 't1', mixWithOthers: true, eqPresets: [{ id: 'p', name: 'Loud', eq: [12, 0, 0, 0, 0] }] })
+  expect(app.document.settings).toMatchObject({
+    theme: 't1',
+    mixWithOthers: true,
+    eqPresets: [{ id: 'p', name: 'Loud', eq: [12, 0, 0, 0, 0] }]
+  })
   expect(app.notices).toEqual([])
 })
 
@@ -112,7 +123,9 @@ test('any one changed value is either refused, or mended into a document that pa
     node && typeof node === 'object' ? Object.keys(node).flatMap(key => [[...path, key], ...placesIn(node[key], [...path, key])]) : []
 
   fc.assert(fc.property(fc.constantFrom(...placesIn(frozenDocument())), fc.option(fc.jsonValue(), { nil: undefined }), (place, value) => {
-    const document = changed(root => { place.slice(0, -1).reduce((node, key) => node[key], root)[place.at(-1)] = value })
+    const document = changed(root => {
+      place.slice(0, -1).reduce((node, key) => node[key], root)[place.at(-1)] = value
+    })
     let parsed
     try {
       parsed = parseDocument(document)

@@ -27,7 +27,12 @@ beforeEach(async () => {
 })
 
 test('a track paused at 2:13 comes back paused at 2:13, with everything else', async () => {
-  await app.do(edit(a, { x: 0.25, eq: [1, 0, 0, 0, -1] }), settingsActions.change({ theme: 't4' }), seek(a, 130000), playAll())
+  await app.do(
+    edit(a, { x: 0.25, eq: [1, 0, 0, 0, -1] }),
+    settingsActions.change({ theme: 't4' }),
+    seek(a, 130000),
+    playAll()
+  )
   await app.play(3000)
   await app.do(pauseAll())
   const { document } = app
@@ -99,7 +104,11 @@ test('a failed save is shown and loses nothing, and is made good on leaving', as
   setItem.mockRejectedValueOnce(new Error('ENOSPC'))
   await app.do(mixTrackActions.remove(b))
   await app.wait(60000)
-  expect([app.notices, writtenKeys().length, storedMedia()]).toEqual([[expect.stringMatching(/^Not enough space/)], 1, media])
+  expect([app.notices, writtenKeys().length, storedMedia()]).toEqual([
+    [expect.stringMatching(/^Not enough space/)],
+    1,
+    media
+  ])
   await app.setAppState('background')
   expect(storedMedia()).toHaveLength(1)
   expect(await afterForceQuit()).toHaveLength(1)
@@ -118,7 +127,11 @@ test('saves that go on failing are told of at each edit, but not every five seco
 test('an edit made during a slow save is saved after it', async () => {
   const write = setItem.getMockImplementation()
   let finishWrite
-  setItem.mockImplementationOnce((...row) => new Promise(resolve => { finishWrite = resolve }).then(() => write(...row)))
+  setItem.mockImplementationOnce((...row) =>
+    new Promise(resolve => {
+      finishWrite = resolve
+    }).then(() => write(...row))
+  )
   await app.do(edit(a, { x: 0.1 }))
   await app.do(edit(a, { x: 0.9 }))
   await app.wait()
@@ -133,7 +146,9 @@ test('on Android a hundred full scenes are stored in rows that it can read back'
   await app.do(edit(a, { name: '🌧'.repeat(100) }), ...Array(30).fill(mixTrackActions.duplicate(a)))
   await app.do(...Array.from({ length: 99 }, () => sceneActions.duplicate(app.get(getActiveSceneId))))
   await app.wait()
-  const rowsBytes = Object.values(await AsyncStorage.getMany(await AsyncStorage.getAllKeys())).map(text => Buffer.byteLength(text))
+  const rowsBytes = Object.values(await AsyncStorage.getMany(await AsyncStorage.getAllKeys())).map(text =>
+    Buffer.byteLength(text)
+  )
   expect(rowsBytes.reduce((sum, bytes) => sum + bytes)).toBeGreaterThan(2 * 2 ** 20)
   expect(Math.max(...rowsBytes)).toBeLessThan(1.5 * 2 ** 20)
   const { document } = app
@@ -155,7 +170,12 @@ describe('replacing the document while playing', () => {
   test('leaves its tracks paused at its own positions, keeps the timer, and deletes the media it does not use', async () => {
     const { sleepFade } = app.engine
     await app.do(persistenceActions.replace(earlier))
-    expect([app.trackIds, app.engine.positionMs(a), app.engine.playingIds(), app.engine.sleepFade]).toEqual([[a], 9000, [], sleepFade])
+    expect([app.trackIds, app.engine.positionMs(a), app.engine.playingIds(), app.engine.sleepFade]).toEqual([
+      [a],
+      9000,
+      [],
+      sleepFade
+    ])
     expect(storedMedia()).toEqual([earlier.mediaFiles[0].localPath])
     expect(await afterForceQuit()).toEqual(earlier.tracks)
   })

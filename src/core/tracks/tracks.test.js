@@ -24,12 +24,17 @@ describe('a track', () => {
   test('is edited within its ranges and steps, and the engine follows', async () => {
     await app.do(edit(a, { volume: 2.5, speed: 0.337, x: 7, y: -0, distance: 4, mode: 'spatial', repeat: true, name: '  Voice ' }))
     expect(app.tracks[0].toObject()).toMatchObject({ volume: 2, speed: 0.35, x: 1, y: 0, distance: 4, name: 'Voice' })
-    expect(app.engine.settings.get(a)).toMatchObject({ gain: 0.5, speed: 0.35, pan: 1, azimuthRad: Math.PI / 2, mode: 'spatial', repeat: true })
+    expect(app.engine.settings.get(a)).toMatchObject({
+      gain: 0.5, speed: 0.35, pan: 1, azimuthRad: Math.PI / 2, mode: 'spatial', repeat: true
+    })
   })
 
   test('ignores what makes no sense', async () => {
     const [before] = app.tracks
-    await app.do(edit(a, { volume: NaN, speed: '2', name: ' ', mode: 'loud', eq: null, id: 'x', queue: [], toString: 1 }), edit('gone', { x: 1 }))
+    await app.do(
+      edit(a, { volume: NaN, speed: '2', name: ' ', mode: 'loud', eq: null, id: 'x', queue: [], toString: 1 }),
+      edit('gone', { x: 1 })
+    )
     expect(app.tracks[0]).toBe(before)
   })
 
@@ -50,7 +55,11 @@ describe('a track', () => {
   })
 
   test("is duplicated with its settings and position, and its file goes with the file's last user", async () => {
-    await app.do(edit(a, { eq: [1, 2, 3, 4, 5], eqBypassed: true, speed: 0.5 }), transportActions.seek(a, 4000), duplicate(a))
+    await app.do(
+      edit(a, { eq: [1, 2, 3, 4, 5], eqBypassed: true, speed: 0.5 }),
+      transportActions.seek(a, 4000),
+      duplicate(a)
+    )
     const copy = app.tracks[2]
     expect(copy.toObject()).toMatchObject({ name: 'a copy', eq: [1, 2, 3, 4, 5], eqBypassed: true, speed: 0.5 })
     expect(app.engine.positionMs(copy.id)).toBe(4000)
@@ -68,16 +77,22 @@ describe('a track', () => {
     const family = app.tracks.filter(({ id }) => id !== b)
     expect(family.map(({ name }) => name)).toEqual(['a', 'a copy', 'a copy 2', 'a copy 3'])
     expect(new Set(family.map(({ y }) => y)).size).toBe(4)
-    for (const { id } of family) expect(app.engine.settings.get(id)).toMatchObject({ mode: 'stereo', pan: 0.4, gain: 1 })
+    for (const { id } of family) {
+      expect(app.engine.settings.get(id)).toMatchObject({ mode: 'stereo', pan: 0.4, gain: 1 })
+    }
   })
 
   test('being dragged reaches the engine for that track alone, and changes nothing that another row selects', async () => {
-    const selectAll = () => [getActiveTrackIds, getMixTrack, getQueueItems, getCurrentItem].map(selector => app.get(selector, b))
+    const selectAll = () =>
+      [getActiveTrackIds, getMixTrack, getQueueItems, getCurrentItem].map(selector => app.get(selector, b))
     const before = [...selectAll(), app.get(getActiveMix).tracks[1]]
     const change = jest.spyOn(app.engine, 'change')
     await app.do(edit(a, { x: 0.5 }))
     ;[...selectAll(), app.get(getActiveMix).tracks[1]].forEach((value, index) => expect(value).toBe(before[index]))
-    expect(change.mock.calls.map(([id, changes]) => [id, Object.keys(changes)[0]])).toEqual([[a, 'pan'], [a, 'azimuthRad']])
+    expect(change.mock.calls.map(([id, changes]) => [id, Object.keys(changes)[0]])).toEqual([
+      [a, 'pan'],
+      [a, 'azimuthRad']
+    ])
   })
 })
 
@@ -86,7 +101,10 @@ describe('a queue', () => {
   const place = () => [app.get(getCurrentItem, a).name, app.get(getPositionMs, a), app.engine.playingIds()]
 
   beforeEach(async () => {
-    await app.pick([ownFile('second.mp3', { durationMs: 20000 }), ownFile('third.mp3', { durationMs: 5000, channels: 1 })], a)
+    await app.pick(
+      [ownFile('second.mp3', { durationMs: 20000 }), ownFile('third.mp3', { durationMs: 5000, channels: 1 })],
+      a
+    )
     await app.do(transportActions.seek(a, 13000), transportActions.playOne(a))
   })
 
@@ -119,23 +137,38 @@ describe('a queue', () => {
 })
 
 describe('a scene', () => {
-  const summaries = () => app.get(getSceneSummaries).map(({ name, trackCount, isActive }) => [name, trackCount, isActive])
+  const summaries = () =>
+    app.get(getSceneSummaries).map(({ name, trackCount, isActive }) => [name, trackCount, isActive])
 
   test('has a name of 1 to 40 characters', async () => {
     const id = app.get(getActiveSceneId)
-    await app.do(sceneActions.rename(id, '🌧'.repeat(50)), sceneActions.rename(id, ' \u200b '), sceneActions.duplicate(id))
+    await app.do(
+      sceneActions.rename(id, '🌧'.repeat(50)),
+      sceneActions.rename(id, ' \u200b '),
+      sceneActions.duplicate(id)
+    )
     expect(app.get(getScenes).map(({ name }) => name)).toEqual(['🌧'.repeat(40), `${'🌧'.repeat(35)} copy`])
   })
 
   test('never takes the name of another', async () => {
     const id = app.get(getActiveSceneId)
-    await app.do(sceneActions.duplicate(id), sceneActions.duplicate(id), sceneActions.create('test'), sceneActions.rename(id, 'Test copy'))
+    await app.do(
+      sceneActions.duplicate(id),
+      sceneActions.duplicate(id),
+      sceneActions.create('test'),
+      sceneActions.rename(id, 'Test copy')
+    )
     expect(app.get(getScenes).map(({ name }) => name)).toEqual(['Test copy 3', 'Test copy', 'Test copy 2', 'test 2'])
   })
 
   test('is duplicated with tracks of its own, which outlive the original', async () => {
     const id = app.get(getActiveSceneId)
-    await app.do(sceneActions.setMasterVolume(id, 0.4), transportActions.seek(b, 700), sceneActions.duplicate(id), edit(a, { volume: 0 }))
+    await app.do(
+      sceneActions.setMasterVolume(id, 0.4),
+      transportActions.seek(b, 700),
+      sceneActions.duplicate(id),
+      edit(a, { volume: 0 })
+    )
     expect(summaries()).toEqual([['Test', 2, true], ['Test copy', 2, false]])
     await app.do(transportActions.playAll(), sceneActions.remove(id))
     await app.wait()

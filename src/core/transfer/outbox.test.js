@@ -13,7 +13,10 @@ test.each([
 })
 
 test('any scene name gives one visible file in the outbox, which fits a file system and an address', () => {
-  const unit = fc.oneof(fc.constantFrom(...'./\\:*? \n\0', '\ud83c', '\udf27'), fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }))
+  const unit = fc.oneof(
+    fc.constantFrom(...'./\\:*? \n\0', '\ud83c', '\udf27'),
+    fc.string({ unit: 'binary', minLength: 1, maxLength: 1 })
+  )
   fc.assert(fc.property(fc.string({ unit, maxLength: SCENE_NAME_MAX_LENGTH }), title => {
     const name = outboxPath('export', title, 'm4a').slice('temp/export/'.length)
     expect(name).toMatch(/^[^./\\:*?\0\n][^/\\:*?\0\n]*\.m4a$/)

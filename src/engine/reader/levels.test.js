@@ -15,9 +15,14 @@ test('full scale is the least power of two above every sample', () => {
 test('a blast is found wherever in a read its one short block falls, and loud sound is no blast', () => {
   const SHORT_BLOCK_FRAMES = 128
   fc.assert(fc.property(fc.nat(4000), fc.double({ min: 0.05, max: 3, noNaN: true }), (start, radiansPerFrame) => {
-    const samples = Float32Array.from({ length: 4096 + SHORT_BLOCK_FRAMES }, (_, frame) => 4 * Math.sin(radiansPerFrame * frame))
+    const samples = Float32Array.from(
+      { length: 4096 + SHORT_BLOCK_FRAMES },
+      (_, frame) => 4 * Math.sin(radiansPerFrame * frame)
+    )
     expect(hasBlast([samples])).toBe(false)
-    const spoilt = samples.map((sample, frame) => frame >= start && frame < start + SHORT_BLOCK_FRAMES ? 100 * Math.sin(frame ** 2) : sample)
+    const spoilt = samples.map((sample, frame) =>
+      frame >= start && frame < start + SHORT_BLOCK_FRAMES ? 100 * Math.sin(frame ** 2) : sample
+    )
     expect(hasBlast([samples, spoilt])).toBe(true)
   }), { seed: 1, numRuns: 100 })
 })

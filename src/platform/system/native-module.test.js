@@ -7,7 +7,10 @@ const ROOT = path.resolve(__dirname, '../../..')
 const KOTLIN = 'android/app/src/main/java/org/example/mixer/system'
 
 // What JavaScript uses on one system only.
-const ONLY = { ios: ['startHeadYaw', 'stopHeadYaw', 'headYaw', 'earphonesChanged'], android: ['becomingNoisy', 'windowClosed'] }
+const ONLY = {
+  ios: ['startHeadYaw', 'stopHeadYaw', 'headYaw', 'earphonesChanged'],
+  android: ['becomingNoisy', 'windowClosed']
+}
 
 const read = file => fs.readFileSync(path.resolve(ROOT, file), 'utf8')
 const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, ...groups]) => groups)
@@ -50,7 +53,9 @@ describe.each(Object.entries(NATIVE))('on %s', (os, native) => {
   })
 
   test('it has exactly the methods that JavaScript calls, shaped as in the stand-in', () => {
-    expect(Object.fromEntries(native.methods)).toEqual(Object.fromEntries(usedOn(os, calledMethods).map(name => [name, standIn[name]])))
+    expect(Object.fromEntries(native.methods)).toEqual(
+      Object.fromEntries(usedOn(os, calledMethods).map(name => [name, standIn[name]]))
+    )
   })
 
   test('it sends exactly the events that JavaScript watches', () => {
@@ -72,7 +77,9 @@ test('iOS asks whether the connection-status methods exist wherever it calls one
 })
 
 test('Android starts the headless task that JavaScript registers', () => {
-  expect(names(read(`${KOTLIN}/KeepAlive.kt`), /taskKey = "(\w+)"/g)).toEqual([javaScript.match(/registerHeadlessTask\('(\w+)'/)[1]])
+  expect(names(read(`${KOTLIN}/KeepAlive.kt`), /taskKey = "(\w+)"/g)).toEqual([
+    javaScript.match(/registerHeadlessTask\('(\w+)'/)[1]
+  ])
 })
 
 test('both projects name the app as JavaScript registers it', () => {
@@ -83,10 +90,14 @@ test('both projects name the app as JavaScript registers it', () => {
 
 test('both projects refer to fonts and samples that exist', () => {
   const inXcode = names(read('ios/Mixer.xcodeproj/project.pbxproj'), /path = "?\.\.\/([^";]+)/g)
-  const inGradle = names(read('android/app/build.gradle'), /from\("\$packages\/([^"]+)/g).map(file => `node_modules/@expo-google-fonts/${file}`)
+  const inGradle = names(read('android/app/build.gradle'), /from\("\$packages\/([^"]+)/g).map(
+    file => `node_modules/@expo-google-fonts/${file}`
+  )
   const samples = fs.readdirSync(path.join(ROOT, 'assets/samples')).filter(name => name.endsWith('.m4a'))
 
   expect(inXcode).toEqual([...samples.map(name => `assets/samples/${name}`), ...inGradle].sort())
   expect(inGradle.filter(file => fs.existsSync(path.join(ROOT, file)))).toHaveLength(3)
-  expect(names(read('ios/Mixer/Info.plist'), /(\w+\.ttf)/g)).toEqual(['MaterialDesignIcons.ttf', ...inGradle.map(file => path.basename(file))].sort())
+  expect(names(read('ios/Mixer/Info.plist'), /(\w+\.ttf)/g)).toEqual(
+    ['MaterialDesignIcons.ttf', ...inGradle.map(file => path.basename(file))].sort()
+  )
 })

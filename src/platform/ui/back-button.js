@@ -1,7 +1,8 @@
 // The browser's Back, and Escape, stand for the phone's back button. While anything listens, the history holds
 // spare entries of this page, so that Back uses one up and does not leave the app.
 
-// A page, a page opened from it, and a dialog. They are added as each opens, since Back skips an entry made with no gesture.
+// A page, a page opened from it, and a dialog. They are added as each opens,
+// since Back skips an entry made with no gesture.
 const MOST_SPARE_ENTRIES = 3
 
 const listeners = []

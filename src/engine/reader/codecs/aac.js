@@ -59,7 +59,8 @@ function firstSoundElement (data) {
   }
 }
 
-// This encoder signs its first packet, which is all delay. FFmpeg drops that packet unasked, which would pass for damage.
+// This encoder signs its first packet, which is all delay.
+// FFmpeg drops that packet unasked, which would pass for damage.
 export const isSignedByFaac = data => data[FAAC_NAME_OFFSET] === 0x6c && textAt(data, FAAC_NAME_OFFSET, 7) === 'libfaac'
 
 function withoutFaacName (packet) {

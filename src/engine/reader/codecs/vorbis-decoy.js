@@ -1,5 +1,6 @@
 // The phone's decoder loses the back pair of 5.1, but not of 5.0, and takes its channel count from the first stream
-// in a file. Behind an empty stream of five channels, 5.1 loses only its last: the low frequencies, which stereo leaves out.
+// in a file. Behind an empty stream of five channels, 5.1 loses only its last: the low frequencies,
+// which stereo leaves out.
 import { joinBytes, textBytes } from '../bytes'
 import { oggWrapper } from './ogg-wrapper'
 

@@ -10,7 +10,8 @@ const MAX_MODES = 64
 const MIN_BLOCK_SIZE = 64
 const COMMENTS = joinBytes([emptyComments('\x03vorbis'), [1]])
 
-// Gives the identity and setup headers. Matroska laces all three together: a count, the lengths of the first two, then the three.
+// Gives the identity and setup headers. Matroska laces all three together: a count,
+// the lengths of the first two, then the three.
 export function splitVorbisHeaders (laced) {
   let offset = 1
   const nextLength = () => {

@@ -1,5 +1,6 @@
 /* eslint-env jest */
-// Whatever the bytes, opening ends in a clear refusal or in a stream that keeps its promises, after a bounded amount of reading.
+// Whatever the bytes, opening ends in a clear refusal or in a stream that keeps its promises,
+// after a bounded amount of reading.
 import fc from 'fast-check'
 import { readFileSync } from 'fs'
 import { useMediaFolder } from '@test/support/media'
@@ -39,7 +40,9 @@ async function expectRefusalOrStream (bytes) {
     expect([startFrame, frames].every(Number.isSafeInteger) && startFrame >= 0 && frames > 0).toBe(true)
     for (const from of [0, Math.floor(frames / 2), frames - 1].map(frame => startFrame + frame)) {
       const packets = await stream.packets(from, Math.min(from + 9000, startFrame + frames))
-      expect(packets.flatMap(packet => [packet.startFrame, packet.frames]).filter(count => !Number.isSafeInteger(count))).toEqual([])
+      expect(
+        packets.flatMap(packet => [packet.startFrame, packet.frames]).filter(count => !Number.isSafeInteger(count))
+      ).toEqual([])
     }
   }
   expect(file.reads).toBeLessThanOrEqual(MAX_READS)
@@ -48,11 +51,19 @@ async function expectRefusalOrStream (bytes) {
 
 // Headers and tables are at either end, so most of the damage is aimed there.
 function damageTo (length) {
-  const place = fc.oneof(fc.nat(60), fc.nat(Math.min(900, length - 1)), fc.nat(Math.min(1200, length - 1)).map(back => length - 1 - back), fc.nat(length - 1))
+  const place = fc.oneof(
+    fc.nat(60),
+    fc.nat(Math.min(900, length - 1)),
+    fc.nat(Math.min(1200, length - 1)).map(back => length - 1 - back),
+    fc.nat(length - 1)
+  )
   const junk = fc.oneof(
     fc.uint8Array({ minLength: 1, maxLength: 4 }),
     fc.constantFrom([0], [0, 0, 0, 0], [0, 0, 0, 1], [0xff, 0xff, 0xff, 0xff], [0x7f, 0xff, 0xff, 0xff], Array(200).fill(0), Array(200).fill(0xff)))
-  return fc.record({ blots: fc.array(fc.tuple(place, junk), { minLength: 1, maxLength: 4, size: 'max' }), cutAt: fc.option(place, { freq: 2, nil: length }) })
+  return fc.record({
+    blots: fc.array(fc.tuple(place, junk), { minLength: 1, maxLength: 4, size: 'max' }),
+    cutAt: fc.option(place, { freq: 2, nil: length })
+  })
 }
 
 async function expectDamageToBeHarmless (original) {
@@ -69,7 +80,9 @@ test.each([
   ['a.m4a', ''], ['a.mov', '-movflags faststart'], ['a.mp4', '-movflags empty_moov+skip_trailer -frag_duration 200000'],
   ['a.ogg', ''], ['a.oga', '-page_duration 200000'], ['a.opus', '-page_duration 200000'], ['a.webm', '-live 1 -cluster_time_limit 200'], ['a.webm', '-c:a libvorbis']
 ])('damaged %s %s', async (name, options) => {
-  const original = new Uint8Array(readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) })))
+  const original = new Uint8Array(
+    readFileSync(media.make(name, { seconds: 0.8, options: options.split(' ').filter(Boolean) }))
+  )
   await expectDamageToBeHarmless(original)
 }, TIMEOUT_MS)
 
@@ -82,7 +95,9 @@ test.each(['a.mp4', 'a.mkv'])('damaged %s with a picture, and AAC and ALAC that 
 }, TIMEOUT_MS)
 
 test.each(['a.flac', 'a.ogg', 'a.aac'])('damaged %s with another joined on', async name => {
-  const parts = [[], ['-ar', '48000', '-ac', '3']].map(options => readFileSync(media.make(name, { seconds: 0.4, options })))
+  const parts = [[], ['-ar', '48000', '-ac', '3']].map(options =>
+    readFileSync(media.make(name, { seconds: 0.4, options }))
+  )
   await expectDamageToBeHarmless(new Uint8Array(Buffer.concat(parts)))
 }, TIMEOUT_MS)
 

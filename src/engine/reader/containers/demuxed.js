@@ -90,7 +90,8 @@ async function openSound (file, track, knownCodec) {
     : { startFrame: finalFrame, frames: codec.countFrames(finalPacket.data) }
   const paddingFrames = Math.round(await paddedFrames({ format, file, codec, finalPacket }, last))
   const isPlausible = paddingFrames > 0 && paddingFrames < codec.sampleRateHz
-  // Whatever is stamped before zero is the encoder's delay, or was edited out. Matroska rounds Opus's, which is known exactly.
+  // Whatever is stamped before zero is the encoder's delay, or was edited out.
+  // Matroska rounds Opus's, which is known exactly.
   const earlyFrames = Math.max(0, Math.round(-originSeconds * codec.sampleRateHz))
   const delayFrames = codec.delayFrames > earlyFrames - codec.stepFrames ? codec.delayFrames : earlyFrames
 

@@ -38,7 +38,9 @@ async function readThrough (bytes, failingRead, fail) {
   const packets = []
   for (const eighth of [4, 5, 6, 7, 2, 3]) {
     const [from, to] = [eighth, eighth + 1].map(count => Math.floor(count * stream.frameCount / 8))
-    packets.push((await retried(() => stream.packets(from, to))).map(({ startFrame, data }) => [startFrame, data.length]).join())
+    packets.push(
+      (await retried(() => stream.packets(from, to))).map(({ startFrame, data }) => [startFrame, data.length]).join()
+    )
   }
   // This opening goes by the index that the first one stored.
   return { result: [seconds, packets, (await open()).seconds], reads }
@@ -55,6 +57,8 @@ describe.each([
     const { result, reads } = await readThrough(bytes)
     // More than each opening's reads of the two ends.
     expect(reads).toBeGreaterThan(4)
-    for (let read = 0; read < reads; read++) expect((await readThrough(bytes, read, FAILURES[failure])).result).toEqual(result)
+    for (let read = 0; read < reads; read++) {
+      expect((await readThrough(bytes, read, FAILURES[failure])).result).toEqual(result)
+    }
   }, 120000)
 })

@@ -92,7 +92,8 @@ async function openPart (file, streamInfo, audioOffset) {
   const end = await findEnd(file, scan, layout)
   let recent = []
 
-  // A packet at or a little before `frame`. Guesses by proportion, and halves in between in case the bit rate is uneven.
+  // A packet at or a little before `frame`. Guesses by proportion,
+  // and halves in between in case the bit rate is uneven.
   async function seek (frame) {
     let low = lastOf(recent.filter(({ startFrame }) => startFrame <= frame)) ?? beginning
     let high = end

@@ -48,7 +48,8 @@ const CONTAINERS = [
 ]
 /* eslint-enable no-control-regex */
 
-// MP3 and ADTS have no signature. Nor has a file whose tag understates its size, or a stream saved with its HTTP header.
+// MP3 and ADTS have no signature. Nor has a file whose tag understates its size,
+// or a stream saved with its HTTP header.
 async function openUnsigned (file, indexOf) {
   const bytes = await file.read(0, LEADING_JUNK_BYTES)
   const flacOffset = findText(bytes, 'fLaC')

@@ -25,7 +25,10 @@ function store (name, { options = [], laps = LAPS, make = media.make, encoding }
   const lap = make(name, { seconds: LAP_SECONDS, channels: NOISE, options: encoding })
   // FLAC's packets are numbered, so they cannot be copied.
   const copying = name === 'a.flac' ? ['-c:a', 'flac', '-compression_level', '0'] : []
-  copyFileSync(media.remux(name, lap, { before: ['-stream_loop', String(laps - 1)], options: [...copying, ...options] }), absolutePath(PATH))
+  copyFileSync(
+    media.remux(name, lap, { before: ['-stream_loop', String(laps - 1)], options: [...copying, ...options] }),
+    absolutePath(PATH)
+  )
 }
 
 async function readMiddle () {
@@ -36,7 +39,12 @@ async function readMiddle () {
   const middle = Math.floor(stream.frameCount / 2)
   const packets = await stream.packets(middle, middle + 20000)
   const { sampleRateHz } = stream.codec
-  return { packets, seconds: stream.frameCount / sampleRateHz, missSeconds: (packets[0].startFrame - middle) / sampleRateHz, share: bytesRead / file.sizeBytes }
+  return {
+    packets,
+    seconds: stream.frameCount / sampleRateHz,
+    missSeconds: (packets[0].startFrame - middle) / sampleRateHz,
+    share: bytesRead / file.sizeBytes
+  }
 }
 
 test.each([
@@ -100,19 +108,31 @@ test('a file past the limit is refused unread', async () => {
 })
 
 test('a WAV of 201 hours is refused for its length', async () => {
-  const wav = media.make('a.wav', { seconds: 0.1, rateHz: 4000, options: ['-ac', '1', '-c:a', 'pcm_u8'], pipedAs: 'wav' })
+  const wav = media.make('a.wav', {
+    seconds: 0.1,
+    rateHz: 4000,
+    options: ['-ac', '1', '-c:a', 'pcm_u8'],
+    pipedAs: 'wav'
+  })
   copyFileSync(wav, absolutePath(PATH))
   truncateSync(absolutePath(PATH), 201 * 3600 * 4000)
   await expect(openStreams(await openFile(PATH), PATH)).rejects.toMatchObject(tooLarge('200 hours'))
 })
 
 test('an Ogg of 1,001 recordings is refused for their number', async () => {
-  writeFileSync(absolutePath(PATH), Buffer.concat(Array(1001).fill(readFileSync(media.make('a.opus', { seconds: 0.02 })))))
-  await expect(openStreams(await openFile(PATH), PATH)).rejects.toMatchObject(tooLarge('recordings than the limit of 1,000'))
+  writeFileSync(
+    absolutePath(PATH),
+    Buffer.concat(Array(1001).fill(readFileSync(media.make('a.opus', { seconds: 0.02 }))))
+  )
+  await expect(openStreams(await openFile(PATH), PATH)).rejects.toMatchObject(
+    tooLarge('recordings than the limit of 1,000')
+  )
 })
 
 test('a WAV past 4 GB is read to its end', async () => {
-  const wav = media.alter(media.make('a.wav', { seconds: 0.1 }), bytes => bytes.writeUInt32LE(2 ** 32 - 1, bytes.indexOf('data') + 4))
+  const wav = media.alter(media.make('a.wav', { seconds: 0.1 }), bytes =>
+    bytes.writeUInt32LE(2 ** 32 - 1, bytes.indexOf('data') + 4)
+  )
   copyFileSync(wav, absolutePath(PATH))
   // Sparse, so it takes no room.
   truncateSync(absolutePath(PATH), statSync(wav).size + 5 * 2 ** 30)

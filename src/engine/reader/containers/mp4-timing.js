@@ -34,7 +34,8 @@ async function findShifts (durations, { framesPerTick, packetFrames, sampleRateH
   return shifts
 }
 
-// The spans that put the counted frames on the track's clock. An overlap cuts the earlier one short: its end is padding.
+// The spans that put the counted frames on the track's clock.
+// An overlap cuts the earlier one short: its end is padding.
 export async function readTimedSpans (durations, format) {
   const spans = []
   let [endFrame, endOffset] = [format.frameCount, Infinity]

@@ -9,7 +9,7 @@ const SIGNATURE_WORD = 0x4f676753
 const HEADER_BYTES = 27
 const CONTINUED = 1
 // The longest page, and the start of the next.
-export const PAGE_REACH_BYTES = 2 ** 16
+const PAGE_REACH_BYTES = 2 ** 16
 // Each costs a checksum of up to 64 KB.
 const MAX_BAD_PAGES = 500
 
@@ -63,7 +63,8 @@ export async function readPages (file, offset, blockBytes, isIntact) {
   return { pages, nextOffset: offset + (start < 0 ? blockBytes : start) }
 }
 
-// The packets that end on the page, and the pieces of one that does not. `pieces` are the previous page's, or null if that was not seen.
+// The packets that end on the page, and the pieces of one that does not.
+// `pieces` are the previous page's, or null if that was not seen.
 export function splitPackets ({ bytes, isContinued }, pieces) {
   const lacingEnd = HEADER_BYTES + bytes[HEADER_BYTES - 1]
   const packets = []

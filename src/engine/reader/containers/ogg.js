@@ -11,7 +11,8 @@ const BLOCK_BYTES = 2 ** 16
 const JITTER_SECONDS = 0.002
 const MAX_PADDING_SECONDS = 0.25
 
-// Gives the link's pages from `start`, each with the `packets` that end on it, and whether it `followsOn` from the one before.
+// Gives the link's pages from `start`, each with the `packets` that end on it,
+// and whether it `followsOn` from the one before.
 async function * walkPages (file, link, start, isIntact) {
   let [last, pieces] = [null, null]
   for (let offset = start; offset < link.end;) {

@@ -47,7 +47,9 @@ test('the Add sheet joins twelve parts into one track, in one visit to the picke
   picker.choose(numbers.map(number => ownFile(`Emma - Chapter ${number}.mp3`, { durationMs: number })).reverse())
   await showApp(app, '/add')
   await press('Join files into one track')
-  expect(app.tracks.map(({ name, queue }) => [name, queue.map(({ durationMs }) => durationMs)])).toEqual([['Emma', numbers]])
+  expect(app.tracks.map(({ name, queue }) => [name, queue.map(({ durationMs }) => durationMs)])).toEqual([
+    ['Emma', numbers]
+  ])
   expect(picker.requests).toHaveLength(1)
 })
 
@@ -60,7 +62,10 @@ test('the export sheet takes only 1 to 180 minutes, names what it leaves out, an
   expect(screen.getByRole('radio', { name: 'Longest non-repeating track' })).toBeDisabled()
   for (const minutes of ['0', '1', '181', '180', '', '1.5', '1e1']) {
     fireEvent.changeText(screen.getByLabelText('Length in minutes'), minutes)
-    const signs = [screen.queryByRole('button', { name: 'Export', disabled: true }), screen.queryByText(/^Enter a whole number/)]
+    const signs = [
+      screen.queryByRole('button', { name: 'Export', disabled: true }),
+      screen.queryByText(/^Enter a whole number/)
+    ]
     expect([minutes, signs.filter(Boolean).length]).toEqual([minutes, ['1', '180'].includes(minutes) ? 0 : 2])
   }
 

@@ -25,7 +25,9 @@ test('however slowly a player seeks, it falls into step with the sound and is th
   async (speed, seekMs, startMs) => {
     const player = slowPlayer(speed, seekMs)
     const playerRef = { current: player }
-    const { rerender, unmount } = renderHook(offsetMs => useFollowSound(playerRef, offsetMs, speed), { initialProps: null })
+    const { rerender, unmount } = renderHook(offsetMs => useFollowSound(playerRef, offsetMs, speed), {
+      initialProps: null
+    })
     let offsetMs = startMs
     for (let tick = 0; tick < 60; tick++) {
       await jest.advanceTimersByTimeAsync(TICK_MS)

@@ -22,7 +22,11 @@ async function playVideo () {
 test('the phone’s player gets a file with its ending, and neither the sound nor the screen', async () => {
   await playVideo()
   expect(player().props.source.uri).toMatch(/^file:\/\/\/.*\/media\/\w+\.mov$/)
-  expect(player().props).toMatchObject({ muted: true, disableFocus: true, preventsDisplaySleepDuringVideoPlayback: false })
+  expect(player().props).toMatchObject({
+    muted: true,
+    disableFocus: true,
+    preventsDisplaySleepDuringVideoPlayback: false
+  })
 })
 
 test('there is no player in the background, and a failed one leaves the track playing', async () => {

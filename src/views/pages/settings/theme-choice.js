@@ -48,9 +48,23 @@ const useStyles = themedStyles(theme => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
   choice: { flexGrow: 1, gap: 6 },
   pressed: { opacity: 0.6 },
-  swatch: { alignItems: 'center', justifyContent: 'center', height: 68, borderWidth: 1, borderColor: theme.rail, borderRadius: RADIUS.control },
+  swatch: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: 68,
+    borderWidth: 1,
+    borderColor: theme.rail,
+    borderRadius: RADIUS.control
+  },
   chosen: { borderWidth: 2, borderColor: theme.accent },
-  ring: { alignItems: 'center', justifyContent: 'center', width: 42, height: 42, borderWidth: 1, borderRadius: RADIUS.round },
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 42,
+    height: 42,
+    borderWidth: 1,
+    borderRadius: RADIUS.round
+  },
   head: { width: 8, height: 8, borderRadius: RADIUS.round },
   dot: { position: 'absolute', top: -1, right: -1, width: 14, height: 14, borderRadius: RADIUS.round },
   name: { textAlign: 'center' }
