@@ -78,6 +78,8 @@ test('a full disk adds nothing, and moving, adding and removing other items leav
     await app.button('Dismiss').evaluateAll(buttons => buttons.forEach(button => button.click()))
     await app.page.getByRole('alert').waitFor({ state: 'detached' })
   }
+  // There is room again.
+  await app.page.evaluate('delete navigator.storage.estimate')
 
   await app.press('Back')
   await app.press('Play sweep')
