@@ -7,7 +7,7 @@ module.exports = {
   roots: ['src', 'scripts', 'test'],
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironmentOptions: { drawsViews: true },
   testPathIgnorePatterns: ['\\.(sound|soak|phone)\\.test\\.js$'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

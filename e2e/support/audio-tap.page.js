@@ -47,7 +47,7 @@
     return disconnect.apply(this, args)
   }
 
-  const toBase64 = samples => btoa(Array.from(new Uint8Array(samples.buffer), byte => String.fromCharCode(byte)).join(''))
+  const toBase64 = samples => new Uint8Array(samples.buffer).toBase64()
 
   window.audioTap = {
     isRunning: () => [...taps.keys()].some(context => context.state === 'running'),

@@ -8,8 +8,7 @@ import { playScene, probeTracks } from './play-scene'
 
 const BYTES_PER_MESSAGE = 2 ** 22
 
-// Out of the browser, text travels many times faster than a typed array.
-const send = (stream, bytes) => sendToHost({ stream, bytes: bytes.toBase64?.() ?? bytes })
+const send = (stream, bytes) => sendToHost({ stream, bytes })
 
 async function sendSamples (channels) {
   for (const [stream, samples] of Object.entries(channels)) {

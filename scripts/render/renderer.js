@@ -21,7 +21,7 @@ async function openRenderer (options) {
   let streams = {}
   const host = await openHost({
     entry: path.join(__dirname, 'render.driver.js'),
-    onMessage: ({ stream, bytes }) => { (streams[stream] ??= []).push(Buffer.from(bytes, 'base64')) },
+    onMessage: ({ stream, bytes }) => { (streams[stream] ??= []).push(bytes) },
     ...options
   })
 

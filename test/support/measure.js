@@ -18,8 +18,12 @@ const differenceDb = (a, b) => peakDb(a.map((sample, frame) => sample - b[frame]
 // Blackman-Harris, so that a tone's skirts lie below -92 dB.
 const windowAt = share => [0.35875, -0.48829, 0.14128, -0.01168].reduce((sum, weight, term) => sum + weight * Math.cos(2 * Math.PI * term * share), 0)
 
+// Making one takes longer than using it.
+const ffts = {}
+const fftOfSize = size => (ffts[size] ??= new FFT(size))
+
 function transform (samples, size) {
-  const fft = new FFT(size)
+  const fft = fftOfSize(size)
   const padded = new Float64Array(size)
   padded.set(samples)
   const bins = new Float64Array(2 * size)
@@ -34,26 +38,29 @@ function spectrum (samples) {
   const size = sizeFor(4 * samples.length)
   const { bins } = transform(samples.map((sample, frame) => sample * windowAt(frame / samples.length)), size)
   const scale = 2 / (0.35875 * samples.length)
-  const amplitudes = Float64Array.from({ length: size / 2 }, (_, bin) => scale * Math.hypot(bins[2 * bin], bins[2 * bin + 1]))
-  const band = (lowHz, highHz) => amplitudes.subarray(Math.round(lowHz * size / RATE_HZ), Math.round(highHz * size / RATE_HZ))
+  function band (lowHz, highHz) {
+    const [from, to] = [lowHz, highHz].map(hz => Math.min(size / 2, Math.round(hz * size / RATE_HZ)))
+    return new Float64Array(to - from).map((_, index) => scale * Math.hypot(bins[2 * (from + index)], bins[2 * (from + index) + 1]))
+  }
   return { binHz: RATE_HZ / size, band }
 }
 
 // The frequency at the centre of the power within a few per cent of `nearHz`.
-function pitchHz (samples, nearHz, spread = 0.04) {
-  const { band, binHz } = spectrum(samples)
+function pitchIn ({ band, binHz }, nearHz, spread = 0.04) {
   const firstBin = Math.round(nearHz * (1 - spread) / binHz)
   const powers = band(nearHz * (1 - spread), nearHz * (1 + spread)).map(amplitude => amplitude ** 2)
   return binHz * powers.reduce((sum, power, bin) => sum + power * (firstBin + bin), 0) / powers.reduce((sum, power) => sum + power)
 }
 
+const pitchHz = (samples, nearHz, spread) => pitchIn(spectrum(samples), nearHz, spread)
+
 const bandDb = (samples, lowHz, highHz) => rmsDb(spectrum(samples).band(lowHz, highHz))
 
 // What is left of a steady tone once the best-fitting sine is taken away, in decibels against the tone.
 function distortionDb (samples, frequencyHz) {
-  const waves = [Math.sin, Math.cos].map(wave => Float64Array.from(samples, (_, frame) => wave(2 * Math.PI * frequencyHz * frame / RATE_HZ)))
+  const waves = [Math.sin, Math.cos].map(wave => new Float64Array(samples).map((_, frame) => wave(2 * Math.PI * frequencyHz * frame / RATE_HZ)))
   const [sine, cosine] = waves.map(wave => 2 * wave.reduce((sum, value, frame) => sum + value * samples[frame], 0) / samples.length)
-  return rmsDb(Float64Array.from(samples, (sample, frame) => sample - sine * waves[0][frame] - cosine * waves[1][frame])) - rmsDb(samples)
+  return rmsDb(new Float64Array(samples).map((sample, frame) => sample - sine * waves[0][frame] - cosine * waves[1][frame])) - rmsDb(samples)
 }
 
 // The highest peak, in dBFS, of whatever lies above `aboveHz`. The first and last 0.2 s are faded and left out.
@@ -61,7 +68,7 @@ function clickDb (samples, aboveHz) {
   const edgeFrames = 0.2 * RATE_HZ
   const size = sizeFor(samples.length)
   const taper = frame => Math.sin(Math.PI / 2 * Math.min(1, frame / edgeFrames, (samples.length - frame) / edgeFrames)) ** 4
-  const { fft, bins } = transform(Float64Array.from(samples, (sample, frame) => sample * taper(frame)), size)
+  const { fft, bins } = transform(new Float64Array(samples).map((sample, frame) => sample * taper(frame)), size)
   bins.fill(0, 0, 2 * Math.ceil(aboveHz * size / RATE_HZ))
   fft.completeSpectrum(bins)
   const filtered = new Float64Array(2 * size)
@@ -82,4 +89,6 @@ function lagSec (early, late, longestFrames = 60) {
 const firstSoundSec = (samples, threshold = 0.01) => samples.findIndex(sample => Math.abs(sample) > threshold) / RATE_HZ
 const lastSoundSec = (samples, threshold = 0.01) => samples.findLastIndex(sample => Math.abs(sample) > threshold) / RATE_HZ
 
-module.exports = { bandDb, between, clickDb, differenceDb, distortionDb, firstSoundSec, lagSec, lastSoundSec, peakDb, pitchHz, rmsDb, toDb }
+module.exports = {
+  bandDb, between, clickDb, differenceDb, distortionDb, fftOfSize, firstSoundSec, lagSec, lastSoundSec, peakDb, pitchHz, pitchIn, rmsDb, spectrum, toDb
+}

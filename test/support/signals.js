@@ -6,7 +6,7 @@ const { encodeWav } = require('../../scripts/render/wav')
 
 const RATE_HZ = 44100
 
-const signal = (seconds, sampleAt) => Float32Array.from({ length: Math.round(seconds * RATE_HZ) }, (_, frame) => sampleAt(frame / RATE_HZ, frame))
+const signal = (seconds, sampleAt) => new Float32Array(Math.round(seconds * RATE_HZ)).map((_, frame) => sampleAt(frame / RATE_HZ, frame))
 
 const tone = (frequencyHz, seconds, amplitude = 0.1) => signal(seconds, sec => amplitude * Math.sin(2 * Math.PI * frequencyHz * sec))
 

@@ -1,6 +1,5 @@
 /* eslint-env jest */
-import FFT from 'fft.js'
-import { between, differenceDb, peakDb } from '@test/support/measure'
+import { between, differenceDb, fftOfSize, peakDb } from '@test/support/measure'
 import { useRenderer } from '@test/support/render'
 import { RATE_HZ, tone, useWavs } from '@test/support/signals'
 import { CENTRES_HZ, EXTREME_SETTINGS, FLAT } from '../../support/equaliser-response'
@@ -12,7 +11,7 @@ const wav = useWavs()
 
 // The highest peak, in dBFS, of whatever lies above five times or below a fifth of the tone. The edges are faded and left out.
 function artefactDb (samples, toneHz) {
-  const fft = new FFT(2 ** Math.ceil(Math.log2(samples.length)))
+  const fft = fftOfSize(2 ** Math.ceil(Math.log2(samples.length)))
   const [faded, bins, rest] = [1, 2, 2].map(parts => new Float64Array(parts * fft.size))
   const edgeFrames = EDGE_SEC * RATE_HZ
   samples.forEach((sample, frame) => {

@@ -1,6 +1,6 @@
 /* eslint-env jest */
 // What a change of speed does to speech, beats, chords and bass. PRINT_FIGURES=1 shows the measurements.
-import { between, pitchHz } from '@test/support/measure'
+import { between, pitchIn, spectrum } from '@test/support/measure'
 import { useRenderer } from '@test/support/render'
 import { RATE_HZ, noise, signal, tone, useWavs } from '@test/support/signals'
 import { readSpeech, speechLikeness, stretchWithFfmpeg } from '@test/support/speech'
@@ -75,8 +75,8 @@ describe('beats', () => {
 describe('pitch', () => {
   async function worstCents (speed, notesHz) {
     const chord = signal(9 * speed, sec => notesHz.reduce((sum, hz) => sum + 0.1 * Math.sin(2 * Math.PI * hz * sec), 0))
-    const heard = between(await playAt(speed, chord), 1, 8)
-    return figure(Math.max(...notesHz.map(hz => Math.abs(1200 * Math.log2(pitchHz(heard, hz) / hz)))))
+    const heard = spectrum(between(await playAt(speed, chord), 1, 8))
+    return figure(Math.max(...notesHz.map(hz => Math.abs(1200 * Math.log2(pitchIn(heard, hz) / hz)))))
   }
 
   describe.each([0.5, 0.6, 0.75, 0.9])('at %dx', speed => {

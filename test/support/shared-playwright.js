@@ -1,0 +1,2 @@
+// The worker's one copy: see configs/jest-environment.js.
+module.exports = globalThis.loadPlaywright()
