@@ -52,3 +52,14 @@ test('a file that cannot be read keeps its record, and is tried at the next laun
   expect([lengthsMs(app.document.mediaFiles), app.notices]).toEqual([[10000, 20000], []])
   expect(lengthsMs((await launchApp()).document.mediaFiles)).toEqual([12000, 20000])
 })
+
+// As a browser cannot play a phone's ALAC.
+test('a file that this device cannot play comes whole through a backup and a restore', async () => {
+  fs.writeFileSync(onDisk(older.mediaFiles[0].localPath), 'another codec')
+  const app = await launchApp()
+  await restore(app, await backUp(app))
+  await app.wait()
+  const [file] = (await launchApp()).document.mediaFiles
+  expect(file.localPath).not.toBe(older.mediaFiles[0].localPath)
+  expect([file.durationMs, fs.readFileSync(onDisk(file.localPath), 'utf8')]).toEqual([10000, 'another codec'])
+})
