@@ -31,7 +31,9 @@ test('the second half of a double tap does nothing to what has appeared under th
   expect(await app.trackRows().count()).toBe(1)
 
   await openQueue(app, 'Book')
-  await tapTwice(app, app.button(/^Remove/).first(), () => queueRows(app).nth(3).waitFor({ state: 'detached' }))
+  await tapTwice(app, app.button(/^Remove/).first(), () => app.button('Remove').waitFor())
+  expect(await queueRows(app).count()).toBe(4)
+  await tapTwice(app, app.button('Remove'), () => queueRows(app).nth(3).waitFor({ state: 'detached' }))
   expect(await queueRows(app).count()).toBe(3)
   await tapTwice(app, app.button('Back'), () => heading(app, 'Book').waitFor())
 

@@ -91,6 +91,7 @@ test('a full disk adds nothing, and moving, adding and removing other items leav
   await expectOrder(app, ['a', 'b', 'sweep'])
   await addToQueue(app, [wav('c', tone(200, 30))], 4)
   await app.press('Remove a.wav')
+  await app.press('Remove')
   await expectOrder(app, ['b', 'sweep', 'c'])
   const editedFrames = await app.page.evaluate('audioTap.recordedFrames()')
   await app.page.waitForFunction(frames => window.audioTap.recordedFrames() > frames + 88200, editedFrames)

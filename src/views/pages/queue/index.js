@@ -6,7 +6,7 @@ import { importActions } from '@core/importing'
 import { getCurrentItem } from '@core/positions'
 import { getQueueItems, getTrackDurationMs, queueActions } from '@core/queue'
 import { getActiveTrackIds, getMixTrack, mixTrackActions } from '@core/tracks'
-import { getIsPlaceWorthKeeping, getIsTrackFinished, getIsTrackSounding, transportActions } from '@core/transport'
+import { getIsTrackFinished, getIsTrackSounding, transportActions } from '@core/transport'
 import useTrackValue from '@views/use-track-value'
 
 import QueueEditor from './queue-editor'
@@ -25,7 +25,6 @@ export default function BoundQueueEditor () {
     items: useTrackValue(getQueueItems),
     durationMs: useTrackValue(getTrackDurationMs),
     currentItem: useTrackValue(getCurrentItem),
-    isPlaceWorthKeeping: useTrackValue(getIsPlaceWorthKeeping),
     status: useTrackValue(getStatus)
   }
   const handlers = useMemo(() => ({

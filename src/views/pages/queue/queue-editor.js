@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@components/button'
@@ -12,14 +12,11 @@ import { formatCount, formatDuration } from '@views/format'
 
 import QueueList from './queue-list'
 
-export default function QueueEditor ({
-  trackName, items, durationMs, isPlaceWorthKeeping, onAdd, onRemove, onDeleteTrack, ...listProps
-}) {
-  const [isAsking, setAsking] = useState(false)
-  const ask = useCallback(() => setAsking(true), [])
+export default function QueueEditor ({ trackName, items, durationMs, onAdd, onRemove, onDeleteTrack, ...listProps }) {
+  // Removing a part deletes the app's copy of its file, so a stray tap must not do it.
   const [askedItemId, setAskedItemId] = useState(null)
-  const guardedId = isPlaceWorthKeeping ? listProps.currentItem.id : null
-  const removeOrAsk = useCallback(id => id === guardedId ? setAskedItemId(id) : onRemove(id), [guardedId, onRemove])
+  const askedItem = items.find(({ id }) => id === askedItemId)
+  const stopAsking = () => setAskedItemId(null)
   const summary = (
     <View style={styles.summary}>
       <Text variant='heading' numberOfLines={1}>{trackName}</Text>
@@ -33,22 +30,23 @@ export default function QueueEditor ({
   return (
     <Page title='Queue' scrolls={false} toolbar={summary} footer={footer}>
       <JobStatus />
-      <QueueList {...listProps} items={items} onRemove={items.length > 1 ? removeOrAsk : ask} />
-      {askedItemId && (
+      <QueueList {...listProps} items={items} onRemove={setAskedItemId} />
+      {askedItem && items.length > 1 && (
         <ConfirmDialog
-          title='Remove this part?'
-          message='The track is in it, so you will lose your place.'
+          isDestructive
+          title={`Remove “${askedItem.name}”?`}
+          message='Your original file is not touched.'
           confirmTitle='Remove'
-          onConfirm={() => { setAskedItemId(null); onRemove(askedItemId) }}
-          onCancel={() => setAskedItemId(null)}
+          onConfirm={() => onRemove(askedItemId)}
+          onCancel={stopAsking}
         />
       )}
       <DeleteTrackDialog
-        isOpen={isAsking}
+        isOpen={Boolean(askedItem) && items.length === 1}
         name={trackName}
         message='A queue needs at least one file, so removing the last one deletes the track.'
         onConfirm={onDeleteTrack}
-        onCancel={() => setAsking(false)}
+        onCancel={stopAsking}
       />
     </Page>
   )

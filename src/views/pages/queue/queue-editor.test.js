@@ -33,8 +33,13 @@ test('a screen reader moves an item by a step or to either end', async () => {
   }
 })
 
-test('removing the last item asks whether to delete the track', async () => {
-  for (const name of 'bcda') await press(`Remove ${name}.mp3`)
+test('removing an item asks first, and the last one asks whether to delete the track', async () => {
+  for (const [index, name] of [...'bcd'].entries()) {
+    await press(`Remove ${name}.mp3`)
+    expect(app.get(getQueueItems, trackId)).toHaveLength(4 - index)
+    await press('Remove')
+  }
+  await press('Remove a.mp3')
   screen.getByText('Delete “a”?')
   await press('Cancel')
   expect(app.get(getQueueItems, trackId)).toHaveLength(1)
