@@ -1,5 +1,7 @@
 const SEPARATORS = /[\s\p{P}]/gu
-const LETTERS_ONLY = new Intl.Collator('en', { sensitivity: 'base' })
+const ACCENTS = /[\u0300-\u036f]/g
+// Unicode does not split these into a plain letter and an accent.
+const PLAIN_LETTERS = { æ: 'ae', đ: 'd', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss' }
 
 // What is left of "Emma - Chapter 01" and "Emma - Chapter 02" after their number, and is no part of the title.
 const PART_WORD = /(^|[\s_.([-])(chapter|ch|part|pt|track|episode|ep|disc|disk|cd)[\s_.#-]*$/i
@@ -7,16 +9,20 @@ const LOOSE_END = /[\s_.,:#([–—第-]+$/
 
 export const withoutEnding = name => name.replace(/(.)\.[a-z0-9]{1,5}$/i, '$1')
 
-// Each run of digits counts as a whole number, so that 1.9 comes before 1.10. NFKC turns wide digits into plain ones.
+// Each run of digits counts as a whole number, so that 1.9 comes before 1.10.
+// NFKD turns wide digits into plain ones, and parts a letter from its accent.
 const sortKey = name => withoutEnding(name)
-  .normalize('NFKC')
+  .normalize('NFKD')
+  .toLowerCase()
+  .replace(ACCENTS, '')
+  .replace(/\W/g, letter => PLAIN_LETTERS[letter] ?? letter)
   .replace(/\d+/g, digits => digits.padStart(20, '0'))
   .replace(SEPARATORS, '')
 
 // Separators, case and accents make no difference.
 export const inNaturalOrder = sources => sources
   .map(source => ({ source, key: sortKey(source.name) }))
-  .sort((a, b) => LETTERS_ONLY.compare(a.key, b.key))
+  .sort((a, b) => (a.key > b.key) - (a.key < b.key))
   .map(({ source }) => source)
 
 function sharedStart ([first, ...others]) {
