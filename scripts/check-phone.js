@@ -14,18 +14,20 @@ const reactNative = (...args) => run(process.execPath, ['node_modules/react-nati
 function checkPlatform (platform, folder, { project, dependencies }) {
   const bundle = path.join(folder, `${platform}.js`)
   reactNative('bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js',
-    '--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`)
-  run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC), ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle])
+    '--config', require.resolve('./phone-bundle/metro.config'), '--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`)
+  // Optimising takes a minute, and it is the parser that refuses code.
+  run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC), ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle])
 
   const faults = inspectBundle(JSON.parse(fs.readFileSync(`${bundle}.map`, 'utf8')))
   if (!project[platform]) faults.push(`React Native finds no project in ${platform}/`)
   const linkedCount = Object.values(dependencies).filter(({ platforms }) => platforms[platform]).length
-  console.log(`${platform}: ${(fs.statSync(`${bundle}.hbc`).size / 1e6).toFixed(1)} MB of bytecode, ${linkedCount} native libraries`)
+  console.log(`${platform}: ${(fs.statSync(`${bundle}.hbc`).size / 1e6).toFixed(1)} MB of unoptimised bytecode, ${linkedCount} native libraries`)
   faults.forEach(fault => console.error(`  ${fault}`))
   if (faults.length) process.exitCode = 1
 }
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'mixer-bundles-'))
+process.env.COMPILED_FOLDER = folder
 try {
   const config = JSON.parse(reactNative('config'))
   for (const platform of ['ios', 'android']) checkPlatform(platform, folder, config)
