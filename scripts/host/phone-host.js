@@ -32,7 +32,8 @@ async function openPhoneHost ({ entry, folder, onMessage, nodeFlags = [] }) {
   })
   child.on('close', (code, signal) => {
     const cause = complaints.match(/^\w*Error: (.*)/m)?.[1] ?? signal ?? `exit code ${code}`
-    death = { error: { message: `The phone's audio core stopped: ${cause}`, stack: complaints } }
+    const message = `The phone's audio core stopped: ${cause}`
+    death = { error: { message, stack: `${message}\n${complaints}` } }
     waiting.forEach(resolve => resolve(death))
   })
 
