@@ -10,3 +10,6 @@ export function getTrackStatus (state, trackId) {
   if (!getMixTrack(state, trackId).playing) return 'off'
   return getIsTrackFinished(state, trackId) ? 'finished' : 'ready'
 }
+
+// A track is drawn lit while it is heard, or would be at master play.
+export const isLitStatus = status => status === 'playing' || status === 'ready'

@@ -2,22 +2,17 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import ChoiceMark from '@components/choice-mark'
 import ConfirmDialog from '@components/confirm-dialog'
-import Icon from '@components/icon'
 import ListRow from '@components/list-row'
 import TrackNumber from '@components/track-number'
 import { getActiveTrackIds, getActiveTracks } from '@core/tracks'
 import { SPACE } from '@styles'
 import { getShortNames } from '@views/short-names'
 
-const ICONS = {
-  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
-  radio: { on: 'radiobox-marked', off: 'radiobox-blank' }
-}
-
 function Choice ({ role, isChosen, ...props }) {
-  const icon = <Icon name={ICONS[role][isChosen ? 'on' : 'off']} size={22} tone={isChosen ? 'accent' : 'muted'} />
-  return <ListRow role={role} aria-checked={isChosen} label={props.title} titleLines={2} trailing={icon} {...props} />
+  const mark = <ChoiceMark kind={role} isChosen={isChosen} />
+  return <ListRow role={role} aria-checked={isChosen} label={props.title} titleLines={2} trailing={mark} {...props} />
 }
 
 // The scene's tracks but `trackId`. Each has its number, colour and short name, so that like names can be told apart.

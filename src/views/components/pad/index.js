@@ -4,7 +4,7 @@ import { createSelector, createStructuredSelector, lruMemoize } from 'reselect'
 import { getSelectedTrackId, selectionActions } from '@core/selection'
 import { getActiveTracks, mixTrackActions } from '@core/tracks'
 import { getShortNames } from '@views/short-names'
-import { getTrackStatus } from '@views/track-status'
+import { getTrackStatus, isLitStatus } from '@views/track-status'
 
 import { textWidth } from './label-room'
 import Pad from './pad'
@@ -16,7 +16,7 @@ const [keepStates, keepSpots] = [listKeeper(), listKeeper()]
 
 const getTrackStates = state => keepStates(getActiveTracks(state).map(({ id, name, color, mode }) => {
   const status = getTrackStatus(state, id)
-  return { id, name, color, mode, isHeard: status === 'playing', isDimmed: status !== 'playing' && status !== 'ready' }
+  return { id, name, color, mode, isHeard: status === 'playing', isDimmed: !isLitStatus(status) }
 }))
 
 const getLooks = createSelector([getTrackStates, getShortNames], (tracks, shortNames) => tracks.map((track, index) => {

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import IconButton from '@components/icon-button'
 import { selectionActions } from '@core/selection'
 import { getIsTrackSounding, transportActions } from '@core/transport'
-import { getTrackStatus } from '@views/track-status'
+import { getTrackStatus, isLitStatus } from '@views/track-status'
 
 const RESTING_ICONS = { ready: 'play', finished: 'replay' }
 
@@ -24,7 +24,7 @@ export default function PlayButton ({ trackId, name, style }) {
       icon={isSounding ? 'pause' : RESTING_ICONS[status] ?? 'play-outline'}
       label={`${isSounding ? 'Pause' : 'Play'} ${name}`}
       size={status === 'finished' ? 24 : 30}
-      tone={status === 'playing' || status === 'ready' ? 'text' : 'muted'}
+      tone={isLitStatus(status) ? 'text' : 'muted'}
       onPress={toggle}
       style={style}
     />

@@ -8,6 +8,7 @@ import TrackNumber from '@components/track-number'
 import TrackSlider from '@components/track-slider'
 import { currentProps } from '@platform/ui/access'
 import { HAIRLINE, RADIUS, SPACE, TARGET_SIZE, themedStyles, useScreen, useTheme } from '@styles'
+import { isLitStatus } from '@views/track-status'
 
 import Heading from './heading'
 
@@ -28,8 +29,7 @@ export default function TrackRow ({ colour, mode, isSelected, onEdit, onSelect, 
   const { title, other } = MODES[mode]
   const share = part => ({ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH[part] * textScale })
   const select = () => onSelect(trackId)
-  // What is heard, or would be at master play, is in colour.
-  const isLit = status === 'playing' || status === 'ready'
+  const isLit = isLitStatus(status)
   const sliderProps = { trackId, isCompact: true, onTouched: select, style: share('slider') }
 
   return (

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import Icon from '@components/icon'
+import ChoiceMark from '@components/choice-mark'
 import Inset from '@components/inset'
 import ListRow from '@components/list-row'
 import Text from '@components/text'
@@ -23,8 +23,7 @@ const describeFailure = ({ failure, durationMs }) => failure === FAULTS.NO_SPACE
   : 'The export did not finish, and no file was kept.'
 
 function Choice ({ title, isChosen, ...props }) {
-  const icon = isChosen ? 'radiobox-marked' : 'radiobox-blank'
-  const mark = <Icon name={icon} size={22} tone={isChosen ? 'accent' : 'muted'} />
+  const mark = <ChoiceMark isChosen={isChosen} />
   return <ListRow role='radio' aria-checked={isChosen} title={title} leading={mark} {...props} />
 }
 

@@ -3,7 +3,7 @@ import { useRef } from 'react'
 import { View } from 'react-native'
 
 import Button from '@components/button'
-import Icon from '@components/icon'
+import ChoiceMark from '@components/choice-mark'
 import IconButton from '@components/icon-button'
 import ListRow from '@components/list-row'
 import { HAIRLINE, SPACE, themedStyles } from '@styles'
@@ -27,9 +27,7 @@ export default function SceneRow ({ scene, isOpen, onSwitch, onToggle, onUnfold,
         title={name}
         detail={detail}
         isTinted={isActive}
-        leading={(
-          <Icon name={isActive ? 'radiobox-marked' : 'radiobox-blank'} size={22} tone={isActive ? 'accent' : 'muted'} />
-        )}
+        leading={<ChoiceMark isChosen={isActive} />}
         actions={(
           <IconButton
             icon={isOpen ? 'chevron-up' : 'dots-vertical'}
